@@ -1,0 +1,3 @@
+export * from './distance';
+export * from './local-plane';
+export * from './points';

@@ -1,0 +1,5 @@
+import { track } from './track';
+
+export * from './track';
+
+export const trackingRecords = { track };

@@ -1,0 +1,3 @@
+import type { Stores } from '@bringsel/server/src/billing/stores';
+
+export const sandboxStores = (): Stores => ({});

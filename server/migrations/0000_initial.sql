@@ -1,0 +1,218 @@
+CREATE TABLE "accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"email_confirmed" boolean NOT NULL,
+	"displaced" boolean DEFAULT false NOT NULL,
+	"password_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_counts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hash" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tokens_hash_unique" UNIQUE("hash")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"stored" boolean NOT NULL,
+	"record_type" text,
+	"record_id" uuid,
+	"unused_since" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"roles" text[] NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"modules" text[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dogs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"owner_user_id" uuid NOT NULL,
+	"org_id" uuid,
+	"name" text NOT NULL,
+	"breed" text NOT NULL,
+	"birth_date" date,
+	"photo_url" text,
+	"notes" text NOT NULL,
+	"retired" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "training_records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"handler_id" uuid NOT NULL,
+	"session_id" uuid,
+	"date" timestamp with time zone NOT NULL,
+	"type" text NOT NULL,
+	"difficulty" integer NOT NULL,
+	"result" text NOT NULL,
+	"score" integer,
+	"assessor_id" uuid,
+	"notes" text NOT NULL,
+	"track_ids" uuid[] NOT NULL,
+	"duration_min" integer,
+	"trail_age_min" integer,
+	"place" text NOT NULL,
+	"terrain" text,
+	"temperature_c" double precision,
+	"wind" text,
+	"precipitation" text,
+	"blinding" text,
+	"scent_article" text NOT NULL,
+	"hides_placed" integer,
+	"hides_found" integer,
+	"false_alerts" integer,
+	"next_focus" text NOT NULL,
+	CONSTRAINT "training_difficulty_range" CHECK (difficulty between 1 and 5),
+	CONSTRAINT "training_score_range" CHECK (score between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "sync_applied_changes" (
+	"user_id" uuid NOT NULL,
+	"change_id" uuid NOT NULL,
+	CONSTRAINT "sync_applied_changes_user_id_change_id_pk" PRIMARY KEY("user_id","change_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_epochs" (
+	"scope" uuid NOT NULL,
+	"epoch" text NOT NULL,
+	CONSTRAINT "sync_epochs_scope_epoch_pk" PRIMARY KEY("scope","epoch")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_feed" (
+	"scope" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"type" text NOT NULL,
+	"id" uuid NOT NULL,
+	"keys" text[] NOT NULL,
+	"past_keys" text[] NOT NULL,
+	CONSTRAINT "sync_feed_id_type_scope_pk" PRIMARY KEY("id","type","scope")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_scopes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"epoch" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_tombstones" (
+	"type" text NOT NULL,
+	"id" uuid NOT NULL,
+	"deleted_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sync_tombstones_id_type_pk" PRIMARY KEY("id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tracks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"dog_id" uuid,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"source" text NOT NULL,
+	"date" timestamp with time zone NOT NULL,
+	"partner_track_id" uuid,
+	"blind" text,
+	"revealed_at" timestamp with time zone,
+	"received_from" text,
+	"status" text NOT NULL,
+	"started_at" timestamp with time zone,
+	"ended_at" timestamp with time zone,
+	"start" jsonb,
+	"distance_m" double precision NOT NULL,
+	"duration_s" integer NOT NULL,
+	"point_count" integer NOT NULL,
+	"chunk_count" integer NOT NULL,
+	"shape" text NOT NULL,
+	"waypoints" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"display_name" text NOT NULL,
+	"phone" text NOT NULL,
+	"coord_format" text NOT NULL,
+	"units" text NOT NULL,
+	"language" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dogs" ADD CONSTRAINT "dogs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_records" ADD CONSTRAINT "training_records_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_records" ADD CONSTRAINT "training_records_handler_id_users_id_fk" FOREIGN KEY ("handler_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_records" ADD CONSTRAINT "training_records_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "training_records" ADD CONSTRAINT "training_records_assessor_id_users_id_fk" FOREIGN KEY ("assessor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_applied_changes" ADD CONSTRAINT "sync_applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_epochs" ADD CONSTRAINT "sync_epochs_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_feed" ADD CONSTRAINT "sync_feed_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracks" ADD CONSTRAINT "tracks_partner_track_id_tracks_id_fk" FOREIGN KEY ("partner_track_id") REFERENCES "public"."tracks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_email_index" ON "accounts" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "accounts_one_holder_per_email" ON "accounts" USING btree ("email") WHERE not displaced;--> statement-breakpoint
+CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING btree ("org_id","user_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "dogs_owner_user_id_index" ON "dogs" USING btree ("owner_user_id");--> statement-breakpoint
+CREATE INDEX "dogs_org_id_index" ON "dogs" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "training_records_dog_id_index" ON "training_records" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "training_records_handler_id_index" ON "training_records" USING btree ("handler_id");--> statement-breakpoint
+CREATE INDEX "training_records_session_id_index" ON "training_records" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "training_records_assessor_id_index" ON "training_records" USING btree ("assessor_id");--> statement-breakpoint
+CREATE INDEX "training_records_track_ids_index" ON "training_records" USING gin ("track_ids");--> statement-breakpoint
+CREATE UNIQUE INDEX "sync_feed_scope_version_index" ON "sync_feed" USING btree ("scope","version");--> statement-breakpoint
+CREATE INDEX "sessions_org_id_index" ON "sessions" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "tracks_owner_id_index" ON "tracks" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "tracks_dog_id_index" ON "tracks" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "tracks_partner_track_id_index" ON "tracks" USING btree ("partner_track_id");

@@ -1,0 +1,36 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { auth } from './auth';
+import { billing } from './billing';
+import type { Feature } from './context';
+import { health } from './health';
+import { mailQueue } from './mail/queue';
+import { maps } from './maps';
+import { media } from './media';
+import { missions } from './missions';
+import { organizations } from './organizations';
+import { plans } from './plans';
+import { realtime } from './realtime';
+import { sync } from './sync';
+import { trackers } from './trackers';
+import { tracks } from './tracks';
+import { trails } from './trails';
+
+export const features: Feature[] = [
+  health,
+  mailQueue,
+  auth,
+  account,
+  billing,
+  sync,
+  realtime,
+  media,
+  tracks,
+  trails,
+  trackers,
+  maps,
+  plans,
+  organizations,
+  alerts,
+  missions,
+];

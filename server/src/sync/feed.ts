@@ -1,0 +1,82 @@
+import { randomBytes } from 'node:crypto';
+import { definitionOf, dependantsOf, linksOf, type RecordKey } from '@bringsel/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { chunk, groupBy, union, uniq, xor } from 'es-toolkit';
+import type { Database } from '../db/connect';
+import { epochs, feed, scopes } from '../db/schema';
+import type { RecordTransaction } from '../records/transaction';
+
+type Entry = Omit<typeof feed.$inferInsert, 'version'>;
+
+const ROWS_PER_INSERT = 2_000;
+
+/** Lists the transaction's writes in the feed of every scope that reads them. Returns those scopes. */
+export async function publishToFeed(records: RecordTransaction): Promise<string[]> {
+  const byScope = groupBy(await entriesFor(records), ({ scope }) => scope);
+  const touched = Object.keys(byScope).sort();
+  for (const scope of touched) await append(records.db, scope, byScope[scope]!);
+  return touched;
+}
+
+/** A change of readers spreads along links, both ways, until it changes nothing more. */
+async function entriesFor(records: RecordTransaction): Promise<Entry[]> {
+  const written = new Set(records.writes.map(({ type, id }) => type + id));
+  const queue = new Map<string, RecordKey>();
+  const visit = (keys: RecordKey[]) => keys.forEach(({ type, id }) => queue.set(type + id, { type, id }));
+  for (const { type, id, before, after } of records.writes) {
+    visit([...linksOf(type, before), ...linksOf(type, after), { type, id }]);
+  }
+
+  const entries: Entry[] = [];
+  for (const { type, id } of queue.values()) {
+    const record = await records.get(type, id);
+    const grants = record ? await definitionOf(type).readers(record, records) : [];
+    const listed = await records.db
+      .select()
+      .from(feed)
+      .where(and(eq(feed.id, id), eq(feed.type, type)));
+
+    let readersChanged = false;
+    for (const scope of uniq([...grants, ...listed].map((item) => item.scope))) {
+      const keys = uniq(grants.filter((grant) => grant.scope === scope).map(({ key }) => key));
+      const previous = listed.find((row) => row.scope === scope);
+      const changed = xor(keys, previous?.keys ?? []).length > 0;
+      readersChanged ||= changed;
+      if (changed || (written.has(type + id) && keys.length > 0)) {
+        entries.push({ scope, type, id, keys, pastKeys: union(previous?.pastKeys ?? [], keys) });
+      }
+    }
+
+    if (record && readersChanged && listed.length > 0) {
+      const dependants = await dependantsOf({ type, id }, records);
+      visit(linksOf(type, record));
+      visit(dependants.map((dependant) => ({ type: dependant.type, id: dependant.record.id })));
+    }
+  }
+  return entries;
+}
+
+async function append(db: Database, scope: string, entries: Entry[]) {
+  const epoch = randomBytes(6).toString('base64url');
+  const [counter] = await db
+    .insert(scopes)
+    .values({ id: scope, version: entries.length, epoch })
+    .onConflictDoUpdate({
+      target: scopes.id,
+      set: { version: sql`${scopes.version} + ${entries.length}`, epoch },
+    })
+    .returning();
+  await db.insert(epochs).values({ scope, epoch });
+
+  const firstVersion = counter!.version - entries.length + 1;
+  const rows = entries.map((entry, index) => ({ ...entry, version: firstVersion + index }));
+  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
+    await db
+      .insert(feed)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [feed.id, feed.type, feed.scope],
+        set: { version: sql`excluded.version`, keys: sql`excluded.keys`, pastKeys: sql`excluded.past_keys` },
+      });
+  }
+}
