@@ -14,7 +14,7 @@ export const BUS_RESUMED = 'bus.resumed';
 export class Bus {
   private readonly topics = new EventEmitter();
   private client?: pg.Client;
-  private reconnect?: NodeJS.Timeout;
+  private reconnect?: ReturnType<typeof setTimeout>;
   private stopped = false;
 
   constructor(

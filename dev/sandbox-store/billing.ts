@@ -1,0 +1,3 @@
+import type { Services } from '@bringsel/mobile/src/services';
+
+export const createSandboxBilling: Services['createBilling'] = () => ({});

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import Dog from 'lucide-react-native/icons/dog';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { DogRow } from '../../../src/components/dogs/dog-row';
+import { useMyDogs } from '../../../src/components/dogs/use-dogs';
+import { IconButton, List, Screen } from '../../../src/components/ui';
+
+export default function DogsScreen() {
+  const { t } = useTranslation();
+  const dogs = useMyDogs();
+  const someRetired = dogs.data?.some(({ retired }) => retired);
+  const addDog = () => router.push('/dogs/new');
+  return (
+    <Screen
+      title={t('nav.dogs')}
+      layout="list"
+      actions={<IconButton kind="main" icon={Plus} label={t('dogs.add')} onPress={addDog} />}
+    >
+      <List
+        query={dogs}
+        renderRow={(dog) => <DogRow dog={dog} />}
+        headingOf={someRetired ? ({ retired }) => t(retired ? 'dogs.retired' : 'dogs.working') : undefined}
+        empty={{
+          icon: Dog,
+          title: t('dogs.empty'),
+          text: t('dogs.emptyHint'),
+          action: { label: t('dogs.addFirst'), onPress: addDog },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { space, textStyles } from '../../theme';
+import { TextField, type FieldProps } from '../forms';
+import type { TextBoxProps } from '../ui';
+
+export function CodeField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output> & TextBoxProps,
+) {
+  return (
+    <TextField inputMode="numeric" autoComplete="one-time-code" contentStyle={styles.digits} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { ...textStyles.heading, letterSpacing: space.sm, textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet } from '../ui';
+import { confirmDiscard } from './confirm-discard';
+import { FormError } from './form-error';
+import type { SubmitProps } from './form-screen';
+import { submitter } from './use-schema-form';
+
+type Props = {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Below the main button, such as Delete. */
+  extra?: ReactNode;
+};
+
+/** A short form in a sheet, which closes once `onSubmit` has succeeded. */
+export function FormSheet<Values extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  large,
+  title,
+  onClose,
+  children,
+  extra,
+}: SubmitProps<Values, Output> & Props) {
+  const { t } = useTranslation();
+  const { dirtyFields } = useFormState({ control: form.control });
+  const submit = submitter(form, async (values) => {
+    await onSubmit(values);
+    onClose();
+  });
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      mayClose={Object.keys(dirtyFields).length > 0 ? confirmDiscard : undefined}
+    >
+      {children}
+      <FormError form={form} />
+      <Button label={submitLabel ?? t('common.save')} large={large} onPress={submit} />
+      {extra}
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { textForCode } from '../../lib/describe-error';
+import type { Form } from './use-schema-form';
+
+export type FieldProps<Values extends FieldValues, Output> = {
+  form: Form<Values, Output>;
+  name: Path<Values>;
+  label: string;
+  hint?: string;
+};
+
+/** A schema's own message is an error code, which the locale files put into words. */
+export function useField<Values extends FieldValues, Output>(form: Form<Values, Output>, name: Path<Values>) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const message = fieldState.error?.message;
+  return { ...field, error: message && (textForCode(message) ?? message) };
+}

@@ -1,0 +1,2 @@
+/** Phones update through their store, so there is never one to offer here. */
+export const useAppUpdate = (): (() => void) | null => null;

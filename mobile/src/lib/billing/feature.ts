@@ -1,0 +1,3 @@
+import type { DeviceFeature } from '../session/app-session';
+
+export const billingFeature: DeviceFeature = { name: 'billing' };

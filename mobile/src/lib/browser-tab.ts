@@ -1,0 +1,7 @@
+// A phone has no tab to name or to close by accident.
+
+export const useTabTitle = (_title: string) => {};
+
+export const useTabCloseWarning = (_active: boolean) => {};
+
+export const useTabAppearance = () => {};

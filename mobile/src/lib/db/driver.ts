@@ -1,0 +1,17 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+export interface Sql {
+  run(statement: string, ...values: SqlValue[]): Promise<unknown>;
+  all<Row>(query: string, ...values: SqlValue[]): Promise<Row[]>;
+}
+
+export interface SqlDriver extends Sql {
+  /** Runs several statements, without values. */
+  exec(script: string): Promise<unknown>;
+  close(): Promise<unknown>;
+}
+
+export interface DatabaseFiles {
+  open(name: string): Promise<SqlDriver>;
+  remove(name: string): Promise<unknown>;
+}

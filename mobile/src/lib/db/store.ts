@@ -1,0 +1,95 @@
+import type { DraftOf, RecordOf, RecordType } from '@bringsel/core';
+import pLimit from 'p-limit';
+import type { SqlDriver } from './driver';
+import { migrate, type Migrations } from './migrate';
+import { LocalReader } from './reader';
+import { LocalTransaction, type Author, type Removal } from './transaction';
+
+const CLOCK_OFFSET = 'clockOffsetMs';
+const CLOCK_TOLERANCE_MS = 1_000;
+
+type Listener = (topics: ReadonlySet<string>) => void;
+
+/** An account's database on this device. All access waits in one queue, so transactions never mix. */
+export class LocalStore extends LocalReader {
+  private readonly listeners = new Set<Listener>();
+  private clockOffsetMs = 0;
+
+  private constructor(
+    private readonly driver: SqlDriver,
+    private readonly device: Author,
+    private readonly inTurn = pLimit(1),
+  ) {
+    super({
+      run: (statement, ...values) => inTurn(() => driver.run(statement, ...values)),
+      all: (query, ...values) => inTurn(() => driver.all(query, ...values)),
+    });
+  }
+
+  static async open(driver: SqlDriver, device: Author, features: readonly Migrations[]) {
+    await migrate(driver, features);
+    const store = new LocalStore(driver, device);
+    store.clockOffsetMs = (await store.kept<number>(CLOCK_OFFSET)) ?? 0;
+    return store;
+  }
+
+  /** The device's time, corrected to the server's. */
+  now() {
+    return this.device.now() + this.clockOffsetMs;
+  }
+
+  async setClock(serverNow: number) {
+    if (Math.abs(serverNow - this.now()) < CLOCK_TOLERANCE_MS) return;
+    this.clockOffsetMs = serverNow - this.device.now();
+    await this.keep(CLOCK_OFFSET, this.clockOffsetMs);
+  }
+
+  /** Inside `work`, use only its argument: the store itself would wait for the transaction to end. */
+  transact<Result>(work: (transaction: LocalTransaction) => Promise<Result>): Promise<Result> {
+    return this.inTurn(async () => {
+      const transaction = new LocalTransaction(this.driver, { ...this.device, now: () => this.now() });
+      await this.driver.exec('begin');
+      let result: Result;
+      try {
+        result = await work(transaction);
+        await this.driver.exec('commit');
+      } catch (error) {
+        // On a full disk SQLite has rolled back already.
+        await this.driver.exec('rollback').catch(() => {});
+        throw error;
+      }
+      if (transaction.topics.size > 0) this.listeners.forEach((listener) => listener(transaction.topics));
+      return result;
+    });
+  }
+
+  save<Type extends RecordType>(type: Type, draft: DraftOf<Type>) {
+    return this.transact((transaction) => transaction.save(type, draft));
+  }
+
+  update<Type extends RecordType>(type: Type, id: string, patch: Partial<RecordOf<Type>>) {
+    return this.transact((transaction) => transaction.update(type, id, patch));
+  }
+
+  remove(type: RecordType, id: string) {
+    return this.transact((transaction) => transaction.remove(type, id));
+  }
+
+  restore(removal: Removal) {
+    return this.transact((transaction) => transaction.restore(removal));
+  }
+
+  keep(key: string, value: unknown) {
+    return this.transact((transaction) => transaction.keep(key, value));
+  }
+
+  onChange(listener: Listener) {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  close() {
+    this.listeners.clear();
+    return this.inTurn(() => this.driver.close());
+  }
+}

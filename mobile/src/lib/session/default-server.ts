@@ -1,0 +1,3 @@
+export const defaultServerUrl: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+export const canChooseServer: boolean = true;

@@ -1,0 +1,22 @@
+import { alertsFeature } from '../alerts/feature';
+import { billingFeature } from '../billing/feature';
+import { mapsFeature } from '../maps/feature';
+import { missionsFeature } from '../missions/feature';
+import { photosFeature } from '../photos/feature';
+import { recordingFeature } from '../recording/feature';
+import { remindersFeature } from '../reminders/feature';
+import { trackersFeature } from '../trackers/feature';
+import { tracksFeature } from '../tracks/feature';
+import type { DeviceFeature } from './app-session';
+
+export const deviceFeatures = (): DeviceFeature[] => [
+  photosFeature,
+  billingFeature,
+  tracksFeature,
+  trackersFeature,
+  recordingFeature,
+  mapsFeature,
+  remindersFeature,
+  alertsFeature,
+  missionsFeature,
+];

@@ -1,0 +1,3 @@
+import type { Bluetooth } from './bluetooth';
+
+export const createBluetooth = (): Bluetooth => ({});

@@ -1,0 +1,3 @@
+import type * as English from '../en/billing';
+
+export const billing: typeof English.billing = {};

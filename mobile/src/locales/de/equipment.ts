@@ -1,0 +1,3 @@
+import type * as English from '../en/equipment';
+
+export const equipment: typeof English.equipment = {};

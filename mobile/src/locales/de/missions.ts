@@ -1,0 +1,3 @@
+import type * as English from '../en/missions';
+
+export const missions: typeof English.missions = {};

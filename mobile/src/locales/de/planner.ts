@@ -1,0 +1,3 @@
+import type * as English from '../en/planner';
+
+export const planner: typeof English.planner = {};

@@ -1,0 +1,3 @@
+import type * as English from '../en/reminders';
+
+export const reminders: typeof English.reminders = {};

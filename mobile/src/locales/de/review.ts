@@ -1,0 +1,3 @@
+import type * as English from '../en/review';
+
+export const review: typeof English.review = {};

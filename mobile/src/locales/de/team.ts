@@ -1,0 +1,3 @@
+import type * as English from '../en/team';
+
+export const team: typeof English.team = {};

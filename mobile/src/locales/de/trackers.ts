@@ -1,0 +1,3 @@
+import type * as English from '../en/trackers';
+
+export const trackers: typeof English.trackers = {};

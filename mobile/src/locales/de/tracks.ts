@@ -1,0 +1,3 @@
+import type * as English from '../en/tracks';
+
+export const tracks: typeof English.tracks = {};

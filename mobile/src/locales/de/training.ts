@@ -1,0 +1,3 @@
+import type * as English from '../en/training';
+
+export const training: typeof English.training = {};

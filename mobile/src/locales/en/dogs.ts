@@ -1,0 +1,27 @@
+export const dogs = {
+  dogs: {
+    add: 'Add dog',
+    addFirst: 'Add your first dog',
+    birthDate: 'Birth date',
+    breed: 'Breed',
+    delete: 'Delete dog',
+    deleteText_zero: 'Its tracks stay. This cannot be undone.',
+    deleteText_one: '{{count}} entry in its record goes with it. Its tracks stay. This cannot be undone.',
+    deleteText_other:
+      '{{count}} entries in its record go with it, such as training and vaccinations. Its tracks stay. This cannot be undone.',
+    deleteTitle: 'Delete {{name}}?',
+    deleted: '{{name}} was deleted.',
+    edit: 'Edit dog',
+    empty: 'No dogs yet',
+    emptyHint: 'Training, tracks, qualifications and vaccinations all start with a dog.',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    notesExample: 'Indication, reward, chip number, vet',
+    retireInstead: 'Retire instead',
+    retired: 'Retired',
+    retiredHint: 'Keeps the record, and ends reminders and deployments.',
+    working: 'Working',
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
+  },
+};

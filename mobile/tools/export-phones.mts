@@ -1,0 +1,5 @@
+import { runExpo } from './expo-cli.mjs';
+import { prepareAssets } from './prepare-assets.mjs';
+
+await prepareAssets('.');
+await runExpo('.', ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', 'dist-phones']);
