@@ -7,6 +7,7 @@ import { PaywallHost } from '../../src/components/billing/paywall-host';
 import { MissionOverlay } from '../../src/components/missions/mission-overlay';
 import { Sidebar } from '../../src/components/shell/sidebar';
 import { useWideScreen } from '../../src/components/ui';
+import { useNotificationTaps } from '../../src/lib/notifications';
 import { useSessionState } from '../../src/lib/session/state';
 import { themedStyles } from '../../src/theme';
 
@@ -14,6 +15,7 @@ export default function SignedInLayout() {
   const styles = useStyles();
   const wide = useWideScreen();
   const signedIn = useSessionState((state) => state.signedIn);
+  useNotificationTaps();
   if (!signedIn) return <ToWelcome />;
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.window}>

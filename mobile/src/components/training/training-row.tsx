@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { Stored } from '../../lib/db/reader';
+import { joinParts } from '../../lib/format';
+import { useFormat } from '../../lib/use-format';
+import { useDogNameOf } from '../dogs/use-dogs';
+import { SyncTag } from '../sync/sync-tag';
+import { Column, Row } from '../ui';
+import { ResultTag } from './result-tag';
+import { SEARCH_TYPE_ICONS } from './search-type-icons';
+
+/** `underDay` leaves out the date, for a list that is grouped by it. */
+export function TrainingRow({
+  training,
+  underDay,
+}: {
+  training: Stored<'trainingRecord'>;
+  underDay?: boolean;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dogNameOf = useDogNameOf();
+  const { id, type, date, score, result } = training;
+  return (
+    <Row
+      title={t(`searchTypes.${type}`)}
+      subtitle={joinParts(
+        dogNameOf(training.dogId),
+        underDay ? format.time(date) : format.date(date),
+        score !== null && t('training.points', { count: score }),
+      )}
+      icon={SEARCH_TYPE_ICONS[type]}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <ResultTag result={result} />
+          <SyncTag state={training.syncState} quiet />
+        </Column>
+      }
+      onPress={() => router.push(`/training/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export * from './local-notification';
+export * from './notifier';
