@@ -100,6 +100,22 @@ CREATE TABLE "training_records" (
 	CONSTRAINT "training_score_range" CHECK (score between 0 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "map_plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"org_id" uuid,
+	"name" text NOT NULL,
+	"search_type" text NOT NULL,
+	"map_id" text NOT NULL,
+	"view" jsonb,
+	"areas" jsonb NOT NULL,
+	"circles" jsonb NOT NULL,
+	"points" jsonb NOT NULL,
+	"lines" jsonb NOT NULL,
+	"patterns" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sync_applied_changes" (
 	"user_id" uuid NOT NULL,
 	"change_id" uuid NOT NULL,
@@ -191,6 +207,8 @@ ALTER TABLE "training_records" ADD CONSTRAINT "training_records_dog_id_dogs_id_f
 ALTER TABLE "training_records" ADD CONSTRAINT "training_records_handler_id_users_id_fk" FOREIGN KEY ("handler_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "training_records" ADD CONSTRAINT "training_records_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "training_records" ADD CONSTRAINT "training_records_assessor_id_users_id_fk" FOREIGN KEY ("assessor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "map_plans" ADD CONSTRAINT "map_plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "map_plans" ADD CONSTRAINT "map_plans_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_applied_changes" ADD CONSTRAINT "sync_applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_epochs" ADD CONSTRAINT "sync_epochs_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_feed" ADD CONSTRAINT "sync_feed_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +229,8 @@ CREATE INDEX "training_records_handler_id_index" ON "training_records" USING btr
 CREATE INDEX "training_records_session_id_index" ON "training_records" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "training_records_assessor_id_index" ON "training_records" USING btree ("assessor_id");--> statement-breakpoint
 CREATE INDEX "training_records_track_ids_index" ON "training_records" USING gin ("track_ids");--> statement-breakpoint
+CREATE INDEX "map_plans_owner_id_index" ON "map_plans" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "map_plans_org_id_index" ON "map_plans" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_feed_scope_version_index" ON "sync_feed" USING btree ("scope","version");--> statement-breakpoint
 CREATE INDEX "sessions_org_id_index" ON "sessions" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "tracks_owner_id_index" ON "tracks" USING btree ("owner_id");--> statement-breakpoint

@@ -1,1 +1,3 @@
-export {};
+export * from './format';
+export * from './parse';
+export { fromUtm, toUtm, utmZoneOf, type Utm } from './utm';

@@ -1,1 +1,3 @@
-export {};
+export * from './pattern';
+export * from './polygon';
+export * from './shapes';

@@ -1,1 +1,5 @@
-export const planRecords = {};
+import { mapPlan } from './map-plan';
+
+export * from './map-plan';
+
+export const planRecords = { mapPlan };
