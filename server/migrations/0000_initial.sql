@@ -29,6 +29,47 @@ CREATE TABLE "tokens" (
 	CONSTRAINT "tokens_hash_unique" UNIQUE("hash")
 );
 --> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"target_date" date,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qualifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"dog_id" uuid,
+	"type" text NOT NULL,
+	"search_type" text,
+	"issued_on" date NOT NULL,
+	"expires_on" date,
+	CONSTRAINT "expires_after_issue" CHECK (expires_on >= issued_on)
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"due_on" date NOT NULL,
+	"text" text NOT NULL,
+	"source_id" uuid,
+	"done" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vaccinations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"vaccine" text NOT NULL,
+	"given_on" date NOT NULL,
+	"due_on" date NOT NULL,
+	CONSTRAINT "due_after_given" CHECK (due_on >= given_on)
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -198,6 +239,11 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +265,11 @@ ALTER TABLE "tracks" ADD CONSTRAINT "tracks_partner_track_id_tracks_id_fk" FOREI
 CREATE INDEX "accounts_email_index" ON "accounts" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_one_holder_per_email" ON "accounts" USING btree ("email") WHERE not displaced;--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "goals_dog_id_index" ON "goals" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "qualifications_owner_id_index" ON "qualifications" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "qualifications_dog_id_index" ON "qualifications" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "reminders_user_id_index" ON "reminders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "vaccinations_dog_id_index" ON "vaccinations" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint

@@ -1,1 +1,27 @@
-export const reminders = {};
+export const reminders = {
+  reminders: {
+    add: 'Add reminder',
+    allow: 'Allow notifications',
+    allowHint: 'Bringsel can tell you when a reminder comes up.',
+    blocked: "Notifications are blocked. Allow them in your device's settings.",
+    calendar: 'Add to calendar',
+    custom: '{{subject}}',
+    vaccination: '{{subject}} vaccination',
+    qualification: '{{subject}} expires',
+    deleted: 'Reminder deleted',
+    dueOn: 'Remind me on',
+    empty: 'Nothing to remember',
+    emptyHint:
+      'Vaccinations and qualifications show up here by themselves. Add anything else, such as worming.',
+    example: 'Worming',
+    inDays_zero: 'Today',
+    inDays_one: 'Tomorrow',
+    inDays_other: 'In {{count}} days',
+    overdue: 'Overdue',
+    states: { due: 'Due', upcoming: 'Coming up', done: 'Done' },
+    text: 'What',
+    tick: 'Tick off: {{title}}',
+    ticked: 'Ticked off',
+    untick: 'Bring back: {{title}}',
+  },
+};
