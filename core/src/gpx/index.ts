@@ -1,1 +1,3 @@
-export {};
+export * from './gpx';
+export * from './read-gpx';
+export * from './write-gpx';

@@ -1,1 +1,4 @@
-export {};
+export * from './blind';
+export * from './compare';
+export * from './replay';
+export * from './simplify';

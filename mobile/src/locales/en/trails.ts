@@ -1,1 +1,4 @@
-export const trails = {};
+export const trails = {
+  trails: { blind: 'Blind trail', laid: 'Laid {{when}}' },
+  replay: { title: 'Replay', play: 'Play', pause: 'Pause' },
+};

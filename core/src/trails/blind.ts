@@ -1,0 +1,19 @@
+import type { Track } from '../records';
+
+/** A trail that was handed over blind and is still to be worked. Only its start and age may show. */
+export const isHiddenTrail = (track: Pick<Track, 'blind'>) => track.blind === 'hidden';
+
+/** The record as it may be shown or exported: a hidden trail loses all that tells where it leads. */
+export const concealIfHidden = <Body extends Track>(track: Body): Body =>
+  isHiddenTrail(track)
+    ? {
+        ...track,
+        endedAt: null,
+        distanceM: 0,
+        durationS: 0,
+        pointCount: 0,
+        chunkCount: 0,
+        shape: '',
+        waypoints: [],
+      }
+    : track;

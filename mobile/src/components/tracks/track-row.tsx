@@ -1,0 +1,49 @@
+import { isHiddenTrail, type Track } from '@bringsel/core';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { SyncState } from '../../lib/db/reader';
+import { joinParts } from '../../lib/format';
+import { useFormat } from '../../lib/use-format';
+import { useDogNameOf } from '../dogs/use-dogs';
+import { SyncTag } from '../sync/sync-tag';
+import { Inline, Row, Tag, type RowProps } from '../ui';
+import { TrackThumbnail } from './track-thumbnail';
+
+type Props = Pick<RowProps, 'onPress' | 'role' | 'checked' | 'action' | 'trailing'> & {
+  track: Track & { syncState?: SyncState };
+  /** Leaves out the date, for a list that is grouped by it. */
+  underDay?: boolean;
+};
+
+/** Opens the track, unless `onPress` says otherwise. Of a blind trail it shows only the age. */
+export function TrackRow({ track, underDay, ...row }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dogName = useDogNameOf()(track.dogId);
+  const { id, role, date, syncState = 'synced' } = track;
+  const recording = track.status === 'recording';
+
+  const who = joinParts((role !== 'dog' || !dogName) && t(`trackRoles.${role}`), dogName);
+  const lines = isHiddenTrail(track)
+    ? [t('trails.blind'), track.startedAt && t('trails.laid', { when: format.fromNow(track.startedAt) })]
+    : [
+        joinParts(who, underDay ? format.time(date) : format.dateAndTime(date)),
+        joinParts(format.distance(track.distanceM), track.durationS > 0 && format.duration(track.durationS)),
+      ];
+
+  return (
+    <Row
+      {...row}
+      title={track.name}
+      subtitle={lines.filter(Boolean).join('\n')}
+      leading={<TrackThumbnail track={track} />}
+      onPress={row.onPress ?? (() => router.push(`/tracks/${id}`))}
+    >
+      {(recording || syncState !== 'synced') && (
+        <Inline>
+          {recording ? <Tag tone="signal" label={t('tracks.recording')} /> : <SyncTag state={syncState} />}
+        </Inline>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './pick-gpx';
+export * from './share-gpx';

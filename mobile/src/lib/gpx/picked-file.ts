@@ -1,0 +1,4 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export const openPickedFile = ({ uri }: DocumentPickerAsset): Pick<Blob, 'size' | 'text'> => new File(uri);
