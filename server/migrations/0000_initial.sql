@@ -79,6 +79,21 @@ CREATE TABLE "photos" (
 	"unused_since" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "invitation_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"invitation_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"roles" text[] NOT NULL,
+	"invited_by_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
@@ -192,13 +207,82 @@ CREATE TABLE "sync_tombstones" (
 	CONSTRAINT "sync_tombstones_id_type_pk" PRIMARY KEY("id","type")
 );
 --> statement-breakpoint
+CREATE TABLE "attendances" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"present" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"program_id" uuid NOT NULL,
+	"dog_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"feedback_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"training_record_id" uuid NOT NULL,
+	"handler_id" uuid NOT NULL,
+	"trainer_id" uuid,
+	"text" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "programs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"owner_id" uuid,
+	"org_id" uuid,
+	"name" text NOT NULL,
+	"notes" text NOT NULL,
+	"milestones" jsonb NOT NULL,
+	CONSTRAINT "program_has_one_holder" CHECK (num_nonnulls(owner_id, org_id) = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "reached_milestones" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"milestone_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"trainer_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "session_answers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"attending" boolean NOT NULL,
+	"dog_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"org_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"start" timestamp with time zone NOT NULL,
-	"end" timestamp with time zone NOT NULL
+	"end" timestamp with time zone NOT NULL,
+	"meeting_point" jsonb,
+	"place" text NOT NULL,
+	"participant_ids" uuid[] NOT NULL,
+	"plan_id" uuid,
+	"notes" text NOT NULL,
+	"cancelled" boolean NOT NULL,
+	CONSTRAINT "session_ends_after_start" CHECK ("end" > start)
 );
 --> statement-breakpoint
 CREATE TABLE "tracks" (
@@ -245,6 +329,9 @@ ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_dog_id_dogs_id_fk" F
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_codes" ADD CONSTRAINT "invitation_codes_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_id_users_id_fk" FOREIGN KEY ("invited_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -258,7 +345,23 @@ ALTER TABLE "map_plans" ADD CONSTRAINT "map_plans_org_id_organizations_id_fk" FO
 ALTER TABLE "sync_applied_changes" ADD CONSTRAINT "sync_applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_epochs" ADD CONSTRAINT "sync_epochs_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_feed" ADD CONSTRAINT "sync_feed_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_receipts" ADD CONSTRAINT "feedback_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_training_record_id_training_records_id_fk" FOREIGN KEY ("training_record_id") REFERENCES "public"."training_records"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_handler_id_users_id_fk" FOREIGN KEY ("handler_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_trainer_id_users_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programs" ADD CONSTRAINT "programs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programs" ADD CONSTRAINT "programs_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reached_milestones" ADD CONSTRAINT "reached_milestones_enrollment_id_enrollments_id_fk" FOREIGN KEY ("enrollment_id") REFERENCES "public"."enrollments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reached_milestones" ADD CONSTRAINT "reached_milestones_trainer_id_users_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_answers" ADD CONSTRAINT "session_answers_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_answers" ADD CONSTRAINT "session_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_plan_id_map_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."map_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_partner_track_id_tracks_id_fk" FOREIGN KEY ("partner_track_id") REFERENCES "public"."tracks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,6 +374,9 @@ CREATE INDEX "qualifications_dog_id_index" ON "qualifications" USING btree ("dog
 CREATE INDEX "reminders_user_id_index" ON "reminders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vaccinations_dog_id_index" ON "vaccinations" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "invitation_codes_invitation_id_index" ON "invitation_codes" USING btree ("invitation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_org_id_email_index" ON "invitations" USING btree ("org_id","email");--> statement-breakpoint
+CREATE INDEX "invitations_invited_by_id_index" ON "invitations" USING btree ("invited_by_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_org_id_user_id_index" ON "memberships" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "dogs_owner_user_id_index" ON "dogs" USING btree ("owner_user_id");--> statement-breakpoint
@@ -283,7 +389,25 @@ CREATE INDEX "training_records_track_ids_index" ON "training_records" USING gin 
 CREATE INDEX "map_plans_owner_id_index" ON "map_plans" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "map_plans_org_id_index" ON "map_plans" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_feed_scope_version_index" ON "sync_feed" USING btree ("scope","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendances_session_id_user_id_index" ON "attendances" USING btree ("session_id","user_id");--> statement-breakpoint
+CREATE INDEX "attendances_user_id_index" ON "attendances" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "enrollments_program_id_dog_id_index" ON "enrollments" USING btree ("program_id","dog_id");--> statement-breakpoint
+CREATE INDEX "enrollments_dog_id_index" ON "enrollments" USING btree ("dog_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "feedback_receipts_user_id_feedback_id_index" ON "feedback_receipts" USING btree ("user_id","feedback_id");--> statement-breakpoint
+CREATE INDEX "feedback_org_id_index" ON "feedback" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "feedback_training_record_id_index" ON "feedback" USING btree ("training_record_id");--> statement-breakpoint
+CREATE INDEX "feedback_handler_id_index" ON "feedback" USING btree ("handler_id");--> statement-breakpoint
+CREATE INDEX "feedback_trainer_id_index" ON "feedback" USING btree ("trainer_id");--> statement-breakpoint
+CREATE INDEX "programs_owner_id_index" ON "programs" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "programs_org_id_index" ON "programs" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reached_milestones_enrollment_id_milestone_id_index" ON "reached_milestones" USING btree ("enrollment_id","milestone_id");--> statement-breakpoint
+CREATE INDEX "reached_milestones_trainer_id_index" ON "reached_milestones" USING btree ("trainer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "session_answers_session_id_user_id_index" ON "session_answers" USING btree ("session_id","user_id");--> statement-breakpoint
+CREATE INDEX "session_answers_user_id_index" ON "session_answers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_answers_dog_ids_index" ON "session_answers" USING gin ("dog_ids");--> statement-breakpoint
 CREATE INDEX "sessions_org_id_index" ON "sessions" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "sessions_plan_id_index" ON "sessions" USING btree ("plan_id");--> statement-breakpoint
+CREATE INDEX "sessions_participant_ids_index" ON "sessions" USING gin ("participant_ids");--> statement-breakpoint
 CREATE INDEX "tracks_owner_id_index" ON "tracks" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tracks_dog_id_index" ON "tracks" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "tracks_partner_track_id_index" ON "tracks" USING btree ("partner_track_id");

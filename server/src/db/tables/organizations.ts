@@ -23,3 +23,28 @@ export const membershipTable = pgTable(
   },
   (table) => [uniqueIndex().on(table.orgId, table.userId), index().on(table.userId)],
 );
+
+export const invitationTable = pgTable(
+  'invitations',
+  {
+    ...recordColumns(),
+    orgId: organizationReference().notNull(),
+    email: text().notNull(),
+    roles: text().array().notNull(),
+    invitedById: userReference().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.orgId, table.email), index().on(table.invitedById)],
+);
+
+/** Each attempt to mail an invitation has its own code, since a mail that seemed to fail may have arrived. */
+export const invitationCodes = pgTable(
+  'invitation_codes',
+  {
+    codeHash: text().primaryKey(),
+    invitationId: uuid()
+      .notNull()
+      .references(() => invitationTable.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index().on(table.invitationId)],
+);

@@ -1,0 +1,2 @@
+export { addToCalendar } from './add-to-calendar';
+export type { CalendarEvent } from './calendar-event';
