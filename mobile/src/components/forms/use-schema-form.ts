@@ -1,5 +1,6 @@
 import { Refusal } from '@bringsel/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pickBy } from 'es-toolkit';
 import i18next from 'i18next';
 import {
   useForm,
@@ -60,3 +61,9 @@ export function submitter<Values extends FieldValues, Output>(
   });
   return () => submit();
 }
+
+/** Only what the user changed, so that saving keeps what someone else changed while the form was open. */
+export const editedValues = <Values extends FieldValues, Output extends FieldValues>(
+  form: Form<Values, Output>,
+  values: Output,
+) => pickBy(values, (value, name) => !isEqual(value, form.formState.defaultValues?.[name as string]));

@@ -55,6 +55,7 @@ export const dogRecord: typeof English.dogRecord = {
   goals: {
     title: 'Ziele',
     add: 'Ziel anlegen',
+    edit: 'Ziel bearbeiten',
     by: 'Bis {{date}}',
     deleted: 'Ziel gelöscht',
     empty: 'Noch keine Ziele',
@@ -71,6 +72,7 @@ export const dogRecord: typeof English.dogRecord = {
     hours: 'Stunden',
     hoursPerMonth: 'Stunden pro Monat',
     latestScore: 'Letzte Bewertung: {{score}}',
+    more: 'Alle Diagramme',
     noScores: 'Gib einem Training Punkte, dann beginnt hier die Kurve.',
     scores: 'Bewertungen',
     successByDifficulty: 'Erfolg nach Schwierigkeit',

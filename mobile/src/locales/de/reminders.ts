@@ -3,6 +3,14 @@ import type * as English from '../en/reminders';
 export const reminders: typeof English.reminders = {
   reminders: {
     add: 'Erinnerung anlegen',
+    all: 'Alle Erinnerungen',
+    endsBy: {
+      qualifications: 'Gültig bis {{date}}. Trage die Verlängerung ein, dann endet diese Erinnerung.',
+      vaccinations: 'Eingetragen ist der {{date}}. Trage die Auffrischung ein, dann endet diese Erinnerung.',
+    },
+    noneDue: 'Nichts ist fällig',
+    noneDueHint: 'Sieh nach, was ansteht, oder lege etwas an.',
+    open: { qualifications: 'Qualifikationen öffnen', vaccinations: 'Impfungen öffnen' },
     allow: 'Mitteilungen erlauben',
     allowHint: 'Bringsel kann dir Bescheid geben, wenn eine Erinnerung ansteht.',
     blocked: 'Mitteilungen sind blockiert. Erlaube sie in den Einstellungen deines Geräts.',

@@ -27,6 +27,7 @@ export const training: typeof English.training = {
     linkTracks: 'Tracks verknüpfen',
     linked: 'Zum Training hinzugefügt',
     log: 'Training eintragen',
+    logFirst: 'Erstes Training eintragen',
     logNew: 'Neues Training eintragen',
     needsDog: 'Ein Training gehört zu einem Hund. Lege deinen an, dann öffnet sich dieses Formular.',
     nextFocus: 'Als Nächstes üben',

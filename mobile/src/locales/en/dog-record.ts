@@ -53,6 +53,7 @@ export const dogRecord = {
   goals: {
     title: 'Goals',
     add: 'Add goal',
+    edit: 'Edit goal',
     by: 'By {{date}}',
     deleted: 'Goal deleted',
     empty: 'No goals yet',
@@ -69,6 +70,7 @@ export const dogRecord = {
     hours: 'Hours',
     hoursPerMonth: 'Hours per month',
     latestScore: 'Latest score: {{score}}',
+    more: 'All charts',
     noScores: 'Give a training a score, and the chart starts here.',
     scores: 'Scores',
     successByDifficulty: 'Success by difficulty',

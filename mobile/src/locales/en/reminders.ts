@@ -1,6 +1,14 @@
 export const reminders = {
   reminders: {
     add: 'Add reminder',
+    all: 'All reminders',
+    endsBy: {
+      qualifications: 'It is valid until {{date}}. Enter the renewal, and this reminder ends.',
+      vaccinations: 'The date on record is {{date}}. Enter the booster, and this reminder ends.',
+    },
+    noneDue: 'Nothing is due',
+    noneDueHint: 'See what is coming up, or add your own.',
+    open: { qualifications: 'Open qualifications', vaccinations: 'Open vaccinations' },
     allow: 'Allow notifications',
     allowHint: 'Bringsel can tell you when a reminder comes up.',
     blocked: "Notifications are blocked. Allow them in your device's settings.",

@@ -25,6 +25,7 @@ export const training = {
     linkTracks: 'Link tracks',
     linked: 'Added to the training',
     log: 'Log training',
+    logFirst: 'Log the first training',
     logNew: 'Log a new training',
     needsDog: 'Training belongs to a dog. Add yours, and this form opens.',
     nextFocus: 'Work on next',
