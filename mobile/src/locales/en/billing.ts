@@ -1,1 +1,80 @@
-export const billing = {};
+export const billing = {
+  billing: {
+    title: 'Bringsel Premium',
+    premium: 'Premium',
+    free: 'Free',
+    features: {
+      patternEditor: {
+        name: 'Search pattern editor',
+        needed: 'Search patterns need Premium',
+        benefit: 'Lay parallel lines or a grid over an area, at any direction and spacing.',
+      },
+      trailCompare: {
+        name: 'Trail compare',
+        needed: 'Comparing trails needs Premium',
+        benefit: "See how closely your dog followed the runner's trail, and where it left it.",
+      },
+      trackerInput: {
+        name: 'External GPS trackers',
+        needed: 'GPS trackers need Premium',
+        benefit: "Record your dog's own path from the tracker on its harness.",
+      },
+      offlineMaps: {
+        name: 'More than one offline map',
+        needed: 'More offline maps need Premium',
+        benefit: 'One area is free. With Premium, all your search grounds are on the device.',
+      },
+      gpxExport: {
+        name: 'GPX export',
+        needed: 'GPX export needs Premium',
+        benefit: 'Take tracks and plans to handhelds and other mapping tools.',
+      },
+    },
+    plans: {
+      yearly: { name: 'Yearly', period: 'per year' },
+      monthly: { name: 'Monthly', period: 'per month' },
+    },
+    status: {
+      automatic: 'Renews on {{date}}',
+      overdue: 'Payment due by {{date}}',
+      none: 'Runs until {{date}}',
+    },
+    manageIn: { apple: 'Manage in the App Store', google: 'Manage in Google Play' },
+    active: 'You have Premium',
+    afterExpiry: 'When Premium ends, everything you made stays, and a running recording goes on.',
+    alsoIncluded: 'Also in Premium',
+    fromOperator: 'Ask whoever runs your server',
+    fromOperatorHint:
+      'This server sells no subscriptions. Its operator can grant Premium to {{email}}, and it unlocks here by itself.',
+    granted: 'Granted by whoever runs your server',
+    included: 'In Premium',
+    noPrices: 'The prices could not be loaded',
+    onFreeTier: 'You are on the free tier',
+    onPhone: 'Subscribe on your phone',
+    onPhoneHint:
+      'Sign in to the Bringsel app as {{email}} and open Settings, then Subscription. Premium then unlocks here by itself.',
+    overdue: 'The store could not take your payment. Update your payment method there to keep Premium.',
+    plan: 'Plan',
+    privacy: 'Privacy policy',
+    restore: 'Restore purchase',
+    smallPrint: 'Paid through your store account. It renews by itself until you cancel it there.',
+    staysFree: 'Recording, dogs, training and missions stay free.',
+    subscribe: 'Subscribe',
+    subscription: 'Subscription',
+    terms: 'Terms of use',
+    unlocked: 'Premium is unlocked.',
+  },
+  errors: {
+    no_subscription: 'No running subscription was found for this account.',
+    premium_required: 'This needs Premium. You find it in Settings, under Subscription.',
+    purchase_already_owned: 'Your store account already has this subscription. Choose Restore purchase.',
+    purchase_cancelled: 'The purchase was cancelled. You have not been charged.',
+    purchase_of_other_account:
+      'This subscription belongs to another Bringsel account. Sign in with that one to use it.',
+    purchase_pending: 'The store is waiting for the payment. Premium unlocks once it has gone through.',
+    purchase_refused: 'The store refused the purchase. Check your payment method there and try again.',
+    receipt_invalid: 'The store does not confirm this purchase.',
+    store_not_set_up: 'This server takes no purchases from this store. Ask whoever runs it.',
+    store_unavailable: 'The store cannot be reached. Try again later; a purchase that you made is not lost.',
+  },
+};

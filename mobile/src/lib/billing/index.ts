@@ -1,0 +1,3 @@
+export { isPremium } from './entitlement';
+export { requirePremium } from './gate';
+export { usePremium } from './hooks';
