@@ -24,8 +24,12 @@ export function assertGpxSize(bytes: number) {
 export type ReadGpxOptions = { onProgress?(share: number): void; signal?: AbortSignal };
 
 /** Reads GPX 1.0 and 1.1. It pauses now and then, so that the screen stays alive during a large file. */
-export async function readGpx(xml: string, { onProgress, signal }: ReadGpxOptions = {}): Promise<Gpx> {
+export async function readGpx(
+  xml: string | Uint8Array,
+  { onProgress, signal }: ReadGpxOptions = {},
+): Promise<Gpx> {
   assertGpxSize(xml.length);
+  const decoder = new TextDecoder();
   const collector = new GpxCollector();
   const parser = parserFor(collector);
 
@@ -36,7 +40,8 @@ export async function readGpx(xml: string, { onProgress, signal }: ReadGpxOption
       await delay(0, { signal });
       pausedAt = Date.now();
     }
-    parser.write(xml.slice(offset, offset + SLICE_LENGTH));
+    const slice = xml.slice(offset, offset + SLICE_LENGTH);
+    parser.write(typeof slice === 'string' ? slice : decoder.decode(slice, { stream: true }));
   }
   parser.end();
 

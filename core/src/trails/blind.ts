@@ -1,5 +1,7 @@
 import type { Track } from '../records';
 
+type Blinded = Pick<Track, 'blind' | 'revealedAt'>;
+
 /** A trail that was handed over blind and is still to be worked. Only its start and age may show. */
 export const isHiddenTrail = (track: Pick<Track, 'blind'>) => track.blind === 'hidden';
 
@@ -17,3 +19,9 @@ export const concealIfHidden = <Body extends Track>(track: Body): Body =>
         waypoints: [],
       }
     : track;
+
+const stageOf = ({ blind }: Blinded) => [null, 'hidden', 'worked', 'revealedEarly'].indexOf(blind);
+
+/** What was seen stays seen, even if an edit from a device that did not know of it wins. */
+export const keepReveal = <Body extends Blinded>(winner: Body, loser: Blinded): Body =>
+  stageOf(loser) > stageOf(winner) ? { ...winner, blind: loser.blind, revealedAt: loser.revealedAt } : winner;

@@ -1,7 +1,7 @@
 import { haversineM, type Segments } from '../geo';
-import { Refusal } from '../refusal';
 import { LineIndex } from './line-index';
 import { pointBetween } from './point-between';
+import { filledSegments } from './usable-segments';
 
 /** A dog this near the trail counts as on it. */
 export const ON_TRAIL_M = 20;
@@ -26,11 +26,7 @@ export type TrailComparison = {
 
 /** A dog point's deviation is its distance to the nearest leg of the runner's trail. Pauses are no legs. */
 export function compareTrails(runner: Segments, dog: Segments): TrailComparison {
-  const trail = runner.filter((segment) => segment.length > 0);
-  const worked = dog.filter((segment) => segment.length > 0);
-  if (trail.length === 0 || worked.length === 0) {
-    throw new Refusal('track_without_points', 'A track without points cannot be compared.');
-  }
+  const [trail, worked] = [filledSegments(runner), filledSegments(dog)];
 
   const index = new LineIndex(trail);
   const deviationsM = new Float64Array(worked.reduce((count, segment) => count + segment.length, 0));

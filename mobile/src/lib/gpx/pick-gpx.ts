@@ -13,5 +13,6 @@ export async function pickGpx(options: ReadGpxOptions = {}): Promise<PickedGpx |
   const file = openPickedFile(picked);
   assertGpxSize(file.size);
   options.onProgress?.(0);
-  return { ...(await readGpx(await file.text(), options)), name: picked.name.replace(/(\.gpx)?\.\w+$/i, '') };
+  const gpx = await readGpx(new Uint8Array(await file.arrayBuffer()), options);
+  return { ...gpx, name: picked.name.replace(/(\.gpx)?\.\w+$/i, '') };
 }

@@ -1,4 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-export const openPickedFile = ({ uri }: DocumentPickerAsset): Pick<Blob, 'size' | 'text'> => new File(uri);
+export const openPickedFile = ({ uri }: DocumentPickerAsset): Pick<Blob, 'size' | 'arrayBuffer'> =>
+  new File(uri);
