@@ -1,3 +1,9 @@
 import type * as English from '../en/maps';
 
-export const maps: typeof English.maps = {};
+export const maps: typeof English.maps = {
+  maps: {
+    map: 'Karte',
+    legend: 'Legende',
+    roles: { dog: 'Hund', runner: 'Spurleger', handler: 'Hundeführer', drone: 'Drohne' },
+  },
+};

@@ -1,1 +1,7 @@
-export const maps = {};
+export const maps = {
+  maps: {
+    map: 'Map',
+    legend: 'Legend',
+    roles: { dog: 'Dog', runner: 'Runner', handler: 'Handler', drone: 'Drone' },
+  },
+};

@@ -1,0 +1,27 @@
+/** Metres east and north of the ground's centre. */
+export type Spot = [east: number, north: number];
+
+/** Reads "0,0 10,20", as in SVG. */
+export const spots = (text: string) => text.split(' ').map((pair) => pair.split(',').map(Number) as Spot);
+
+/** A Catmull-Rom spline through the spots. */
+export function curve(through: Spot[], { closed = false, stepM = 15 } = {}): Spot[] {
+  const count = through.length;
+  const at = (index: number) =>
+    through[closed ? (index + count) % count : Math.max(0, Math.min(count - 1, index))]!;
+  const line: Spot[] = [];
+  for (let index = 0; index < (closed ? count : count - 1); index++) {
+    const [a, b, c, d] = [at(index - 1), at(index), at(index + 1), at(index + 2)];
+    const steps = Math.ceil(Math.hypot(c[0] - b[0], c[1] - b[1]) / stepM);
+    for (let step = 0; step < steps; step++) {
+      const t = step / steps;
+      const along = (axis: 0 | 1) =>
+        b[axis] +
+        0.5 * t * (c[axis] - a[axis]) +
+        0.5 * t ** 2 * (2 * a[axis] - 5 * b[axis] + 4 * c[axis] - d[axis]) +
+        0.5 * t ** 3 * (3 * b[axis] - a[axis] - 3 * c[axis] + d[axis]);
+      line.push([along(0), along(1)]);
+    }
+  }
+  return [...line, at(closed ? 0 : count - 1)];
+}

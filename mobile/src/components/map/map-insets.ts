@@ -1,0 +1,5 @@
+import type { MapInsets } from '@bringsel/core';
+import { createContext } from 'react';
+
+/** How far panels and bars reach over the map. */
+export const MapInsetsContext = createContext<MapInsets>({ top: 0, right: 0, bottom: 0, left: 0 });

@@ -1,0 +1,136 @@
+import { positionAtPixel, type LatLon, type Pixel } from '@bringsel/core';
+import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useBaseMap } from '../../lib/maps/use-base-map';
+import { space, themedStyles } from '../../theme';
+import { DragSurface } from './drag-surface';
+import MapCanvas from './map-canvas';
+import { MapInsetsContext } from './map-insets';
+import { MarkerGrips } from './marker-grips';
+import type * as Map from './types';
+import { useCamera } from './use-camera';
+
+const NONE = [] as const;
+
+export type MapViewProps = {
+  ref?: Ref<Map.MapHandle>;
+  /** The accessible name. */
+  label?: string;
+  /**
+   * The camera follows `view`, or else `fit`, until the user touches the map or the handle moves it.
+   * With neither, it opens where the user last looked.
+   */
+  view?: Map.MapViewpoint | null;
+  fit?: Map.MapExtent | null;
+  /** Drawn in this order, the last on top. */
+  overlays?: readonly Map.MapOverlay[];
+  markers?: readonly Map.MapMarker[];
+  /** False makes a picture that lets touches through. */
+  interactive?: boolean;
+  /** Compass, my position, zoom and the choice of base map. On wherever the map is interactive. */
+  controls?: boolean;
+  /** A crosshair, and its coordinate with Copy. */
+  showsCenter?: boolean;
+  /** A plan's own base map. Empty for the user's choice. */
+  sourceId?: string;
+  onSourceChange?(sourceId: string): void;
+  onPress?(at: LatLon, hit: Map.MapHit | null): void;
+  /** A right click in a browser. */
+  onLongPress?(at: LatLon): void;
+  /** While this is set, a drag draws instead of panning. */
+  onDraw?(from: LatLon, to: LatLon, phase: Map.DragPhase): void;
+  /** After each move has ended. */
+  onViewChange?(view: Map.MapViewState): void;
+  /** It fills its parent unless this gives it a height. */
+  style?: StyleProp<ViewStyle>;
+  /** Floats in the upper left corner, like a legend. */
+  children?: ReactNode;
+};
+
+export function MapView({
+  ref,
+  overlays = NONE,
+  markers = NONE,
+  interactive = true,
+  ...props
+}: MapViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = use(MapInsetsContext);
+  const canvas = useRef<Map.CanvasHandle>(null);
+  const onOpened = useRef(() => {});
+  const [opened] = useState(() => new Promise<void>((resolve) => (onOpened.current = resolve)));
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const camera = useCamera(canvas, { ...props, frame, insets });
+  const base = useBaseMap(props.sourceId);
+  const positionAt = (pixel: Pixel) => positionAtPixel(camera.store.getState().live, pixel);
+
+  useImperativeHandle(ref, () => ({
+    flyTo: (center, zoom) => camera.change({ center, zoom }),
+    fit: camera.fit,
+    async snapshot() {
+      await opened;
+      return { uri: await canvas.current!.snapshot(), credit: base.credit };
+    },
+  }));
+
+  function press(at: LatLon, hit: Map.MapHit | null) {
+    camera.release();
+    props.onPress?.(at, hit);
+  }
+
+  return (
+    <View
+      style={[
+        styles.map,
+        !StyleSheet.flatten(props.style)?.height && styles.filling,
+        !interactive && styles.picture,
+        props.style,
+      ]}
+      // A screen that is hidden behind another reports no size, and keeps its camera.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setFrame({ width: layout.width, height: layout.height })
+      }
+    >
+      {frame.height > 0 && (
+        <MapCanvas
+          ref={canvas}
+          label={props.label ?? t('maps.map')}
+          baseStyle={base.style}
+          initialCamera={camera.current({ frame, insets })}
+          interactive={interactive}
+          overlays={overlays}
+          markers={markers}
+          onReady={() => {
+            camera.onReady();
+            onOpened.current();
+          }}
+          onMove={camera.onMove}
+          onPress={press}
+          onLongPress={(at) => props.onLongPress?.(at)}
+        />
+      )}
+      {props.onDraw && (
+        <DragSurface
+          style={styles.drawing}
+          onTap={(pixel) => press(positionAt(pixel), null)}
+          onDrag={(from, by, phase) => {
+            camera.release();
+            props.onDraw?.(positionAt(from), positionAt({ x: from.x + by.x, y: from.y + by.y }), phase);
+          }}
+        />
+      )}
+      <MarkerGrips markers={markers} camera={camera.store} />
+      <View style={[styles.uncovered, insets]}>{props.children}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  map: { overflow: 'hidden', backgroundColor: color.tint },
+  filling: { flex: 1 },
+  picture: { pointerEvents: 'none' },
+  drawing: { position: 'absolute', inset: 0, touchAction: 'none', userSelect: 'none' },
+  uncovered: { position: 'absolute', padding: space.md, alignItems: 'flex-start', pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,1 @@
+export const MAP_FONTS = { regular: 'noto-regular', bold: 'noto-semibold', italic: 'noto-italic' } as const;
