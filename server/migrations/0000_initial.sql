@@ -296,6 +296,23 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "session_ends_after_start" CHECK ("end" > start)
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_tracks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"deleted_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "track_chunks" (
+	"track_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	"points_so_far" integer NOT NULL,
+	"first_at" timestamp with time zone,
+	"last_at" timestamp with time zone,
+	CONSTRAINT "track_chunks_track_id_seq_pk" PRIMARY KEY("track_id","seq")
+);
+--> statement-breakpoint
 CREATE TABLE "tracks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
@@ -306,6 +323,8 @@ CREATE TABLE "tracks" (
 	"source" text NOT NULL,
 	"date" timestamp with time zone NOT NULL,
 	"partner_track_id" uuid,
+	"tracker_id" uuid,
+	"tracker_windows" jsonb NOT NULL,
 	"blind" text,
 	"revealed_at" timestamp with time zone,
 	"received_from" text,
@@ -374,6 +393,8 @@ ALTER TABLE "session_answers" ADD CONSTRAINT "session_answers_session_id_session
 ALTER TABLE "session_answers" ADD CONSTRAINT "session_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_plan_id_map_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."map_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_tracks" ADD CONSTRAINT "deleted_tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "track_chunks" ADD CONSTRAINT "track_chunks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_partner_track_id_tracks_id_fk" FOREIGN KEY ("partner_track_id") REFERENCES "public"."tracks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -421,6 +442,9 @@ CREATE INDEX "session_answers_dog_ids_index" ON "session_answers" USING gin ("do
 CREATE INDEX "sessions_org_id_index" ON "sessions" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sessions_plan_id_index" ON "sessions" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "sessions_participant_ids_index" ON "sessions" USING gin ("participant_ids");--> statement-breakpoint
+CREATE INDEX "deleted_tracks_owner_id_index" ON "deleted_tracks" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "track_chunks_owner_id_index" ON "track_chunks" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tracks_owner_id_index" ON "tracks" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tracks_dog_id_index" ON "tracks" USING btree ("dog_id");--> statement-breakpoint
-CREATE INDEX "tracks_partner_track_id_index" ON "tracks" USING btree ("partner_track_id");
+CREATE INDEX "tracks_partner_track_id_index" ON "tracks" USING btree ("partner_track_id");--> statement-breakpoint
+CREATE INDEX "tracks_tracker_id_index" ON "tracks" USING btree ("tracker_id");

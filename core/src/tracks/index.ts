@@ -1,1 +1,4 @@
-export {};
+export * from './chunk-codec';
+export * from './chunk-packs';
+export * from './figures';
+export * from './shape';

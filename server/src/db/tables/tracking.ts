@@ -1,5 +1,7 @@
 import {
+  customType,
   doublePrecision,
+  primaryKey,
   index,
   integer,
   jsonb,
@@ -10,7 +12,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from '../columns';
 import { dogTable } from './personal';
-import { userReference } from './users';
+import { owningUser, userReference } from './users';
+
+export const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
 export const trackTable = pgTable(
   'tracks',
@@ -23,6 +27,8 @@ export const trackTable = pgTable(
     source: text().notNull(),
     date: instant().notNull(),
     partnerTrackId: uuid().references((): AnyPgColumn => trackTable.id),
+    trackerId: uuid(),
+    trackerWindows: jsonb().notNull(),
     blind: text(),
     revealedAt: instant(),
     receivedFrom: text(),
@@ -37,5 +43,32 @@ export const trackTable = pgTable(
     shape: text().notNull(),
     waypoints: jsonb().notNull(),
   },
-  (table) => [index().on(table.ownerId), index().on(table.dogId), index().on(table.partnerTrackId)],
+  (table) => [
+    index().on(table.ownerId),
+    index().on(table.dogId),
+    index().on(table.partnerTrackId),
+    index().on(table.trackerId),
+  ],
+);
+
+/** Chunks outlive a deleted track for a while, so they refer to its owner and not to its row. */
+export const trackChunks = pgTable(
+  'track_chunks',
+  {
+    trackId: uuid().notNull(),
+    seq: integer().notNull(),
+    ownerId: owningUser(),
+    bytes: bytes().notNull(),
+    /** The points in this chunk and all before it. */
+    pointsSoFar: integer().notNull(),
+    firstAt: instant(),
+    lastAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.trackId, table.seq] }), index().on(table.ownerId)],
+);
+
+export const deletedTracks = pgTable(
+  'deleted_tracks',
+  { id: uuid().primaryKey(), ownerId: owningUser(), deletedAt: instant().notNull() },
+  (table) => [index().on(table.ownerId)],
 );

@@ -1,0 +1,3 @@
+export { loadSegments, saveTrack } from './points';
+export { fetchChunks } from './transfer';
+export { useTrackSegments } from './use-track-segments';
