@@ -29,6 +29,57 @@ CREATE TABLE "tokens" (
 	CONSTRAINT "tokens_hash_unique" UNIQUE("hash")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"via" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alert_responses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"answer" text NOT NULL,
+	"eta_min" integer,
+	"answered_at" timestamp with time zone NOT NULL,
+	"dog_id" uuid,
+	"dog_name" text NOT NULL,
+	"entered_by_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"raised_by_id" uuid,
+	"title" text NOT NULL,
+	"search_type" text NOT NULL,
+	"briefing" text NOT NULL,
+	"meeting_point" jsonb,
+	"exercise" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"stood_down_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "answer_links" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pagers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	CONSTRAINT "pagers_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"source" text NOT NULL,
 	"reference" text NOT NULL,
@@ -181,6 +232,69 @@ CREATE TABLE "map_plans" (
 	"points" jsonb NOT NULL,
 	"lines" jsonb NOT NULL,
 	"patterns" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "availabilities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"state" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "duty_signups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "duty_slots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"needed" integer NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	CONSTRAINT "duty_ends_after_start" CHECK ("end" > start)
+);
+--> statement-breakpoint
+CREATE TABLE "equipment" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"notes" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"from" timestamp with time zone NOT NULL,
+	"to" timestamp with time zone NOT NULL,
+	"first_day" date,
+	"last_day" date,
+	"purpose" text NOT NULL,
+	CONSTRAINT "reservation_ends_after_start" CHECK ("to" > "from")
+);
+--> statement-breakpoint
+CREATE TABLE "time_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"hours" double precision NOT NULL,
+	"category" text NOT NULL,
+	"notes" text NOT NULL,
+	"source_id" uuid,
+	CONSTRAINT "hours_fit_a_day" CHECK (hours > 0 and hours <= 24)
 );
 --> statement-breakpoint
 CREATE TABLE "sync_applied_changes" (
@@ -353,6 +467,17 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_receipts" ADD CONSTRAINT "alert_receipts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_receipts" ADD CONSTRAINT "alert_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_responses" ADD CONSTRAINT "alert_responses_entered_by_id_users_id_fk" FOREIGN KEY ("entered_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_raised_by_id_users_id_fk" FOREIGN KEY ("raised_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_links" ADD CONSTRAINT "answer_links_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_links" ADD CONSTRAINT "answer_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pagers" ADD CONSTRAINT "pagers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -373,6 +498,16 @@ ALTER TABLE "training_records" ADD CONSTRAINT "training_records_session_id_sessi
 ALTER TABLE "training_records" ADD CONSTRAINT "training_records_assessor_id_users_id_fk" FOREIGN KEY ("assessor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "map_plans" ADD CONSTRAINT "map_plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "map_plans" ADD CONSTRAINT "map_plans_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "duty_signups" ADD CONSTRAINT "duty_signups_slot_id_duty_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."duty_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "duty_signups" ADD CONSTRAINT "duty_signups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "duty_slots" ADD CONSTRAINT "duty_slots_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_equipment_id_equipment_id_fk" FOREIGN KEY ("equipment_id") REFERENCES "public"."equipment"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_applied_changes" ADD CONSTRAINT "sync_applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_epochs" ADD CONSTRAINT "sync_epochs_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_feed" ADD CONSTRAINT "sync_feed_scope_sync_scopes_id_fk" FOREIGN KEY ("scope") REFERENCES "public"."sync_scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -401,6 +536,14 @@ ALTER TABLE "tracks" ADD CONSTRAINT "tracks_partner_track_id_tracks_id_fk" FOREI
 CREATE INDEX "accounts_email_index" ON "accounts" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_one_holder_per_email" ON "accounts" USING btree ("email") WHERE not displaced;--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_receipts_alert_id_user_id_via_index" ON "alert_receipts" USING btree ("alert_id","user_id","via");--> statement-breakpoint
+CREATE INDEX "alert_receipts_user_id_index" ON "alert_receipts" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_responses_alert_id_user_id_index" ON "alert_responses" USING btree ("alert_id","user_id");--> statement-breakpoint
+CREATE INDEX "alert_responses_user_id_index" ON "alert_responses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_responses_dog_id_index" ON "alert_responses" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "alerts_org_id_index" ON "alerts" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "alerts_raised_by_id_index" ON "alerts" USING btree ("raised_by_id");--> statement-breakpoint
+CREATE INDEX "answer_links_alert_id_index" ON "answer_links" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "goals_dog_id_index" ON "goals" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "qualifications_owner_id_index" ON "qualifications" USING btree ("owner_id");--> statement-breakpoint
@@ -422,6 +565,16 @@ CREATE INDEX "training_records_assessor_id_index" ON "training_records" USING bt
 CREATE INDEX "training_records_track_ids_index" ON "training_records" USING gin ("track_ids");--> statement-breakpoint
 CREATE INDEX "map_plans_owner_id_index" ON "map_plans" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "map_plans_org_id_index" ON "map_plans" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "availabilities_org_id_date_user_id_index" ON "availabilities" USING btree ("org_id","date","user_id");--> statement-breakpoint
+CREATE INDEX "availabilities_user_id_index" ON "availabilities" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "duty_signups_slot_id_user_id_index" ON "duty_signups" USING btree ("slot_id","user_id");--> statement-breakpoint
+CREATE INDEX "duty_signups_user_id_index" ON "duty_signups" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "duty_slots_org_id_end_index" ON "duty_slots" USING btree ("org_id","end");--> statement-breakpoint
+CREATE INDEX "equipment_org_id_index" ON "equipment" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "reservations_equipment_id_to_index" ON "reservations" USING btree ("equipment_id","to");--> statement-breakpoint
+CREATE INDEX "reservations_user_id_index" ON "reservations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "time_entries_org_id_index" ON "time_entries" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "time_entries_user_id_date_index" ON "time_entries" USING btree ("user_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_feed_scope_version_index" ON "sync_feed" USING btree ("scope","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_session_id_user_id_index" ON "attendances" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "attendances_user_id_index" ON "attendances" USING btree ("user_id");--> statement-breakpoint

@@ -1,1 +1,13 @@
-export const rosterRecords = {};
+import { availability } from './availability';
+import { dutySignup, dutySlot } from './duty';
+import { equipment } from './equipment';
+import { reservation } from './reservation';
+import { timeEntry } from './time-entry';
+
+export * from './availability';
+export * from './duty';
+export * from './equipment';
+export * from './reservation';
+export * from './time-entry';
+
+export const rosterRecords = { availability, dutySlot, dutySignup, timeEntry, equipment, reservation };

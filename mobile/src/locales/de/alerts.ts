@@ -1,3 +1,10 @@
 import type * as English from '../en/alerts';
 
-export const alerts: typeof English.alerts = {};
+export const alerts: typeof English.alerts = {
+  recordTypes: {
+    alert: 'Alarm',
+    alertResponse: 'Rückmeldung zum Alarm',
+    alertReceipt: 'Empfangsbestätigung',
+    pager: 'Pager-Adresse',
+  },
+};

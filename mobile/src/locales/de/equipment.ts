@@ -1,3 +1,5 @@
 import type * as English from '../en/equipment';
 
-export const equipment: typeof English.equipment = {};
+export const equipment: typeof English.equipment = {
+  recordTypes: { equipment: 'Ausrüstung', reservation: 'Reservierung' },
+};

@@ -1,1 +1,1 @@
-export const equipment = {};
+export const equipment = { recordTypes: { equipment: 'Equipment', reservation: 'Reservation' } };

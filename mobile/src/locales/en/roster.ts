@@ -1,1 +1,3 @@
-export const roster = {};
+export const roster = {
+  recordTypes: { availability: 'Availability', dutySlot: 'Duty', dutySignup: 'Duty sign-up' },
+};

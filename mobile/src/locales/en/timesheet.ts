@@ -1,1 +1,1 @@
-export const timesheet = {};
+export const timesheet = { recordTypes: { timeEntry: 'Hours' } };
