@@ -141,6 +141,141 @@ CREATE TABLE "photos" (
 	"unused_since" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "assignment_statuses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "assignment_statuses_assignmentId_unique" UNIQUE("assignment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"search_type" text NOT NULL,
+	"area_polygon" jsonb,
+	"pattern" jsonb,
+	"member_ids" uuid[] NOT NULL,
+	"helper_names" text[] NOT NULL,
+	"dog_id" uuid,
+	"call_sign" text NOT NULL,
+	"notes" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"user_id" uuid,
+	"helper_name" text,
+	"shift" integer NOT NULL,
+	"in_at" timestamp with time zone NOT NULL,
+	"out_at" timestamp with time zone,
+	"late" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kept_track_parts" (
+	"mission_track_id" uuid PRIMARY KEY NOT NULL,
+	"points" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mission_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"author_id" uuid,
+	"t" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"change" text,
+	"text" text NOT NULL,
+	"subject_id" uuid,
+	"subject_name" text,
+	"assignment_id" uuid,
+	"lat" double precision,
+	"lon" double precision,
+	"wind_from_deg" integer,
+	"photo_url" text,
+	"corrects_id" uuid,
+	"late" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mission_sweeps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"sweep_width_m" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "missions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"org_id" uuid NOT NULL,
+	"alert_id" uuid,
+	"title" text NOT NULL,
+	"search_type" text NOT NULL,
+	"exercise" boolean NOT NULL,
+	"status" text NOT NULL,
+	"commander_id" uuid,
+	"briefing" text NOT NULL,
+	"missing_person" text NOT NULL,
+	"photo_url" text,
+	"last_known_point" jsonb,
+	"meeting_point" jsonb,
+	"hazards" jsonb NOT NULL,
+	"silence_min" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"started_at" timestamp with time zone,
+	"closed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "mission_tracks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"assignment_id" uuid,
+	"track_id" uuid,
+	"owner_id" uuid,
+	"dog_id" uuid,
+	"role" text NOT NULL,
+	"origin" text NOT NULL,
+	"from" timestamp with time zone,
+	"until" timestamp with time zone,
+	"late" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "position_sharings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"since" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "review_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"mission_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trail_pages" (
+	"mission_id" uuid NOT NULL,
+	"carrier" text NOT NULL,
+	"page" integer NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"dog_id" uuid,
+	"fixes" "bytea" NOT NULL,
+	"written_by" bigint NOT NULL,
+	CONSTRAINT "trail_pages_mission_id_carrier_page_pk" PRIMARY KEY("mission_id","carrier","page")
+);
+--> statement-breakpoint
 CREATE TABLE "invitation_codes" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"invitation_id" uuid NOT NULL
@@ -485,6 +620,32 @@ ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_dog_id_dogs_id_fk" F
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignment_statuses" ADD CONSTRAINT "assignment_statuses_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignment_statuses" ADD CONSTRAINT "assignment_statuses_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_track_parts" ADD CONSTRAINT "kept_track_parts_mission_track_id_mission_tracks_id_fk" FOREIGN KEY ("mission_track_id") REFERENCES "public"."mission_tracks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_corrects_id_mission_events_id_fk" FOREIGN KEY ("corrects_id") REFERENCES "public"."mission_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_sweeps" ADD CONSTRAINT "mission_sweeps_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missions" ADD CONSTRAINT "missions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missions" ADD CONSTRAINT "missions_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missions" ADD CONSTRAINT "missions_commander_id_users_id_fk" FOREIGN KEY ("commander_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_tracks" ADD CONSTRAINT "mission_tracks_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_tracks" ADD CONSTRAINT "mission_tracks_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_tracks" ADD CONSTRAINT "mission_tracks_track_id_tracks_id_fk" FOREIGN KEY ("track_id") REFERENCES "public"."tracks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_tracks" ADD CONSTRAINT "mission_tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_tracks" ADD CONSTRAINT "mission_tracks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "position_sharings" ADD CONSTRAINT "position_sharings_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "position_sharings" ADD CONSTRAINT "position_sharings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_notes" ADD CONSTRAINT "review_notes_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_notes" ADD CONSTRAINT "review_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_pages" ADD CONSTRAINT "trail_pages_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_pages" ADD CONSTRAINT "trail_pages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitation_codes" ADD CONSTRAINT "invitation_codes_invitation_id_invitations_id_fk" FOREIGN KEY ("invitation_id") REFERENCES "public"."invitations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_id_users_id_fk" FOREIGN KEY ("invited_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -551,6 +712,30 @@ CREATE INDEX "qualifications_dog_id_index" ON "qualifications" USING btree ("dog
 CREATE INDEX "reminders_user_id_index" ON "reminders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vaccinations_dog_id_index" ON "vaccinations" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "assignment_statuses_mission_id_index" ON "assignment_statuses" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "assignments_mission_id_index" ON "assignments" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "assignments_dog_id_index" ON "assignments" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "assignments_member_ids_index" ON "assignments" USING gin ("member_ids");--> statement-breakpoint
+CREATE INDEX "check_ins_mission_id_index" ON "check_ins" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "check_ins_user_id_index" ON "check_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "mission_events_mission_id_index" ON "mission_events" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "mission_events_author_id_index" ON "mission_events" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "mission_events_subject_id_index" ON "mission_events" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "mission_events_corrects_id_index" ON "mission_events" USING btree ("corrects_id");--> statement-breakpoint
+CREATE INDEX "mission_sweeps_mission_id_index" ON "mission_sweeps" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "missions_org_id_index" ON "missions" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "missions_alert_id_index" ON "missions" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "missions_commander_id_index" ON "missions" USING btree ("commander_id");--> statement-breakpoint
+CREATE INDEX "mission_tracks_mission_id_index" ON "mission_tracks" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "mission_tracks_assignment_id_index" ON "mission_tracks" USING btree ("assignment_id");--> statement-breakpoint
+CREATE INDEX "mission_tracks_track_id_index" ON "mission_tracks" USING btree ("track_id");--> statement-breakpoint
+CREATE INDEX "mission_tracks_owner_id_index" ON "mission_tracks" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "mission_tracks_dog_id_index" ON "mission_tracks" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "position_sharings_mission_id_index" ON "position_sharings" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "position_sharings_user_id_index" ON "position_sharings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "review_notes_mission_id_index" ON "review_notes" USING btree ("mission_id");--> statement-breakpoint
+CREATE INDEX "review_notes_author_id_index" ON "review_notes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "trail_pages_user_id_index" ON "trail_pages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invitation_codes_invitation_id_index" ON "invitation_codes" USING btree ("invitation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_org_id_email_index" ON "invitations" USING btree ("org_id","email");--> statement-breakpoint
 CREATE INDEX "invitations_invited_by_id_index" ON "invitations" USING btree ("invited_by_id");--> statement-breakpoint

@@ -1,3 +1,24 @@
 import type { Feature } from '../context';
+import { followAlerts } from './alert-link';
+import { MissionAudiences } from './audiences';
+import { markLateArrivals } from './late-arrivals';
+import { announceOrders } from './orders';
+import { PositionIntake } from './position-intake';
+import { servePositions } from './position-routes';
+import { serveSharedTracks } from './shared-tracks';
+import { logStatusChanges } from './status-log';
+import { serveWatchers } from './watchers';
 
-export const missions: Feature = () => {};
+export const missions: Feature = (app, context) => {
+  followAlerts(context);
+  logStatusChanges(context);
+  announceOrders(context);
+  markLateArrivals(context);
+  serveSharedTracks(app, context);
+
+  const audiences = new MissionAudiences(context);
+  const intake = new PositionIntake(context);
+  servePositions(app, context, audiences, intake);
+  serveWatchers(context, audiences);
+  app.addHook('onClose', () => intake.drained());
+};

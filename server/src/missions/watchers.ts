@@ -1,0 +1,44 @@
+import { field, notFound, type PositionNews } from '@bringsel/core';
+import { groupBy } from 'es-toolkit';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { sendText, type Connection } from '../realtime/sockets';
+import type { MissionAudiences } from './audiences';
+import { POSITIONS_STORED, TRAILS_FILLED } from './position-intake';
+import type { MissionPosition } from './trail-pages';
+
+/** Positions go only to sockets that show the mission's map, which spares a pocketed phone's battery and data. */
+export function serveWatchers({ sockets, bus, log }: Context, audiences: MissionAudiences) {
+  const watched = new Map<Connection, string | null>();
+
+  sockets.on('mission.watch', z.object({ missionId: field.id().nullable() }), async ({ missionId }, from) => {
+    const { socket, userId } = from;
+    if (!watched.has(from)) socket.once('close', () => watched.delete(from));
+    // Kept even if refused, because every delivery checks again and an answer to the alert may be on its way.
+    watched.set(from, missionId);
+    if (!missionId) return;
+    const audience = await audiences.of(missionId);
+    if (!audience?.members.has(userId)) throw notFound();
+    sendText(socket, JSON.stringify({ event: 'mission.status', data: audience.state }));
+  });
+
+  async function deliver(event: string, data: { missionId: string } | PositionNews) {
+    const watchers = [...watched.keys()].filter((connection) => watched.get(connection) === data.missionId);
+    if (watchers.length === 0) return;
+    try {
+      const audience = await audiences.of(data.missionId);
+      const text = JSON.stringify({ event, data });
+      for (const { userId, socket } of watchers) if (audience?.members.has(userId)) sendText(socket, text);
+    } catch (error) {
+      log.warn({ err: error }, 'positions were not passed on');
+      // They catch up when they reconnect.
+      for (const { socket } of watchers) socket.terminate();
+    }
+  }
+
+  bus.subscribe<MissionPosition[]>(POSITIONS_STORED, (stored) => {
+    for (const [missionId, group] of Object.entries(groupBy(stored, (one) => one.missionId)))
+      void deliver('position', { missionId, positions: group.map(({ position }) => position) });
+  });
+  bus.subscribe<string>(TRAILS_FILLED, (missionId) => void deliver('trail.filled', { missionId }));
+}
