@@ -15,8 +15,14 @@ const NEGLIGIBLE_M = 1e-6;
 export const patternSchema = z.object({
   kind: z.enum(PATTERN_KINDS),
   /** Clockwise from true north. */
-  directionDeg: z.int().min(0, 'direction_out_of_range').max(359, 'direction_out_of_range'),
-  spacingM: z.int().min(MIN_SPACING_M, 'spacing_out_of_range').max(MAX_SPACING_M, 'spacing_out_of_range'),
+  directionDeg: z
+    .int('direction_not_whole')
+    .min(0, 'direction_out_of_range')
+    .max(359, 'direction_out_of_range'),
+  spacingM: z
+    .int('spacing_not_whole')
+    .min(MIN_SPACING_M, 'spacing_out_of_range')
+    .max(MAX_SPACING_M, 'spacing_out_of_range'),
 });
 export type Pattern = z.infer<typeof patternSchema>;
 

@@ -1,7 +1,8 @@
+import { chunk, maxBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { LatLon } from '../geo';
+import { bearingDeg, haversineM, type LatLon } from '../geo';
 import { field } from '../records/fields';
-import { extentOf, flattenRing, type FlatPoint } from './flat-ring';
+import { crossingsOf, extentOf, flattenRing, type FlatPoint } from './flat-ring';
 
 export const MAX_VERTICES = 500;
 const MAX_AREA_WIDTH_M = 200_000;
@@ -19,6 +20,20 @@ function ringAreaM2(ring: FlatPoint[]) {
 }
 
 export const polygonAreaM2 = (polygon: readonly LatLon[]) => ringAreaM2(flattenRing(polygon).ring);
+
+/** A place for the name that lies inside the area, even where its middle does not. */
+export function labelPointOf(polygon: readonly LatLon[]): LatLon {
+  const { plane, ring } = flattenRing(polygon);
+  const spans = chunk(crossingsOf(ring, 0, 1, 1)[0]!, 2);
+  const [from = 0, to = 0] = maxBy(spans, ([left, right]) => right! - left!) ?? [];
+  return plane.toLatLon((from + to) / 2, 0);
+}
+
+/** The direction of the longest side, from 0 to 179°. Lanes that follow it need few turns. */
+export function directionAlong(polygon: readonly LatLon[]): number {
+  const sides = polygon.map((from, index) => [from, polygon[(index + 1) % polygon.length]!] as const);
+  return Math.round(bearingDeg(...maxBy(sides, (side) => haversineM(...side))!)) % 180;
+}
 
 /** Touching counts, because an outline can pass through itself at a corner. Repeated corners do not. */
 function crossesItself(ring: FlatPoint[]): boolean {

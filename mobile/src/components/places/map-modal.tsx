@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, themedStyles } from '../../theme';
+import { ConfirmHost, IconButton, Inline, InSheetContext, Text, ToastHost } from '../ui';
+import { InTabsContext } from '../ui/screen-frame';
+
+type Props = { title: string; actions?: ReactNode; onClose(): unknown; children: ReactNode };
+
+/** Gives a `MapLayout` the whole window, above a form that keeps its draft. Render it to open it. */
+export function MapModal({ title, actions, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      {/* A modal is a window of its own, which the app's gestures, sheets and toasts do not reach. */}
+      <GestureHandlerRootView
+        style={[styles.window, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <InTabsContext value={false}>
+          <InSheetContext value={false}>
+            <BottomSheetModalProvider>
+              <Inline gap="xs" style={styles.head}>
+                <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+                <Text variant="heading" role="heading" aria-level={2} numberOfLines={1} grow>
+                  {title}
+                </Text>
+                {actions}
+              </Inline>
+              {children}
+            </BottomSheetModalProvider>
+          </InSheetContext>
+        </InTabsContext>
+        <ConfirmHost />
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  window: { flex: 1, backgroundColor: color.page },
+  head: { padding: space.sm },
+}));
