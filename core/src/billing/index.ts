@@ -1,2 +1,3 @@
 export * from './entitlement';
 export * from './shop';
+export * from '../account-settings';

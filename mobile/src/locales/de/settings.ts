@@ -1,3 +1,92 @@
 import type * as English from '../en/settings';
 
-export const settings: typeof English.settings = {};
+export const settings: typeof English.settings = {
+  settings: {
+    account: 'Konto',
+    addPhone: 'Telefonnummer ergänzen',
+    changePassword: 'Passwort ändern',
+    coordinateFormat: 'Koordinatenformat',
+    coordinateFormats: {
+      DD: 'Dezimalgrad',
+      DMS: 'Grad, Minuten, Sekunden',
+      DDM: 'Grad, Dezimalminuten',
+      UTM: 'UTM',
+      MGRS: 'MGRS / UTMRef',
+    },
+    currentPassword: 'Aktuelles Passwort',
+    data: 'Deine Daten',
+    display: 'Anzeige',
+    forgotPassword: 'Vergessen? Melde dich ab und wähle „Passwort vergessen“.',
+    inTheField: 'Im Gelände',
+    language: 'Sprache',
+    newEmail: 'Neue E-Mail-Adresse',
+    newEmailHint:
+      'Wir mailen einen Code dorthin. Sobald du ihn eingibst, gehen auch Alarme an diese Adresse.',
+    noPassword: 'Keines. Du meldest dich mit einem Einmalcode an.',
+    passwordSaved: 'Dein Passwort ist gespeichert.',
+    passwordSignsOut:
+      'Deine anderen Geräte werden abgemeldet. Melde dich dort neu an, sonst verpassen sie Alarme.',
+    paymentDue: 'Zahlung fällig',
+    phone: 'Telefonnummer',
+    phoneHint: 'Deine Staffel sieht sie, um dich anrufen zu können.',
+    profile: 'Name und Telefonnummer',
+    setPassword: 'Passwort festlegen',
+    theme: 'Darstellung',
+    themes: { system: 'Wie dieses Gerät', day: 'Tag', night: 'Nacht' },
+    unconfirmed: 'Unbestätigt',
+    units: 'Einheiten',
+    unitSystems: {
+      metric: { name: 'Metrisch', example: 'Meter, Kilometer, Hektar, °C' },
+      imperial: { name: 'Angloamerikanisch', example: 'Fuß, Meilen, Acres, °F' },
+    },
+    version: 'Bringsel {{version}}',
+    waitingCount_one: '{{count}} Änderung wartet',
+    waitingCount_other: '{{count}} Änderungen warten',
+    devices: {
+      title: 'Angemeldete Geräte',
+      current: 'Dieses Gerät',
+      hint: 'Siehst du ein Gerät, das du nicht kennst, melde es ab und ändere dein Passwort.',
+      lastUsed: 'Zuletzt genutzt: {{day}}',
+      signOut: '{{name}} abmelden',
+      signOutText:
+        'Es gleicht nichts mehr ab und erhält keine Alarme. Was es gespeichert hat, bleibt darauf.',
+      signOutTitle: '{{name}} abmelden?',
+      since: 'Seit {{date}}',
+      unnamed: 'Unbekanntes Gerät',
+    },
+    download: {
+      title: 'Meine Daten herunterladen',
+      anyway: 'Trotzdem herunterladen',
+      hint: 'Deine Einträge, Tracks und Fotos in einer ZIP-Datei',
+      progress: 'Wird geladen, bisher {{size}}',
+      unsentText: 'Der Download enthält nur, was schon auf dem Server ist.',
+      unsentTitle: 'Ein Teil deiner Arbeit ist noch nicht abgeglichen',
+    },
+    deletion: {
+      title: 'Konto löschen',
+      action: 'Mein Konto löschen',
+      confirm: 'Endgültig löschen',
+      confirmText:
+        'Das Konto {{email}} und seine Daten werden sofort gelöscht. Das lässt sich nicht rückgängig machen.',
+      confirmTitle: 'Dein Konto löschen?',
+      done: 'Dein Konto ist gelöscht.',
+      goes: 'Dein Profil, deine Hunde, Trainings, Tracks, Pläne, Fotos, Stunden und Mitgliedschaften werden vom Server und von diesem Gerät entfernt. Alle deine Geräte werden abgemeldet.',
+      goesTitle: 'Was gelöscht wird',
+      keepCopy: 'Vorher eine Kopie sichern',
+      onlyMember:
+        'Du bist das einzige Mitglied von {{name}}. Die Organisation wird samt Einsätzen mitgelöscht.',
+      openMembers: 'Mitglieder öffnen',
+      stays:
+        'Deine Einträge in Einsatzprotokollen und die Tracks, die du in Einsätzen geteilt hast, bleiben unter „Ehemaliges Mitglied“ bei der Organisation. Wem du Trails oder Feedback gegeben hast, behält sie.',
+      staysTitle: 'Was bleibt',
+      subscriptionGoesOn: 'Mit dem Konto endet dein Abo nicht. Kündige es im Store.',
+    },
+  },
+  errors: {
+    email_of_other_account: 'Diese Adresse gehört zu einem anderen Konto.',
+    export_failed: 'Der Download wurde nicht fertig. Prüfe deine Verbindung und versuche es später erneut.',
+    not_your_password: 'Das ist nicht dein aktuelles Passwort.',
+    only_admin: 'Nur du bist Admin von {{name}}. Mach zuerst jemand anderen zum Admin.',
+    phone_invalid: 'Gib eine Nummer wie +49 171 3920012 ein.',
+  },
+};
