@@ -76,6 +76,7 @@ export type SessionAnswer = z.infer<typeof sessionAnswerSchema>;
 export const sessionAnswer: RecordDefinition<typeof sessionAnswerSchema> = {
   ...onePerPersonAndSession,
   schema: sessionAnswerSchema,
+  references: { ...onePerPersonAndSession.references, dogIds: { to: 'dog', onDelete: 'unlink' } },
   writers: inSessionsTeam((orgId, userId) => toMember(orgId, userId, 'training')),
   async check({ after }, records) {
     const dogs = await records.find('dog', { id: { in: after?.dogIds ?? [] } });

@@ -1,0 +1,1 @@
+export { ProgramList as default } from '../../../src/components/programs/program-list';

@@ -1,0 +1,1 @@
+export { OrganizationForm as default } from '../../../src/components/team/organization-form';

@@ -1,0 +1,73 @@
+import type { Session } from '@bringsel/core';
+import { countBy, partition, sortBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Button, Card, Figures, Fold, Loaded, Row, RowGroup, Section } from '../ui';
+import { STANDINGS, useRoll, type Standing } from './queries';
+import { StandingTag } from './standing-tag';
+
+type Person = { id: string; name: string; dogNames: string; standing: Standing };
+
+export function Participants({ session, takesAttendance }: { session: Session; takesAttendance: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('sessions.participants')}>
+      {takesAttendance && (
+        <Button
+          kind="plain"
+          icon={ClipboardCheck}
+          label={t('sessions.takeAttendance')}
+          onPress={() => router.push(`/sessions/${session.id}/attendance`)}
+        />
+      )}
+      <Loaded query={useRoll(session)}>
+        {(roll) => <Turnout people={roll.filter(({ involved }) => involved)} />}
+      </Loaded>
+    </Section>
+  );
+}
+
+function Turnout({ people }: { people: Person[] }) {
+  const { t } = useTranslation();
+  const counts = countBy(people, ({ standing }) => standing);
+  const figures = STANDINGS.filter((standing) => counts[standing]).map((standing) => ({
+    label: t(`sessions.standings.${standing}`),
+    value: String(counts[standing]),
+  }));
+  const [coming, others] = partition(
+    sortBy(people, [({ standing }) => STANDINGS.indexOf(standing)]),
+    ({ standing }) => standing === 'present' || standing === 'attending',
+  );
+  return (
+    <>
+      {people.length > 0 && (
+        <Card>
+          <Figures figures={figures} />
+        </Card>
+      )}
+      {coming.length > 0 && <People people={coming} />}
+      {others.length > 0 && (
+        <Fold title={t(coming.length > 0 ? 'sessions.others' : 'sessions.whoIsAsked')}>
+          <People people={others} />
+        </Fold>
+      )}
+    </>
+  );
+}
+
+function People({ people }: { people: Person[] }) {
+  return (
+    <RowGroup>
+      {people.map(({ id, name, dogNames, standing }) => (
+        <Row
+          key={id}
+          title={name}
+          subtitle={dogNames}
+          leading={<Avatar name={name} />}
+          trailing={<StandingTag standing={standing} />}
+        />
+      ))}
+    </RowGroup>
+  );
+}
