@@ -77,12 +77,14 @@ function pointFrom({ lat, lon, name, symbol, type }: GpxWaypoint): PlanPoint {
   return { lat, lon, label: labelFrom(name), icon: icon ?? 'pin' };
 }
 
+const endsAt = (path: readonly LatLon[], at: LatLon) => haversineM(path.at(-1)!, at) <= TOUCHING_M;
+
 /** Some programs cut one boundary into many segments, each starting where the last one ended. */
 function joinTouching(segments: readonly (readonly LatLon[])[]): LatLon[][] {
   const paths: LatLon[][] = [];
   for (const segment of segments.filter(({ length }) => length > 0)) {
-    const end = paths.at(-1)?.at(-1);
-    const touches = end && haversineM(end, segment[0]!) <= TOUCHING_M;
+    const last = paths.at(-1);
+    const touches = last && endsAt(last, segment[0]!) && !endsAt(last, last[0]!);
     if (!touches) paths.push([]);
     for (const { lat, lon } of segment.slice(touches ? 1 : 0)) paths.at(-1)!.push({ lat, lon });
   }
@@ -99,7 +101,7 @@ function thinned(path: LatLon[]): LatLon[] {
 function ringFrom(path: LatLon[]): LatLon[] | null {
   const gapM = haversineM(path[0]!, path.at(-1)!);
   if (path.length < 4 || gapM > Math.min(CLOSING_GAP_M, pathLengthM(path) * CLOSING_GAP_SHARE)) return null;
-  return thinned(path.slice(0, -1));
+  return thinned(endsAt(path, path[0]!) ? path.slice(0, -1) : path);
 }
 
 function circleFrom(name: string, ring: LatLon[]) {

@@ -23,6 +23,7 @@ export const POINT_ICONS = [
 ] as const;
 export type PointIcon = (typeof POINT_ICONS)[number];
 
+export const MAX_PLAN_NAME_LENGTH = 120;
 export const MAX_PLAN_LABEL_LENGTH = 80;
 export const MAX_RADIUS_M = 100_000;
 export const PLAN_LIMITS = { areas: 200, circles: 200, lines: 200, points: 1_000, corners: 10_000 } as const;
@@ -75,7 +76,7 @@ export const mapPlanSchema = recordSchema({
   ownerId: field.id(),
   /** The organization whose members may look at the plan. */
   orgId: field.optional(field.id()),
-  name: field.name(),
+  name: field.name(MAX_PLAN_NAME_LENGTH),
   searchType: z.enum(SEARCH_TYPES).default('area'),
   /** The base map that the plan was drawn on. Empty for the usual one. */
   mapId: field.text(200).default(''),

@@ -104,8 +104,10 @@ export const planner: typeof English.planner = {
     importedUnreadable_one: '{{count}} Punkt hatte keine lesbare Position.',
     importedUnreadable_other: '{{count, number}} Punkte hatten keine lesbare Position.',
     kinds: { areas: 'Gebiet', circles: 'Kreis', lines: 'Trail', points: 'Punkt' },
+    name: 'Name des Plans',
     noAreas: 'Noch kein Plan hat ein Gebiet',
     nothingDrawn: 'In diesem Plan ist noch nichts eingezeichnet.',
+    offlineHint: 'Lade dein Gelände herunter, solange du Empfang hast.',
     onlyMe: 'Nur mich',
     plans: 'Pläne',
     radius: 'Radius',
@@ -129,6 +131,7 @@ export const planner: typeof English.planner = {
     showMore: 'Mehr anzeigen',
     sketchKeys:
       'Auf der Karte verschieben die Pfeiltasten, die Leertaste setzt eine Ecke, die Rücktaste nimmt sie zurück und Enter schließt ab.',
+    startHere: 'Hier einen Plan beginnen',
     tools: 'Planungswerkzeuge',
     takeFromPlan: 'Aus Plan übernehmen',
     undo: 'Letzten Schritt zurücknehmen',

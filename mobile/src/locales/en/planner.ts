@@ -97,8 +97,10 @@ export const planner = {
     importedUnreadable_one: '{{count}} point had no readable position.',
     importedUnreadable_other: '{{count, number}} points had no readable position.',
     kinds: { areas: 'Area', circles: 'Circle', lines: 'Trail', points: 'Point' },
+    name: 'Plan name',
     noAreas: 'No plan has an area yet',
     nothingDrawn: 'Nothing is drawn on this plan yet.',
+    offlineHint: 'Download your ground before you lose reception.',
     onlyMe: 'Only me',
     plans: 'Plans',
     radius: 'Radius',
@@ -116,6 +118,7 @@ export const planner = {
     showMore: 'Show more',
     sketchKeys:
       'On the map, the arrow keys pan, Space adds a corner, Backspace takes it back and Enter finishes.',
+    startHere: 'Start a plan here',
     tools: 'Planning tools',
     takeFromPlan: 'Take from a plan',
     undo: 'Undo last step',

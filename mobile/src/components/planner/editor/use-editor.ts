@@ -9,6 +9,7 @@ import {
   spliceCorners,
 } from '@bringsel/core';
 import type { CorneredShape, Drawing, LatLon, PlacedShape, ShapeKey, ShapeKind } from '@bringsel/core';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from './use-history';
@@ -50,7 +51,7 @@ export function useEditor(drawing: Drawing, onChange: (drawing: Drawing) => void
   const history = useHistory(
     { drawing, activity: lacksPattern ? editing(activity.key) : activity },
     (state) => {
-      if (state.drawing !== drawing) onChange(state.drawing);
+      if (!isEqual(state.drawing, drawing)) onChange(state.drawing);
       setActivity(state.activity);
     },
   );
