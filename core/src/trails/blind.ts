@@ -1,9 +1,14 @@
 import type { Track } from '../records';
+import { Refusal } from '../refusal';
 
 type Blinded = Pick<Track, 'blind' | 'revealedAt'>;
 
 /** A trail that was handed over blind and is still to be worked. Only its start and age may show. */
 export const isHiddenTrail = (track: Pick<Track, 'blind'>) => track.blind === 'hidden';
+
+export function assertNotHidden(track: Pick<Track, 'blind'>) {
+  if (isHiddenTrail(track)) throw new Refusal('trail_hidden', 'The trail is blind and still to be worked.');
+}
 
 /** The record as it may be shown or exported: a hidden trail loses all that tells where it leads. */
 export const concealIfHidden = <Body extends Track>(track: Body): Body =>

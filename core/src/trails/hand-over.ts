@@ -1,3 +1,4 @@
+import { v5 as nameBasedUuid } from 'uuid';
 import { z } from 'zod';
 import type { Segments } from '../geo';
 import { field, type TrackWaypoint } from '../records';
@@ -11,6 +12,9 @@ export type HandedTrail = {
   segments: Segments;
   waypoints: TrackWaypoint[];
 };
+
+/** Always the same for one person's copy of one trail, so that handing it over twice makes one track. */
+export const copyId = (originalId: string, recipientId: string) => nameBasedUuid(recipientId, originalId);
 
 /** The fields of the handler's copy. */
 export const receivedFields = ({ name, from, blind, waypoints }: Omit<HandedTrail, 'segments'>) => ({

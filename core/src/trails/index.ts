@@ -4,6 +4,7 @@ export * from './deviation';
 export * from './hand-over';
 export * from './partner';
 export * from './replay';
+export * from './replay-together';
 export * from './simplify';
 export * from './trail-code';
 export * from './usable-segments';

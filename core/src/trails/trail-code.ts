@@ -6,7 +6,7 @@ import { fromBase45, toBase45 } from './base45';
 import type { HandedTrail } from './hand-over';
 import { simplifyLine } from './simplify';
 import { trailFromBytes, trailToBytes } from './trail-bytes';
-import { usableSegments } from './usable-segments';
+import { filledSegments, usableSegments } from './usable-segments';
 
 const CODE = /^BRINGSEL:1:([\dA-F]{8}):([1-9]\d?)\/([1-9]\d?):(.{1,780})$/;
 const LATER_VERSION = /^BRINGSEL:(?!1:)\d+:/;
@@ -35,7 +35,10 @@ function thinOut(segment: readonly TrackPoint[]) {
 
 /** The text of each QR code that it takes to carry the trail. */
 export function writeTrailCodes(trail: HandedTrail): string[] {
-  const bytes = trailToBytes({ ...trail, segments: usableSegments(trail.segments).map(thinOut) });
+  const bytes = trailToBytes({
+    ...trail,
+    segments: filledSegments(usableSegments(trail.segments)).map(thinOut),
+  });
   if (bytes.length * 1.5 > MAX_PARTS * PART_LENGTH) {
     throw new Refusal('trail_too_long', 'The trail is too long for QR codes.');
   }

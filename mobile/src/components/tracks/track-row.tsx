@@ -6,6 +6,7 @@ import { joinParts } from '../../lib/format';
 import { useFormat } from '../../lib/use-format';
 import { useDogNameOf } from '../dogs/use-dogs';
 import { SyncTag } from '../sync/sync-tag';
+import { BlindTag } from '../trails/blind-tag';
 import { Inline, Row, Tag, type RowProps } from '../ui';
 import { TrackThumbnail } from './track-thumbnail';
 
@@ -39,9 +40,14 @@ export function TrackRow({ track, underDay, ...row }: Props) {
       leading={<TrackThumbnail track={track} />}
       onPress={row.onPress ?? (() => router.push(`/tracks/${id}`))}
     >
-      {(recording || syncState !== 'synced') && (
-        <Inline>
-          {recording ? <Tag tone="signal" label={t('tracks.recording')} /> : <SyncTag state={syncState} />}
+      {(recording || syncState !== 'synced' || track.revealedAt !== null) && (
+        <Inline wrap gap="xs">
+          <BlindTag track={track} />
+          {recording ? (
+            <Tag tone="signal" label={t('tracks.recording')} />
+          ) : (
+            <SyncTag state={syncState} quiet />
+          )}
         </Inline>
       )}
     </Row>

@@ -3,33 +3,29 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { corner, size, themedStyles, useTheme } from '../../theme';
+import { TRACK_LOOKS } from '../map/track-overlays';
 import { ROLE_ICONS } from './role-icons';
 
-const STROKES = {
-  dog: { paint: 'signal', dashes: undefined },
-  runner: { paint: 'accent', dashes: '10 9' },
-  handler: { paint: 'ink', dashes: undefined },
-  drone: { paint: 'violet', dashes: '1 8' },
-} as const;
+const STROKE_WIDTH = 5;
 
 export function TrackThumbnail({ track }: { track: Pick<Track, 'shape' | 'role' | 'blind'> }) {
   const { color } = useTheme();
   const styles = useStyles();
-  const { paint, dashes } = STROKES[track.role];
+  const { tone, dashes } = TRACK_LOOKS[track.role];
   const hidden = isHiddenTrail(track);
   const Icon = hidden ? EyeOff : ROLE_ICONS[track.role];
   return (
     <View aria-hidden style={styles.frame}>
       {hidden || !track.shape.includes('L') ? (
-        <Icon size={size.icon} color={color[paint]} />
+        <Icon size={size.icon} color={color[tone]} />
       ) : (
         <Svg width={size.touch} height={size.touch} viewBox="-4 -4 108 108">
           <Path
             d={track.shape}
             fill="none"
-            stroke={color[paint]}
-            strokeWidth={5}
-            strokeDasharray={dashes}
+            stroke={color[tone]}
+            strokeWidth={STROKE_WIDTH}
+            strokeDasharray={dashes?.map((length) => length * STROKE_WIDTH)}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -1,6 +1,87 @@
 import type * as English from '../en/trails';
 
 export const trails: typeof English.trails = {
-  trails: { blind: 'Blind-Trail', laid: 'Gelegt {{when}}' },
+  trails: {
+    blind: 'Blind-Trail',
+    hiddenHint: 'Dieser Trail ist verdeckt. Er erscheint, sobald die Aufzeichnung des Hundeführers endet.',
+    keepHidden: 'Verdeckt lassen',
+    laid: 'Gelegt {{when}}',
+    reveal: 'Vorzeitig aufdecken',
+    revealConfirm: 'Trail aufdecken',
+    revealText:
+      'Der Trail wird mit Uhrzeit als vorzeitig aufgedeckt vermerkt. Das lässt sich nicht rückgängig machen.',
+    revealTitle: 'Trail jetzt aufdecken?',
+    revealedEarly: 'Vorzeitig aufgedeckt',
+    start: 'Start',
+    work: 'Trail ausarbeiten',
+    workedBlind: 'Blind gearbeitet',
+  },
+  compare: {
+    average: 'Ø Abstand',
+    chart: 'Abstand im Verlauf',
+    choose: { runner: 'Track des Spurlegers wählen', dog: 'Track des Hundes wählen' },
+    export: 'Beide als GPX exportieren',
+    farApart: 'Diese Tracks kommen sich nie näher als {{distance}}. Sie gehören wohl nicht zum selben Trail.',
+    finishGap: 'Rest zum Ziel',
+    followed: 'Trail gefolgt',
+    hint: 'Sieh, wie eng der Hund am Trail geblieben ist. Wähle einen Track, das passende Gegenstück wird ergänzt.',
+    leftOut_one: '{{count}} Punkt ist ungenauer als {{distance}} und zählt nicht mit.',
+    leftOut_other: '{{count}} Punkte sind ungenauer als {{distance}} und zählen nicht mit.',
+    max: 'Max. Abstand',
+    noPoints: 'Einer der Tracks hat keine Punkte, daher gibt es nichts zu vergleichen.',
+    onePoint: 'Einer der Tracks ist nur ein Punkt, daher sagen die Zahlen wenig aus.',
+    over: '> {{distance}}',
+    pace: { runner: 'Tempo Spurleger', dog: 'Tempo Hund' },
+    result: 'Vergleich',
+    short: 'Vergleich',
+    suggested: 'Passt vermutlich',
+    title: 'Trailvergleich',
+    trailAge: 'Trailalter',
+    unknown: 'Unbekannt',
+    upTo: '≤ {{distance}}',
+    within: 'Bis {{distance}}',
+  },
+  handOver: {
+    alreadySent: '{{name}} hat diesen Track schon',
+    blind: 'Blind übergeben',
+    blindHint: 'Der Hundeführer sieht nur Start und Alter, bis seine Aufzeichnung endet.',
+    blindName: 'Trail vom {{when}}',
+    codeHint_one:
+      'Öffne auf dem anderen Handy „Tracks“ und wähle „Trail scannen“. Keines der Handys braucht Empfang.',
+    codeHint_other:
+      'Öffne auf dem anderen Handy „Tracks“ und wähle „Trail scannen“. Halte es hierher, bis es alle {{count}} Codes gelesen hat. Keines der Handys braucht Empfang.',
+    codeLabel: 'QR-Code des Trails',
+    codeOf: 'Code {{number}} von {{total}}',
+    noTeammates: 'Noch keine Teammitglieder',
+    noTeammatesHint: 'Mitglieder deiner Organisation erscheinen hier, sobald sie beigetreten sind.',
+    send: 'Senden',
+    sendBlindText:
+      'Die Person erhält eine eigene Kopie, die verdeckt bleibt, bis sie den Trail gearbeitet hat.',
+    sendText: 'Die Person erhält eine eigene Kopie und sieht sofort den ganzen Verlauf.',
+    sendTitle: 'An Teammitglied senden',
+    sendTo: 'An {{name}} senden?',
+    sent: 'An {{name}} gesendet',
+    title: 'Trail übergeben',
+    ways: { code: 'QR-Code', teammate: 'Teammitglied' },
+  },
+  scan: {
+    cameraBroken:
+      'Die Kamera ist nicht gestartet. Schließe andere Apps, die sie nutzen, und versuche es noch einmal.',
+    hint: 'Richte die Kamera auf den QR-Code auf dem Handy des Spurlegers.',
+    noCamera: 'Die Kamera ist nicht verfügbar',
+    progress: 'Gelesene Codes: {{read}} von {{total}}. Halte die Kamera weiter auf den Bildschirm.',
+    title: 'Trail scannen',
+  },
   replay: { title: 'Wiedergabe', play: 'Abspielen', pause: 'Anhalten' },
+  errors: {
+    not_a_teammate: 'Diese Person ist nicht mehr mit dir in einer Organisation.',
+    not_a_trail_code: 'Dieser QR-Code ist kein Bringsel-Trail.',
+    track_not_arrived:
+      'Dieser Track ist noch nicht vollständig auf dem Server. Versuche es wieder, sobald er synchronisiert ist.',
+    trail_code_damaged: 'Dieser Trail-Code ist beschädigt. Lass ihn dir noch einmal zeigen.',
+    trail_code_newer: 'Dieser Code stammt aus einem neueren Bringsel. Aktualisiere die App, um ihn zu lesen.',
+    trail_hidden: 'Dieser Trail ist verdeckt. Arbeite ihn erst aus oder decke ihn auf.',
+    trail_too_long:
+      'Dieser Trail ist zu lang für QR-Codes. Sende ihn an ein Teammitglied oder exportiere ihn als GPX.',
+  },
 };

@@ -1,0 +1,1 @@
+export { TrackList as default } from '../../../src/components/tracks/track-list';

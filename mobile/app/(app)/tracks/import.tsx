@@ -1,0 +1,1 @@
+export { GpxImport as default } from '../../../src/components/tracks/import/gpx-import';

@@ -1,0 +1,68 @@
+import { boundsOf, usableSegments } from '@bringsel/core';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Stored } from '../../lib/db/reader';
+import { describeError } from '../../lib/describe-error';
+import { useSession } from '../../lib/session/hooks';
+import { useTrackSegments } from '../../lib/tracks';
+import { useTheme } from '../../theme';
+import { MapLayout, MapView, TrackLegend, trackOverlay, type MapHandle } from '../map';
+import { Notice, showToast } from '../ui';
+import { TrackActions } from './track-actions';
+import { TrackMarks, useMarksOnMap } from './track-marks';
+import { TrackSummary } from './track-summary';
+import { TrackTrainings } from './track-trainings';
+
+type Props = { track: Stored<'track'>; mine: boolean; children: ReactNode };
+
+/** The map and panel of a track that may be seen. */
+export function OpenTrack({ track, mine, children }: Props) {
+  const { t } = useTranslation();
+  const { color } = useTheme();
+  const { store } = useSession();
+  const { id, role, start, waypoints } = track;
+  const map = useRef<MapHandle>(null);
+  const { data, error, refetch } = useTrackSegments(track);
+  const segments = useMemo(() => usableSegments(data ?? []), [data]);
+  const bounds = useMemo(() => boundsOf(segments), [segments]);
+  const marks = useMarksOnMap(waypoints);
+
+  async function removeMark(removed: number) {
+    await store.update('track', id, { waypoints: waypoints.filter((_, index) => index !== removed) });
+    showToast(t('tracks.markRemoved'), () => store.update('track', id, { waypoints }));
+  }
+
+  return (
+    <MapLayout
+      label={t('tracks.details')}
+      map={
+        <MapView
+          ref={map}
+          fit={bounds ?? (start && [start])}
+          overlays={[trackOverlay({ id, role, segments, ends: true }, color), ...marks.overlays]}
+          markers={marks.markers}
+        >
+          <TrackLegend roles={[role]} />
+        </MapView>
+      }
+    >
+      {!!error && !data && (
+        <Notice
+          tone="caution"
+          title={t('tracks.pointsMissing')}
+          text={describeError(error)}
+          action={{ label: t('common.retry'), onPress: () => refetch() }}
+        />
+      )}
+      <TrackSummary track={track} mine={mine} />
+      <TrackActions track={track} mine={mine} />
+      <TrackMarks
+        waypoints={waypoints}
+        onShow={(at) => map.current?.flyTo(at)}
+        onRemove={mine && track.status === 'finished' && removeMark}
+      />
+      <TrackTrainings track={track} mine={mine} />
+      {children}
+    </MapLayout>
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones have a QR reader built in. */
+export async function prepareQrReader() {}
