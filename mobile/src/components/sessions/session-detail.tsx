@@ -11,6 +11,7 @@ import { useRecord } from '../../lib/db/hooks';
 import type { Stored } from '../../lib/db/reader';
 import { useHasRole } from '../../lib/session/hooks';
 import { useNow } from '../../lib/use-now';
+import { PlaceCard } from '../places/place-card';
 import { SyncTag } from '../sync/sync-tag';
 import { Card, Column, IconButton, Inline, Notice, Row, RowGroup, Screen, Section, Text } from '../ui';
 import { AnswerChoices } from './answer-choices';
@@ -96,6 +97,11 @@ export function SessionDetail({ session }: { session: Stored<'session'> }) {
               <SyncTag state={answer.syncState} />
             </Inline>
           )}
+        </Section>
+      )}
+      {meetingPoint && (
+        <Section title={t('sessions.meetingPoint')}>
+          <PlaceCard at={meetingPoint} title={place || t('sessions.meetingPoint')} />
         </Section>
       )}
       {!!notes && (

@@ -15,6 +15,8 @@ import {
   useSchemaForm,
   type Form,
 } from '../forms';
+import { PlaceField } from '../places/place-field';
+import { PlanField } from '../planner/plan-field';
 import { cityOfTimeZone, deviceTimeZone, deviceWallClock } from '../team/time-zones';
 import { goBack } from '../ui';
 import { ParticipantsField } from './participants-field';
@@ -117,6 +119,14 @@ export function SessionForm({ orgId, session }: { orgId: string; session?: Sessi
         name="place"
         label={t('sessions.meetingPoint')}
         placeholder={t('sessions.placeExample')}
+      />
+      <PlaceField form={form} name="meetingPoint" label={t('sessions.onMap')} />
+      <PlanField
+        form={form}
+        name="planId"
+        label={t('sessions.plan')}
+        hint={t('sessions.planHint')}
+        orgId={orgId}
       />
       <ParticipantsField form={form} name="participantIds" label={t('sessions.participants')} orgId={orgId} />
       <TextField

@@ -30,7 +30,7 @@ export const sessions: typeof English.sessions = {
     next: 'Nächste Übung',
     noTraining: 'Noch ist nichts eingetragen. Was hier steht, sieht die ganze Staffel, samt Tracks.',
     notesExample: 'Ziele, was mitzubringen ist, wer sich versteckt',
-    onMap: 'Treffpunkt auf der Karte',
+    onMap: 'Position',
     open: 'Übung öffnen',
     others: 'Alle anderen',
     participants: 'Teilnehmer',

@@ -28,7 +28,7 @@ export const sessions = {
     next: 'Next session',
     noTraining: 'Nothing is logged yet. The whole team sees what is logged here, with its tracks.',
     notesExample: 'Aims, what to bring, who hides',
-    onMap: 'Meeting point on the map',
+    onMap: 'Position',
     open: 'Open session',
     others: 'Everyone else',
     participants: 'Participants',
