@@ -68,6 +68,12 @@ export function logStatusChanges({ records: service }: Context) {
   service.onWrite('assignmentStatus', async ({ actor, before, after }, records) => {
     if (!actor || !after || after.status === (before?.status ?? 'assigned')) return;
     const { missionId, assignmentId, status: change, updatedAt: t } = after;
+    const mission = await records.get('mission', missionId);
+    // No team waits for a commander who forgot to press Start.
+    if (change === 'searching' && mission?.status === 'planning') {
+      const started = { ...mission, status: 'active', startedAt: t, updatedAt: mission.updatedAt + 1 };
+      await records.put('mission', started, actor);
+    }
     const subjectName = (await records.get('assignment', assignmentId))?.name;
     await logChange(records, actor, { missionId, assignmentId, subjectName, change, t });
   });

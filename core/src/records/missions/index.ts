@@ -14,6 +14,7 @@ export * from './mission-event';
 export * from './mission-track';
 export * from './review';
 export * from './sharing';
+export * from './team-contact';
 export * from './trail';
 
 export const missionRecords = {

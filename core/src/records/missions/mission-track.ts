@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Segments } from '../../geo';
 import { forbidden } from '../../refusal';
+import { segmentsInWindow } from '../../tracks/figures';
 import type { RecordDefinition, RecordReader, Write } from '../definition';
 import { field, recordSchema } from '../fields';
 import { holdsAny } from '../grants';
@@ -35,17 +36,8 @@ export const missionTrackSchema = recordSchema({
 });
 export type MissionTrack = z.infer<typeof missionTrackSchema>;
 
-/** A point without a time goes with the last one before it that has one. */
-export function sharedPartOf(segments: Segments, { from, until }: MissionTrack): Segments {
-  let inside = true;
-  return segments
-    .map((segment) =>
-      segment.filter(
-        ({ t }) => (inside = t === null ? inside : t >= (from ?? 0) && t <= (until ?? Infinity)),
-      ),
-    )
-    .filter((segment) => segment.length > 0);
-}
+export const sharedPartOf = (segments: Segments, { origin, from, until }: MissionTrack): Segments =>
+  origin === 'file' ? segments : segmentsInWindow(segments, { from, to: until });
 
 function capturedAt({ before, after }: Write<MissionTrack>) {
   if (!after || (before && before.assignmentId !== after.assignmentId)) return undefined;

@@ -1,0 +1,72 @@
+import History from 'lucide-react-native/icons/clock-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../../lib/format';
+import type { LogEntry } from '../../../lib/missions/use-log';
+import { useFormat } from '../../../lib/use-format';
+import { size, space, useTheme } from '../../../theme';
+import { SyncTag } from '../../sync/sync-tag';
+import { Column, Inline, Photo, Tag, Text, Touchable } from '../../ui';
+import { EVENT_LOOKS } from './event-looks';
+import { useDescribeEvent } from './use-describe-event';
+
+export function LateTag() {
+  const { t } = useTranslation();
+  return <Tag tone="caution" icon={History} label={t('missions.late')} />;
+}
+
+export function EventRow({ entry, onPress }: { entry: LogEntry; onPress?(): unknown }) {
+  const { t } = useTranslation();
+  const { color } = useTheme();
+  const format = useFormat();
+  const { title, text, author, details } = useDescribeEvent()(entry);
+  const { icon: Icon, tone } = EVENT_LOOKS[entry.kind];
+  const { corrected, late, syncState, photoUrl } = entry;
+  const struck = corrected && styles.struck;
+
+  const content = (
+    <>
+      <Icon size={size.icon} color={color[tone]} />
+      <Column gap="xs" grow>
+        <Inline align="flex-start">
+          <Text variant={entry.kind === 'status' ? 'compact' : 'strong'} grow style={struck}>
+            {title}
+          </Text>
+          <Text variant="compact" tone="muted" tabular>
+            {format.time(entry.t)}
+          </Text>
+        </Inline>
+        {!!text && (
+          <Text variant="compact" style={struck}>
+            {text}
+          </Text>
+        )}
+        {photoUrl && (
+          <Photo photoUrl={photoUrl} label={t('missionLog.photoOf', { title })} height={size.hero} />
+        )}
+        <Text variant="note" tone="muted">
+          {joinParts(author, details)}
+        </Text>
+        {(corrected || late || syncState !== 'synced') && (
+          <Inline wrap gap="xs">
+            {corrected && <Tag label={t('missionLog.corrected')} />}
+            {late && <LateTag />}
+            <SyncTag quiet state={syncState} />
+          </Inline>
+        )}
+      </Column>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,44 @@
+import { isAccurate, TRAIL_GAP_MS, unpackFixes } from '@bringsel/core';
+import type { LiveFix, Segments, TrackPoint, TrailsReply } from '@bringsel/core';
+import { toByteArray } from 'base64-js';
+import { maxBy, sortBy } from 'es-toolkit';
+
+export type TrailCarrier = Omit<TrailsReply['trails'][number], 'fixes'>;
+
+/** Where a phone or a dog's tracker has been. Each change makes a new one. */
+export type Trail = TrailCarrier & {
+  latest: LiveFix;
+  segments: Segments;
+  /** Counts the changes that did more than add to the end. */
+  fills: number;
+};
+
+export const fixesOf = (packed: string) => unpackFixes(toByteArray(packed));
+
+function extend(segments: Segments, points: TrackPoint[]): Segments {
+  const extended = segments.map((segment, index) => (index === segments.length - 1 ? [...segment] : segment));
+  for (const point of points) {
+    const sinceLastMs = point.t! - (extended.at(-1)?.at(-1)?.t ?? -Infinity);
+    if (sinceLastMs > TRAIL_GAP_MS) extended.push([point]);
+    else if (sinceLastMs > 0) extended.at(-1)!.push(point);
+  }
+  return extended;
+}
+
+/** Takes at least one fix. They may come in any order, and more than once. */
+export function withFixes(trail: Trail | undefined, carrier: TrailCarrier, fixes: LiveFix[]): Trail {
+  const { segments = [], fills = 0 } = trail ?? {};
+  const latest = maxBy(trail ? [trail.latest, ...fixes] : fixes, ({ t }) => t)!;
+  const points = fixes
+    .filter(isAccurate)
+    .map(({ lat, lon, t, acc }): TrackPoint => ({ lat, lon, t, acc, ele: null }));
+  const endsAt = segments.at(-1)?.at(-1)?.t ?? -Infinity;
+  return points.every(({ t }) => t! >= endsAt)
+    ? { ...carrier, latest, fills, segments: extend(segments, sortBy(points, ['t'])) }
+    : {
+        ...carrier,
+        latest,
+        fills: fills + 1,
+        segments: extend([], sortBy([...segments.flat(), ...points], ['t'])),
+      };
+}
