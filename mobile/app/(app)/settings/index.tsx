@@ -8,6 +8,7 @@ import { AccountSection } from '../../../src/components/settings/account-section
 import { DisplaySection } from '../../../src/components/settings/display-section';
 import { DownloadDataRow } from '../../../src/components/settings/download-data-row';
 import { SyncRow } from '../../../src/components/settings/sync-row';
+import { OrganizationRows } from '../../../src/components/team/organization-rows';
 import { Button, Row, RowGroup, Screen, Section, Text } from '../../../src/components/ui';
 import { joinParts } from '../../../src/lib/format';
 import { useSession } from '../../../src/lib/session/hooks';
@@ -18,6 +19,9 @@ export default function SettingsScreen() {
   return (
     <Screen title={t('nav.settings')}>
       <AccountSection />
+      <Section title={t('recordTypes.organization')}>
+        <OrganizationRows />
+      </Section>
       <DisplaySection />
       <Section title={t('settings.data')}>
         <RowGroup>

@@ -1,10 +1,10 @@
 import { Refusal, type PremiumPlan, type Shop } from '@bringsel/core';
 import { useMutation } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import type { Offer } from '../../lib/billing/billing';
 import { buyPremium, restorePremium } from '../../lib/billing/entitlement';
 import { useShop } from '../../lib/billing/hooks';
@@ -72,9 +72,11 @@ function ShopCounter({ offers, stores, termsUrl, privacyUrl }: Shop & { offers: 
           </Text>
         )}
         <Inline justify="center" gap="none" wrap>
-          {!!termsUrl && <Button kind="quiet" label={t('billing.terms')} onPress={() => openURL(termsUrl)} />}
+          {!!termsUrl && (
+            <Button kind="quiet" label={t('billing.terms')} onPress={() => Linking.openURL(termsUrl)} />
+          )}
           {!!privacyUrl && (
-            <Button kind="quiet" label={t('billing.privacy')} onPress={() => openURL(privacyUrl)} />
+            <Button kind="quiet" label={t('billing.privacy')} onPress={() => Linking.openURL(privacyUrl)} />
           )}
         </Inline>
       </Column>

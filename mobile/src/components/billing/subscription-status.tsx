@@ -1,7 +1,7 @@
 import { OPERATOR_GRANT, type Entitlement } from '@bringsel/core';
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { joinParts } from '../../lib/format';
 import { useFormat } from '../../lib/use-format';
 import { Button, Column, Notice, Text } from '../ui';
@@ -45,7 +45,7 @@ export function ManageInStoreButton({ source }: Pick<Entitlement, 'source'>) {
       kind="plain"
       icon={ExternalLink}
       label={t(`billing.manageIn.${source}`)}
-      onPress={() => openURL(SUBSCRIPTION_PAGES[source])}
+      onPress={() => Linking.openURL(SUBSCRIPTION_PAGES[source])}
     />
   );
 }

@@ -1,0 +1,123 @@
+import { ACCOUNT_DELETED, isActiveAdmin, organizationsLeftBehind, Refusal } from '@bringsel/core';
+import type { RecordType, User } from '@bringsel/core';
+import { eq, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import { accountOf } from '../auth/accounts';
+import { revokeTokens } from '../auth/tokens';
+import type { App, Context } from '../context';
+import { feed, scopes, signInCodes } from '../db/schema';
+import { enqueueJob } from '../jobs';
+import { sweepUnusedPhotos } from '../media/photo-links';
+import type { RecordTransaction } from '../records/transaction';
+import { digest } from '../secrets';
+
+const ERASE_ACCOUNT = 'erase_account';
+const TAKE_OVER_AFTER_MS = 10 * 60_000;
+const RECORDS_PER_TURN = 25;
+
+const jobKeyOf = (userId: string) => `${ERASE_ACCOUNT} ${userId}`;
+
+export function accountDeletion(app: App, context: Context) {
+  context.jobs.define<{ userId: string }>(ERASE_ACCOUNT, ({ userId }) => eraseAccount(context, userId));
+
+  app.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Deletes the account. Mission logs and tracks stay with the organization, unnamed.',
+      },
+    },
+    async ({ userId }) => {
+      await closeAccount(context, userId);
+      await eraseAccount(context, userId);
+      return {};
+    },
+  );
+}
+
+/** After this commits there is no way back: if the server dies, a job erases the rest. */
+export function closeAccount({ records: service, sockets }: Context, userId: string) {
+  return service.transact(userId, async (records) => {
+    const [orphaned] = (await organizationsLeftBehind(userId, records)).withoutAdmin;
+    if (orphaned) {
+      const details = { name: orphaned.name };
+      throw new Refusal('only_admin', 'Make someone else an admin first.', { status: 409, details });
+    }
+    // So that a second admin who leaves meanwhile cannot count on this one.
+    for (const { id } of (await records.find('membership', { userId })).filter(isActiveAdmin)) {
+      await records.update('membership', id, { roles: ['member'] });
+    }
+    await enqueueJob(
+      records.db,
+      ERASE_ACCOUNT,
+      { userId },
+      { key: jobKeyOf(userId), delayMs: TAKE_OVER_AFTER_MS },
+    );
+    await sockets.send(records.db, [userId], ACCOUNT_DELETED);
+    await revokeTokens({ db: records.db, sockets }, userId);
+  });
+}
+
+/** Running it twice is harmless. */
+async function eraseAccount(context: Context, userId: string) {
+  const { records: service, sockets, db } = context;
+  const reader = service.reader();
+
+  // The whole team's writes wait for each transaction, and an alert must not wait for years of training.
+  async function removeInTurns(type: RecordType, many: { id: string }[]) {
+    for (const some of chunk(many, RECORDS_PER_TURN)) {
+      await service.transact(userId, async (records) => {
+        for (const { id } of some) await records.remove(type, id);
+      });
+    }
+  }
+  await removeInTurns('trainingRecord', await reader.find('trainingRecord', { handlerId: userId }));
+  await removeInTurns('track', await reader.find('track', { ownerId: userId }));
+  await removeInTurns('availability', await reader.find('availability', { userId }));
+  await removeInTurns('timeEntry', await reader.find('timeEntry', { userId }));
+
+  await service.transact(userId, async (records) => {
+    const user = await records.get('user', userId);
+    if (!user) return;
+    const { empty } = await organizationsLeftBehind(userId, records);
+    await unnameHandedTrails(records, user);
+    await forgetAddress(records, userId);
+    for (const { id } of empty) await records.remove('organization', id);
+    await revokeTokens({ db: records.db, sockets }, userId);
+    await records.remove('user', userId);
+  });
+
+  await forgetInFeed(context, userId);
+  await sweepUnusedPhotos(context);
+  await db.execute(sql`select graphile_worker.remove_job(${jobKeyOf(userId)})`);
+}
+
+/** A copy that came by QR code knows its sender only by name. */
+async function unnameHandedTrails(records: RecordTransaction, { id: userId, displayName }: User) {
+  const orgIds = (await records.find('membership', { userId })).map(({ orgId }) => orgId);
+  const teammates = await records.find('membership', { orgId: { in: orgIds } });
+  const ownerId = { in: teammates.map((teammate) => teammate.userId) };
+  for (const copy of await records.find('track', { ownerId, receivedFrom: displayName })) {
+    await records.update('track', copy.id, { receivedFrom: null });
+  }
+}
+
+async function forgetAddress(records: RecordTransaction, userId: string) {
+  const { email, emailConfirmed } = await accountOf(records.db, userId);
+  // An address that was never confirmed may be someone else's.
+  if (!emailConfirmed) return;
+  await records.db.delete(signInCodes).where(eq(signInCodes.emailHash, digest(email)));
+  for (const { id } of await records.find('invitation', { email })) await records.remove('invitation', id);
+}
+
+/** The feed is written as a transaction commits, so it can only be cleared afterwards. */
+async function forgetInFeed({ db }: Context, userId: string) {
+  const named = `%${userId}%`;
+  await db.delete(scopes).where(eq(scopes.id, userId));
+  await db
+    .update(feed)
+    .set({
+      pastKeys: sql`array(select key from unnest(${feed.pastKeys}) as key where key not like ${named})`,
+    })
+    .where(sql`${feed.pastKeys}::text like ${named}`);
+}
