@@ -589,6 +589,36 @@ CREATE TABLE "tracks" (
 	"waypoints" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tracker_positions" (
+	"tracker_id" uuid NOT NULL,
+	"t" timestamp with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"ele" double precision,
+	"acc" double precision,
+	"speed" double precision,
+	"battery" integer,
+	"received_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tracker_positions_tracker_id_t_pk" PRIMARY KEY("tracker_id","t")
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_secrets" (
+	"tracker_id" uuid PRIMARY KEY NOT NULL,
+	"secret_hash" text NOT NULL,
+	"forwarded_for_hash" text,
+	CONSTRAINT "tracker_secrets_secretHash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "trackers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"dog_id" uuid,
+	"device_id" text
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
@@ -694,6 +724,10 @@ ALTER TABLE "track_chunks" ADD CONSTRAINT "track_chunks_owner_id_users_id_fk" FO
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracks" ADD CONSTRAINT "tracks_partner_track_id_tracks_id_fk" FOREIGN KEY ("partner_track_id") REFERENCES "public"."tracks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_positions" ADD CONSTRAINT "tracker_positions_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_secrets" ADD CONSTRAINT "tracker_secrets_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_email_index" ON "accounts" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_one_holder_per_email" ON "accounts" USING btree ("email") WHERE not displaced;--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
@@ -785,4 +819,7 @@ CREATE INDEX "track_chunks_owner_id_index" ON "track_chunks" USING btree ("owner
 CREATE INDEX "tracks_owner_id_index" ON "tracks" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tracks_dog_id_index" ON "tracks" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "tracks_partner_track_id_index" ON "tracks" USING btree ("partner_track_id");--> statement-breakpoint
-CREATE INDEX "tracks_tracker_id_index" ON "tracks" USING btree ("tracker_id");
+CREATE INDEX "tracks_tracker_id_index" ON "tracks" USING btree ("tracker_id");--> statement-breakpoint
+CREATE INDEX "tracker_positions_received_at_index" ON "tracker_positions" USING btree ("received_at");--> statement-breakpoint
+CREATE INDEX "trackers_owner_id_index" ON "trackers" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "trackers_dog_id_index" ON "trackers" USING btree ("dog_id");

@@ -1,5 +1,7 @@
 import { track } from './track';
+import { tracker } from './tracker';
 
 export * from './track';
+export * from './tracker';
 
-export const trackingRecords = { track };
+export const trackingRecords = { track, tracker };

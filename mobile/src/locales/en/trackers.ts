@@ -1,1 +1,1 @@
-export const trackers = {};
+export const trackers = { recordTypes: { tracker: 'Tracker' } };

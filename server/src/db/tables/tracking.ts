@@ -67,6 +67,48 @@ export const trackChunks = pgTable(
   (table) => [primaryKey({ columns: [table.trackId, table.seq] }), index().on(table.ownerId)],
 );
 
+export const trackerTable = pgTable(
+  'trackers',
+  {
+    ...recordColumns(),
+    ownerId: userReference().notNull(),
+    name: text().notNull(),
+    kind: text().notNull(),
+    dogId: uuid().references(() => dogTable.id),
+    deviceId: text(),
+  },
+  (table) => [index().on(table.ownerId), index().on(table.dogId)],
+);
+
+const owningTracker = () =>
+  uuid()
+    .notNull()
+    .references(() => trackerTable.id, { onDelete: 'cascade' });
+
+export const trackerSecrets = pgTable('tracker_secrets', {
+  trackerId: owningTracker().primaryKey(),
+  secretHash: text().notNull().unique(),
+  /** The one device that a Traccar server may forward with this secret: the first that it did. */
+  forwardedForHash: text(),
+});
+
+/** What network trackers sent in the last day. Tracks copy from here what falls into their recording. */
+export const trackerPositions = pgTable(
+  'tracker_positions',
+  {
+    trackerId: owningTracker(),
+    t: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lon: doublePrecision().notNull(),
+    ele: doublePrecision(),
+    acc: doublePrecision(),
+    speed: doublePrecision(),
+    battery: integer(),
+    receivedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.trackerId, table.t] }), index().on(table.receivedAt)],
+);
+
 export const deletedTracks = pgTable(
   'deleted_tracks',
   { id: uuid().primaryKey(), ownerId: owningUser(), deletedAt: instant().notNull() },

@@ -1,0 +1,25 @@
+import type { Fix } from '@bringsel/core';
+
+/** Why a source gives no positions, or poor ones. */
+export type SourceWarning =
+  | 'foregroundOnly'
+  | 'pageMustStayOpen'
+  | 'approximate'
+  | 'locationDenied'
+  | 'locationOff'
+  | 'bluetoothOff'
+  | 'bluetoothDenied'
+  | 'reconnecting'
+  | 'offline';
+
+export interface PositionSink {
+  /** Resolves once they are stored and passed on, so that a background task knows when it may end. */
+  fixes(fixes: Fix[]): Promise<void>;
+  /** The link broke. What comes next does not join up with what came before. */
+  gap(): void;
+  battery(percent: number | null): void;
+  warning(warning: SourceWarning | null): void;
+}
+
+/** The phone's receiver or a tracker. It feeds the sink until `signal` aborts, and mends its own link. */
+export type PositionSource = (sink: PositionSink, signal: AbortSignal) => Promise<void>;

@@ -1,0 +1,122 @@
+import {
+  decodeChunks,
+  encodeChunks,
+  FixFilter,
+  haversineM,
+  isAccurate,
+  segmentsOfFixes,
+} from '@bringsel/core';
+import type { Fix, KeptFix, LatLon, PointFigures, Segments, TrackPoint } from '@bringsel/core';
+import type { LocalReader } from '../db/reader';
+import type { LocalTransaction } from '../db/transaction';
+import { heldChunks, writeChunks } from '../tracks/chunk-store';
+
+/**
+ * The one writer of a track's points. A chosen fix is stored at once as a loose row, and loose rows are sealed into
+ * a chunk now and then. Whatever a failed transaction left unwritten stays here for the next.
+ */
+export class TrackWriter {
+  private readonly filter: FixFilter;
+  private readonly segments: Segments = [];
+  private readonly loose: KeptFix[] = [];
+  private storedLoose = 0;
+  private chunkCount = 0;
+  private pointCount = 0;
+  private distanceM = 0;
+  private start: LatLon | null = null;
+  private lastAccurate: TrackPoint | null = null;
+
+  constructor(
+    private readonly trackId: string,
+    gapMs: number,
+  ) {
+    this.filter = new FixFilter(gapMs);
+  }
+
+  get progress() {
+    return { segments: this.segments, pointCount: this.pointCount, distanceM: this.distanceM };
+  }
+
+  get hasUnstored() {
+    return this.storedLoose < this.loose.length;
+  }
+
+  /** Picks up what an earlier process stored. */
+  async load(store: LocalReader) {
+    const chunks = await heldChunks(store, this.trackId);
+    this.chunkCount = chunks.length;
+    for (const segment of decodeChunks(chunks))
+      segment.forEach((point, index) => this.count(point, index === 0));
+    const query = 'select fix from loose_fixes where track_id = ? order by position';
+    this.keep((await store.sql.all<{ fix: string }>(query, this.trackId)).map(({ fix }) => JSON.parse(fix)));
+    this.storedLoose = this.loose.length;
+  }
+
+  add(fix: Fix) {
+    // After a restart, the system can deliver fixes that the earlier process has stored.
+    if (fix.t > (this.segments.at(-1)?.at(-1)?.t ?? 0)) this.keep(this.filter.add(fix));
+  }
+
+  flush() {
+    this.keep(this.filter.flush());
+  }
+
+  endSegment() {
+    this.keep(this.filter.endSegment());
+  }
+
+  /** Call what it returns once the transaction has committed. */
+  async store({ sql }: LocalTransaction) {
+    const { length } = this.loose;
+    for (let position = this.storedLoose; position < length; position++) {
+      await sql.run(
+        'insert or replace into loose_fixes values (?, ?, ?)',
+        this.trackId,
+        position,
+        JSON.stringify(this.loose[position]),
+      );
+    }
+    return () => void (this.storedLoose = length);
+  }
+
+  /** `figures` cover exactly the sealed chunks. Call `committed` once the transaction has. */
+  async seal(transaction: LocalTransaction) {
+    const { length } = this.loose;
+    const { start, distanceM, pointCount } = this;
+    const chunks = encodeChunks(...segmentsOfFixes(this.loose));
+    const figures: PointFigures = {
+      start,
+      distanceM,
+      pointCount,
+      chunkCount: this.chunkCount + chunks.length,
+      shape: '',
+    };
+    await transaction.sql.run('delete from loose_fixes where track_id = ?', this.trackId);
+    await writeChunks(transaction, this.trackId, this.chunkCount, chunks);
+    const committed = () => {
+      this.loose.splice(0, length);
+      [this.storedLoose, this.chunkCount] = [0, figures.chunkCount];
+    };
+    return { figures, committed };
+  }
+
+  private keep(fixes: KeptFix[]) {
+    for (const fix of fixes) {
+      this.loose.push(fix);
+      this.count(fix, fix.startsSegment);
+    }
+  }
+
+  private count(point: TrackPoint, startsSegment: boolean) {
+    if (startsSegment) {
+      this.segments.push([]);
+      this.lastAccurate = null;
+    }
+    this.segments.at(-1)!.push(point);
+    this.pointCount++;
+    if (!isAccurate(point)) return;
+    this.start ??= { lat: point.lat, lon: point.lon };
+    if (this.lastAccurate) this.distanceM += haversineM(this.lastAccurate, point);
+    this.lastAccurate = point;
+  }
+}
