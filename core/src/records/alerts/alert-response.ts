@@ -4,13 +4,11 @@ import type { RecordDefinition } from '../definition';
 import { field, recordSchema } from '../fields';
 import { toRole } from '../grants';
 import { requireActiveMember } from '../roster/active-member';
-import { alertClosed } from './alert';
+import { alertClosed, type Alert } from './alert';
 import { memberAndCommanders, TO_ALERT_AND_MEMBER } from './alert-access';
 
 export const ALERT_ANSWERS = ['available', 'unavailable'] as const;
 export const MAX_ETA_MIN = 24 * 60;
-/** The arrival times that take one tap, in the app and on the answer page. */
-export const USUAL_ETAS_MIN = [10, 15, 30, 45, 60, 90] as const;
 
 export const alertResponseSchema = recordSchema({
   alertId: field.id(),
@@ -27,14 +25,9 @@ export const alertResponseSchema = recordSchema({
 });
 export type AlertResponse = z.infer<typeof alertResponseSchema>;
 
-/** What the socket event `alert.respond` carries. */
-export const alertAnswerSchema = alertResponseSchema
-  .pick({ alertId: true, answer: true, etaMin: true, dogId: true })
-  .extend({ answeredAt: field.instant().optional() });
-export type AlertAnswer = z.infer<typeof alertAnswerSchema>;
-
-export const arrivalOf = ({ answeredAt, etaMin }: AlertResponse) =>
-  etaMin === null ? null : answeredAt + etaMin * 60_000;
+/** Someone on their way can still be held up after enough have answered. */
+export const takesAnswer = ({ status, stoodDownAt }: Alert, earlier: AlertResponse | null) =>
+  status === 'open' || (earlier?.answer === 'available' && stoodDownAt === null);
 
 export const alertResponse: RecordDefinition<typeof alertResponseSchema> = {
   schema: alertResponseSchema,
@@ -55,9 +48,8 @@ export const alertResponse: RecordDefinition<typeof alertResponseSchema> = {
     if (after.enteredById !== (after.userId === actor.userId ? null : actor.userId)) throw forbidden();
     const alert = (await records.get('alert', after.alertId))!;
     await requireActiveMember(alert.orgId, after.userId, records);
-    // Someone on their way can still be held up after enough have answered.
-    const underway = before?.answer === 'available' && alert.stoodDownAt === null;
-    if (alert.status === 'closed' && !underway) throw alertClosed();
+    if (!takesAnswer(alert, before)) throw alertClosed();
+    if ((await records.get('mission', alert.id))?.status === 'closed') throw alertClosed();
     const dog = await records.get('dog', after.dogId);
     if (dog && dog.ownerUserId !== after.userId) throw forbidden();
   },

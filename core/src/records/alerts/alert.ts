@@ -23,6 +23,12 @@ export const alertSchema = recordSchema({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
+const CALLS_FOR_MS = 24 * 3_600_000;
+
+/** An alert that nobody closed can still be answered, but after a day it wakes no one. */
+export const isCalling = ({ status, createdAt }: Alert, now: number) =>
+  status === 'open' && now - createdAt < CALLS_FOR_MS;
+
 export const alertClosed = () => new Refusal('alert_closed', 'The alert is closed.', { status: 409 });
 
 const stageOf = ({ status, stoodDownAt }: Alert) =>
@@ -38,8 +44,15 @@ export const alert: RecordDefinition<typeof alertSchema> = {
   indexes: [['orgId', 'createdAt'], ['status']],
   readers: ({ orgId }) => [toRole(orgId, 'member', 'operations')],
   writers: ({ orgId }) => [toRole(orgId, 'commander', 'operations')],
-  check({ actor, before, after }) {
-    if (!after) throw forbidden();
+  async check({ actor, before, after }, records) {
+    if (!after) {
+      // The answers decide who may read the mission.
+      if (before?.status === 'closed' && !(await records.get('mission', before.id))) return;
+      throw new Refusal(
+        'alert_in_use',
+        'An alert can be deleted once it is closed and its mission is deleted.',
+      );
+    }
     if (!before && after.raisedById !== actor.userId) throw forbidden();
     if (after.status === 'open' && after.stoodDownAt !== null) throw alertClosed();
     if (before && stageOf(after) < stageOf(before)) throw alertClosed();

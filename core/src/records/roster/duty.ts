@@ -3,7 +3,7 @@ import type { RecordDefinition } from '../definition';
 import { field, recordSchema } from '../fields';
 import { toMember, toRole } from '../grants';
 import { requireActiveMember } from './active-member';
-import { checkPeriod } from './period';
+import { checkPeriod, type Period } from './period';
 
 export const MAX_DUTY_DAYS = 31;
 
@@ -16,6 +16,8 @@ export const dutySlotSchema = recordSchema({
   needed: z.int().min(1).max(99).default(1),
 });
 export type DutySlot = z.infer<typeof dutySlotSchema>;
+
+export const periodOfDuty = ({ start, end }: DutySlot): Period => ({ from: start, to: end });
 
 export const dutyPlanners = (orgId: string) => [
   toRole(orgId, 'admin', 'roster'),
@@ -30,7 +32,7 @@ export const dutySlot: RecordDefinition<typeof dutySlotSchema> = {
   readers: ({ orgId }) => [toRole(orgId, 'member', 'roster')],
   writers: ({ orgId }) => dutyPlanners(orgId),
   check({ after }) {
-    if (after) checkPeriod(after.start, after.end, MAX_DUTY_DAYS);
+    if (after) checkPeriod(periodOfDuty(after), MAX_DUTY_DAYS);
   },
 };
 

@@ -6,8 +6,12 @@ import { timeEntry } from './time-entry';
 
 export * from './availability';
 export * from './duty';
+export * from './duty-review';
 export * from './equipment';
+export * from './period';
 export * from './reservation';
+export * from './spreadsheet';
 export * from './time-entry';
+export * from './typed-hours';
 
 export const rosterRecords = { availability, dutySlot, dutySignup, timeEntry, equipment, reservation };

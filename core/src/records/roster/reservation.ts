@@ -6,7 +6,7 @@ import { field, recordSchema } from '../fields';
 import { toMember } from '../grants';
 import { requireActiveMember } from './active-member';
 import { equipment, type Equipment } from './equipment';
-import { checkPeriod, DAY_MS } from './period';
+import { checkPeriod, daysMatchInstants } from './period';
 
 export const MAX_RESERVATION_DAYS = 731;
 
@@ -22,18 +22,10 @@ export const reservationSchema = recordSchema({
   purpose: field.text(300).default(''),
 });
 export type Reservation = z.infer<typeof reservationSchema>;
-export type ReservedPeriod = Pick<Reservation, 'from' | 'to' | 'firstDay' | 'lastDay'>;
 
 /** A device keeps showing a reservation that the server refused, but it holds nothing. */
 export const holdsItem = (reservation: Reservation & { syncState?: string }) =>
   reservation.syncState !== 'failed';
-
-function checkDays({ from, to, firstDay, lastDay }: Reservation) {
-  if (firstDay === null && lastDay === null) return;
-  const near = (at: number, day: string | null) => day !== null && Math.abs(at - Date.parse(day)) < DAY_MS;
-  if (!near(from, firstDay) || !near(to - DAY_MS, lastDay))
-    throw invalidInput([{ path: ['firstDay'], message: 'The days must match from and to' }]);
-}
 
 async function refuseOverlap({ id, from, to }: Reservation, item: Equipment, records: RecordReader) {
   const overlapping = await records.find('reservation', {
@@ -74,8 +66,9 @@ export const reservation: RecordDefinition<typeof reservationSchema> = {
   },
   async check({ before, after }, records) {
     if (!after) return;
-    checkPeriod(after.from, after.to, MAX_RESERVATION_DAYS);
-    checkDays(after);
+    checkPeriod(after, MAX_RESERVATION_DAYS);
+    if (!daysMatchInstants(after))
+      throw invalidInput([{ path: ['firstDay'], message: 'The days must match from and to' }]);
     const item = (await records.get('equipment', after.equipmentId))!;
     if (!before) await requireActiveMember(item.orgId, after.userId, records);
     const claimsMore = !before || after.from < before.from || after.to > before.to;

@@ -1,1 +1,82 @@
-export const AlertOverlay = () => null;
+import { router } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { describeNews } from '../../lib/alerts/describe-alert';
+import { useAlertNews } from '../../lib/alerts/hooks';
+import { dismissNews, type AlertNews } from '../../lib/alerts/news';
+import { useAlarm } from '../../lib/alerts/use-alarm';
+import { useSession } from '../../lib/session/hooks';
+import { size, useTheme } from '../../theme';
+import { LiveNotice } from '../shell/live-notice';
+import { Button, Column, IconButton, Inline, Text } from '../ui';
+import { AnswerButtons } from './answer-buttons';
+import { useAskToNotifyOnPhones } from './notification-prompt';
+import { Takeover } from './takeover';
+import { useAlertOrigin } from './use-alert-origin';
+
+export function AlertOverlay() {
+  const news = useAlertNews().data?.[0];
+  useAskToNotifyOnPhones();
+  return news && <NewsScreen key={news.id} news={news} />;
+}
+
+function NewsScreen({ news }: { news: AlertNews }) {
+  const { t } = useTranslation();
+  const { color } = useTheme();
+  const { store, userId } = useSession();
+  const { alert, kind } = news;
+  const origin = useAlertOrigin(alert);
+  const [ringing, setRinging] = useState(true);
+  useAlarm(ringing);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const [Icon, tone] = kind === 'call' ? [Siren, 'signal' as const] : [Undo2, 'accent' as const];
+  const dismiss = () => store.transact((records) => dismissNews(records, news));
+
+  return (
+    <Takeover label={describeNews(news)} tone={tone} onClose={dismiss}>
+      <Column gap="md">
+        <Inline gap="md">
+          <Icon size={size.largeIcon} color={color[tone]} />
+          <Text variant="heading" tone={tone} grow>
+            {describeNews(news)}
+          </Text>
+          {/* It takes the focus, so a key meant for the screen below answers nothing. */}
+          <IconButton
+            icon={ringing ? Volume2 : VolumeOff}
+            label={t('alerts.silence')}
+            onPress={() => setRinging(false)}
+          />
+        </Inline>
+        <Text variant="display" role="heading" aria-level={2}>
+          {kind === 'call' ? alert.title : t(`alerts.news.${kind}Text`)}
+        </Text>
+        <Text>{kind === 'call' ? alert.briefing || t('alerts.canYouCome') : alert.title}</Text>
+        <Text variant="compact" tone="muted">
+          {origin}
+        </Text>
+      </Column>
+      {kind === 'call' ? (
+        <Column gap="md">
+          <LiveNotice />
+          <AnswerButtons
+            alert={alert}
+            userId={userId}
+            onTouched={() => setRinging(false)}
+            onAnswered={(answer) =>
+              answer === 'available' && router.navigate(`/alerts/${alert.id}?then=mission`)
+            }
+          />
+          <Button kind="quiet" label={t('alerts.later')} onPress={dismiss} />
+        </Column>
+      ) : (
+        <Button large label={t('alerts.understood')} onPress={dismiss} />
+      )}
+    </Takeover>
+  );
+}

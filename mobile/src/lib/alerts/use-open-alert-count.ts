@@ -1,1 +1,3 @@
-export const useOpenAlertCount = (): number => 0;
+import { useCount } from '../db/hooks';
+
+export const useOpenAlertCount = (): number => useCount('alert', { status: 'open' }).data ?? 0;

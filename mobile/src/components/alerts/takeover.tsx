@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { size, space, themedStyles, useTheme, WASH, type Tone } from '../../theme';
+import { Column, ToastHost } from '../ui';
+
+type Props = { label: string; tone: Tone; onClose(): void; children: ReactNode };
+
+/** Covers the window, whatever screen, sheet or dialog is open. What was typed there stays. */
+export function Takeover({ label, tone, onClose, children }: Props) {
+  const { color } = useTheme();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const cover = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.cover, { backgroundColor: color[WASH[tone]], paddingTop: top }]}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
+        <Column gap="section" style={[styles.content, { marginBottom: bottom }]}>
+          {children}
+        </Column>
+      </ScrollView>
+      <ToastHost />
+    </KeyboardAvoidingView>
+  );
+  // iOS presents no second modal while one is open.
+  if (Platform.OS === 'ios')
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{cover}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {cover}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  cover: { flex: 1 },
+  centered: { flexGrow: 1, justifyContent: 'center', alignItems: 'center' },
+  content: { width: '100%', maxWidth: size.dialog, padding: space.lg },
+}));
