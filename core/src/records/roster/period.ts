@@ -9,11 +9,13 @@ const DAY_MS = 24 * HOUR_MS;
 /** Runs up to, but not including, `to`. Whole days also name their days, which read the same in every time zone. */
 export type Period = { from: number; to: number; firstDay?: string | null; lastDay?: string | null };
 
-const wallClock = () =>
-  z.string().refine((clock) => clock >= '1971' && clock < '2199', 'period_out_of_range');
-
 /** A period as people enter it, by the team's clock: `YYYY-MM-DDTHH:mm`. With `wholeDays` the times do not count. */
-export const clockPeriodSchema = z.object({ start: wallClock(), end: wallClock(), wholeDays: z.boolean() });
+export const clockPeriodSchema = z
+  .object({ start: z.string(), end: z.string(), wholeDays: z.boolean() })
+  .refine(
+    ({ start, end }) => [start, end].every((clock) => clock >= '1971' && clock < '2199'),
+    'period_out_of_range',
+  );
 export type ClockPeriod = z.infer<typeof clockPeriodSchema>;
 
 export const dayOnClock = (clock: string) => clock.slice(0, 10);

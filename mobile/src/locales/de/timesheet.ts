@@ -1,3 +1,45 @@
 import type * as English from '../en/timesheet';
 
-export const timesheet: typeof English.timesheet = { recordTypes: { timeEntry: 'Stunden' } };
+export const timesheet: typeof English.timesheet = {
+  timesheet: {
+    add: 'Stunden eintragen',
+    addFirst: 'Trag deine Stunden ein',
+    addOffer: '{{hours}} eintragen',
+    added: '{{hours}} eingetragen.',
+    byMember: 'Stunden je Mitglied',
+    categories: {
+      training: 'Training',
+      mission: 'Einsatz',
+      duty: 'Dienst',
+      maintenance: 'Wartung',
+      office: 'Verwaltung',
+    },
+    category: 'Kategorie',
+    date: 'Datum',
+    decline: '{{name}} nicht eintragen',
+    declined: 'Diese Stunden werden nicht mehr vorgeschlagen.',
+    deleted: 'Der Eintrag wurde gelöscht.',
+    edit: 'Stunden bearbeiten',
+    empty: 'Keine Stunden in diesem Zeitraum',
+    emptyHint: 'Übungen und Einsätze, an denen du teilgenommen hast, werden hier von selbst vorgeschlagen.',
+    export: 'Als CSV exportieren',
+    hours: 'Stunden',
+    hoursExample: 'Zum Beispiel 1,5 oder 1:30',
+    noneThisMonth: 'Noch keine Stunden in diesem Monat',
+    offers: 'Aus Übungen und Einsätzen ({{total}})',
+    onDays_one: 'an {{count}} Tag',
+    onDays_other: 'an {{count}} Tagen',
+    otherCategory: 'Andere',
+    period: 'Zeitraum',
+    spans: { month: 'Monat', year: 'Jahr', all: 'Gesamt', custom: 'Von – bis' },
+    thisMonth: '{{hours}} in diesem Monat',
+    whose: { mine: 'Meine Stunden', team: 'Ganze Staffel' },
+  },
+  recordTypes: { timeEntry: 'Stunden' },
+  errors: {
+    day_overfull: 'Mit deinen anderen Einträgen hätte dieser Tag mehr als 24 Stunden.',
+    hours_already_logged: 'Diese Stunden sind schon eingetragen.',
+    hours_out_of_range: 'Gib mehr als 0 und höchstens 24 Stunden ein.',
+    hours_unreadable: 'Gib Stunden ein, etwa 1,5 oder 1:30.',
+  },
+};
