@@ -132,6 +132,17 @@ CREATE TABLE "vaccinations" (
 	CONSTRAINT "due_after_given" CHECK (due_on >= given_on)
 );
 --> statement-breakpoint
+CREATE TABLE "offline_areas" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"source_id" text NOT NULL,
+	"bbox" jsonb NOT NULL,
+	"min_zoom" integer NOT NULL,
+	"max_zoom" integer NOT NULL,
+	"size_bytes" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -649,6 +660,7 @@ ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_owner_id_users_id_fk
 ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccinations" ADD CONSTRAINT "vaccinations_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offline_areas" ADD CONSTRAINT "offline_areas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignment_statuses" ADD CONSTRAINT "assignment_statuses_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignment_statuses" ADD CONSTRAINT "assignment_statuses_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -745,6 +757,7 @@ CREATE INDEX "qualifications_owner_id_index" ON "qualifications" USING btree ("o
 CREATE INDEX "qualifications_dog_id_index" ON "qualifications" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "reminders_user_id_index" ON "reminders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vaccinations_dog_id_index" ON "vaccinations" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "offline_areas_user_id_index" ON "offline_areas" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "assignment_statuses_mission_id_index" ON "assignment_statuses" USING btree ("mission_id");--> statement-breakpoint
 CREATE INDEX "assignments_mission_id_index" ON "assignments" USING btree ("mission_id");--> statement-breakpoint

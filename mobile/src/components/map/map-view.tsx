@@ -1,15 +1,21 @@
-import { positionAtPixel, type LatLon, type Pixel } from '@bringsel/core';
-import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { positionAtPixel, Refusal, type LatLon, type Pixel } from '@bringsel/core';
+import { compact } from 'es-toolkit';
+import { use, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBaseMap } from '../../lib/maps/use-base-map';
 import { space, themedStyles } from '../../theme';
+import { Column, Inline, Notice } from '../ui';
 import { DragSurface } from './drag-surface';
 import MapCanvas from './map-canvas';
+import { MapControls } from './map-controls';
 import { MapInsetsContext } from './map-insets';
+import { CenterCoordinate, Credit, creditFor, Crosshair, ScaleBar } from './map-margin';
 import { MarkerGrips } from './marker-grips';
 import type * as Map from './types';
 import { useCamera } from './use-camera';
+import { useGridOverlay } from './use-grid-overlay';
+import { useLatest } from './use-latest';
 
 const NONE = [] as const;
 
@@ -62,8 +68,14 @@ export function MapView({
   const onOpened = useRef(() => {});
   const [opened] = useState(() => new Promise<void>((resolve) => (onOpened.current = resolve)));
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const camera = useCamera(canvas, { ...props, frame, insets });
   const base = useBaseMap(props.sourceId);
+  const camera = useCamera(canvas, { ...props, frame, insets, home: base.home });
+  const sheets = useLatest(base.sheets);
+  const [broken, setBroken] = useState(false);
+  const [position, setPosition] = useState<Map.MapOverlay | null>(null);
+  const { controls = interactive } = props;
+  const grid = useGridOverlay(camera.store);
+  const allOverlays = useMemo(() => compact([grid, ...overlays, position]), [grid, overlays, position]);
   const positionAt = (pixel: Pixel) => positionAtPixel(camera.store.getState().live, pixel);
 
   useImperativeHandle(ref, () => ({
@@ -71,7 +83,9 @@ export function MapView({
     fit: camera.fit,
     async snapshot() {
       await opened;
-      return { uri: await canvas.current!.snapshot(), credit: base.credit };
+      const uri = await canvas.current?.snapshot();
+      if (!uri) throw new Refusal('map_not_drawn', 'This device cannot draw the map.');
+      return { uri, credit: creditFor(sheets.current, camera.store.getState().settled) };
     },
   }));
 
@@ -93,17 +107,21 @@ export function MapView({
         layout.height > 0 && setFrame({ width: layout.width, height: layout.height })
       }
     >
-      {frame.height > 0 && (
+      {frame.height > 0 && base.style && !broken && (
         <MapCanvas
           ref={canvas}
           label={props.label ?? t('maps.map')}
           baseStyle={base.style}
           initialCamera={camera.current({ frame, insets })}
           interactive={interactive}
-          overlays={overlays}
+          overlays={allOverlays}
           markers={markers}
           onReady={() => {
             camera.onReady();
+            onOpened.current();
+          }}
+          onFailure={() => {
+            setBroken(true);
             onOpened.current();
           }}
           onMove={camera.onMove}
@@ -122,7 +140,40 @@ export function MapView({
         />
       )}
       <MarkerGrips markers={markers} camera={camera.store} />
-      <View style={[styles.uncovered, insets]}>{props.children}</View>
+      <View style={[styles.uncovered, insets]}>
+        {props.showsCenter && <Crosshair />}
+        <Column gap="sm" style={[styles.foot, !interactive && styles.tightFoot]}>
+          {props.showsCenter && <CenterCoordinate camera={camera.store} insets={insets} />}
+          <Inline align="flex-end" justify="space-between" style={styles.picture}>
+            <ScaleBar camera={camera.store} />
+            <Credit sheets={base.sheets} camera={camera.store} />
+          </Inline>
+        </Column>
+        <Inline align="flex-start" style={styles.head}>
+          <Column gap="sm" grow align="flex-start" style={styles.seeThrough}>
+            {(broken || !!base.error) && (
+              <Notice
+                tone="caution"
+                text={t('errors.map_not_drawn')}
+                action={{
+                  label: t('common.retry'),
+                  onPress: () => (broken ? setBroken(false) : base.retry()),
+                }}
+              />
+            )}
+            {props.children}
+          </Column>
+          {controls && (
+            <MapControls
+              camera={camera}
+              room={frame.height - insets.top - insets.bottom}
+              sourceId={props.sourceId}
+              onSourceChange={props.onSourceChange}
+              onPosition={setPosition}
+            />
+          )}
+        </Inline>
+      </View>
     </View>
   );
 }
@@ -132,5 +183,15 @@ const useStyles = themedStyles((color) => ({
   filling: { flex: 1 },
   picture: { pointerEvents: 'none' },
   drawing: { position: 'absolute', inset: 0, touchAction: 'none', userSelect: 'none' },
-  uncovered: { position: 'absolute', padding: space.md, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  uncovered: { position: 'absolute', pointerEvents: 'box-none' },
+  seeThrough: { pointerEvents: 'box-none' },
+  head: { padding: space.md, pointerEvents: 'box-none' },
+  foot: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    left: space.md,
+    pointerEvents: 'box-none',
+  },
+  tightFoot: { right: space.sm, bottom: space.sm, left: space.sm },
 }));

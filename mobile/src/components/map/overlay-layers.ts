@@ -1,5 +1,5 @@
 import type { LayerSpecification } from '@maplibre/maplibre-react-native';
-import { MAP_FONTS } from '../../lib/maps/fonts';
+import { MAP_FONTS } from '../../lib/maps/bundled';
 import type { MapOverlay } from './types';
 
 export const MAX_MAP_ZOOM = 20;

@@ -35,7 +35,7 @@ export function TrackLegend({ roles, children }: { roles: readonly TrackRole[]; 
       {TRACK_ROLES.filter((role) => roles.includes(role)).map((role) => (
         <Inline key={role} gap="xs">
           <TrackSwatch role={role} />
-          <Text variant="tiny">{t(`maps.roles.${role}`)}</Text>
+          <Text variant="tiny">{t(`trackRoles.${role}`)}</Text>
         </Inline>
       ))}
       {children}

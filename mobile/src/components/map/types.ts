@@ -62,7 +62,7 @@ export interface MapHandle {
 /** What `MapView` asks of the phone's and the browser's MapLibre. */
 export interface CanvasHandle {
   moveTo(camera: MapCamera, durationMs: number): void;
-  snapshot(): Promise<string>;
+  snapshot(): Promise<string | undefined>;
 }
 
 export type CanvasProps = {
@@ -74,6 +74,8 @@ export type CanvasProps = {
   overlays: readonly MapOverlay[];
   markers: readonly MapMarker[];
   onReady(): void;
+  /** The device cannot draw a map at all. */
+  onFailure(): void;
   onMove(camera: MapCamera, move: { byUser: boolean; settled: boolean }): void;
   onPress(at: LatLon, hit: MapHit | null): void;
   onLongPress(at: LatLon): void;

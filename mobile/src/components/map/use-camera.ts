@@ -1,9 +1,9 @@
 import { boundsOf, cameraAround, cameraToFit, visibleBounds, visibleCenter } from '@bringsel/core';
 import type { Bounds, LatLon, MapCamera, MapInsets, Viewport } from '@bringsel/core';
-import { clamp, pick } from 'es-toolkit';
+import { clamp, isEqual, pick } from 'es-toolkit';
 import { useEffect, useState, type RefObject } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import { useMapPreferences } from '../../lib/maps/map-preferences';
+import { useMapPreferences, WORLD_VIEW } from '../../lib/maps/map-preferences';
 import { motionMs, space } from '../../theme';
 import { MAX_MAP_ZOOM } from './overlay-layers';
 import type { CanvasHandle, MapExtent, MapViewpoint, MapViewState } from './types';
@@ -22,6 +22,8 @@ type Options = {
   insets: MapInsets;
   view?: MapViewpoint | null;
   fit?: MapExtent | null;
+  /** Where the base map has detail. */
+  home?: Bounds;
   onViewChange?(view: MapViewState): void;
 };
 
@@ -32,6 +34,11 @@ function goalOf({ view, fit }: Options): Goal | null {
   if (view) return { center: { lat: view.center.lat, lon: view.center.lon }, zoom: view.zoom, bearing: 0 };
   const bounds = fit && toBounds(fit);
   return bounds ? { bounds } : null;
+}
+
+function usualGoal({ home }: Options): Goal {
+  const { lastView } = useMapPreferences.getState();
+  return home && isEqual(lastView, WORLD_VIEW) ? { bounds: home } : { ...lastView, bearing: 0 };
 }
 
 function cameraFor(goal: Goal, { frame, insets }: Options): MapCamera {
@@ -45,7 +52,7 @@ function cameraFor(goal: Goal, { frame, insets }: Options): MapCamera {
 
 function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObject<Options>) {
   // The goal outlives its move, so that it stays in view while the window and the panels find their size.
-  let goal: Goal | null = goalOf(options.current) ?? { ...useMapPreferences.getState().lastView, bearing: 0 };
+  let goal: Goal | null = goalOf(options.current) ?? usualGoal(options.current);
   let ready = false;
   let movedByUser = false;
   let followsProps = true;
@@ -79,6 +86,32 @@ function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObjec
     followsProps = false;
   }
 
+  const viewpointOf = (camera: MapCamera) => ({
+    center: visibleCenter(camera, options.current.insets),
+    zoom: camera.zoom,
+  });
+  const remember = () => void useMapPreferences.setState({ lastView: viewpointOf(current()) });
+
+  function settle(camera: MapCamera) {
+    const { frame, insets, onViewChange } = options.current;
+    const [live, byUser] = [{ ...camera, ...frame }, movedByUser];
+    movedByUser = false;
+    store.setState({ live, settled: live });
+    if (byUser) remember();
+    onViewChange?.({
+      ...viewpointOf(camera),
+      bearing: camera.bearing,
+      bounds: visibleBounds(live, insets),
+      byUser,
+    });
+  }
+
+  /** After a change of the props, the window or the panels. */
+  function refresh() {
+    pursue(followsProps ? (goalOf(options.current) ?? usualGoal(options.current)) : goal, 0);
+    if (options.current.frame.height > 0) settle(current());
+  }
+
   return {
     store,
     current,
@@ -95,27 +128,17 @@ function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObjec
       followsProps = false;
       pursue({ bounds }, motionMs.slow);
     },
-    refresh: () => pursue((followsProps && goalOf(options.current)) || goal, 0),
+    refresh,
+    remember,
     onReady() {
       ready = true;
-      pursue(goal, 0);
+      refresh();
     },
     onMove(camera: MapCamera, { byUser, settled }: { byUser: boolean; settled: boolean }) {
-      const { frame, insets, onViewChange } = options.current;
-      const live = { ...camera, ...frame };
       if (byUser) release();
       movedByUser ||= byUser;
-      store.setState(settled ? { live, settled: live } : { live });
-      if (!settled) return;
-      const view = { center: visibleCenter(camera, insets), zoom: camera.zoom };
-      if (movedByUser) useMapPreferences.setState({ lastView: view });
-      onViewChange?.({
-        ...view,
-        bearing: camera.bearing,
-        bounds: visibleBounds(live, insets),
-        byUser: movedByUser,
-      });
-      movedByUser = false;
+      if (settled) settle(camera);
+      else store.setState({ live: { ...camera, ...options.current.frame } });
     },
   };
 }
@@ -123,11 +146,7 @@ function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObjec
 export function useCamera(canvas: RefObject<CanvasHandle | null>, options: Options) {
   const latest = useLatest(options);
   const [control] = useState(() => createControl(canvas, latest));
-  const wish = JSON.stringify([goalOf(options), options.frame, options.insets]);
-  useEffect(() => {
-    const { frame } = latest.current;
-    control.store.setState(({ live }) => ({ live: { ...live, ...frame }, settled: { ...live, ...frame } }));
-    control.refresh();
-  }, [control, latest, wish]);
+  const wish = JSON.stringify([goalOf(options), options.home, options.frame, options.insets]);
+  useEffect(() => control.refresh(), [control, wish]);
   return control;
 }

@@ -1,6 +1,7 @@
 import type { Pixel } from '@bringsel/core';
 import { isEqual } from 'es-toolkit';
 import type { AddLayerObject, GeoJSONSource, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
+import { reportFault } from '../../../lib/crash-reports';
 import { layersOf, sourceIdOf } from '../overlay-layers';
 import type { MapHit, MapOverlay } from '../types';
 
@@ -12,6 +13,7 @@ export type Painter = ReturnType<typeof createPainter>;
 /** Keeps a map in step with the wanted base style and overlays, and touches only what changed. */
 export function createPainter(map: LibreMap) {
   const drawn = new Map<string, MapOverlay>();
+  const failedSources = new Set<string>();
   let wanted: readonly MapOverlay[] = [];
   let styleLoaded = false;
   let rest: ReturnType<typeof setTimeout> | undefined;
@@ -68,7 +70,17 @@ export function createPainter(map: LibreMap) {
     update();
   });
 
+  map.on('error', (event) => {
+    // A tile that does not come is everyday life out of reception.
+    if ('tile' in event && 'sourceId' in event) failedSources.add(String(event.sourceId));
+    else reportFault(event.error);
+  });
+
   return {
+    retryFailedTiles() {
+      for (const id of failedSources) if (map.getSource(id)) map.refreshTiles(id);
+      failedSources.clear();
+    },
     setBase(style: StyleSpecification) {
       styleLoaded = false;
       drawn.clear();

@@ -1,0 +1,112 @@
+import { sumBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useTranslation } from 'react-i18next';
+import { pickAndImportMap, useRunningImport } from '../../lib/maps/actions';
+import type { StoredMap } from '../../lib/maps/stored-maps';
+import { useSession } from '../../lib/session/hooks';
+import { useFormat } from '../../lib/use-format';
+import { corner, themedStyles } from '../../theme';
+import { PremiumTag } from '../billing/premium-tag';
+import { cornersOf, MapView } from '../map';
+import { EmptyView, Notice, ProgressBar, Row, RowGroup, Section, showToast, Text } from '../ui';
+import { AreasElsewhere } from './areas-elsewhere';
+import { StoredMapRow } from './stored-map-row';
+import { useMayAddArea } from './use-may-add-area';
+import { useOutlines } from './use-outlines';
+
+const OVERVIEW_HEIGHT = 220;
+
+export function MapLibrary({ maps }: { maps: StoredMap[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const boxes = maps.map(({ bbox }) => bbox);
+  const outlines = useOutlines(boxes);
+  return (
+    <>
+      {maps.length === 0 ? (
+        <EmptyView icon={MapIcon} title={t('offlineMaps.empty')} text={t('offlineMaps.emptyHint')} />
+      ) : (
+        <>
+          <MapView
+            interactive={false}
+            label={t('offlineMaps.outlines')}
+            fit={boxes.flatMap(cornersOf)}
+            overlays={outlines}
+            style={styles.overview}
+          />
+          <Section title={t('offlineMaps.here')}>
+            <RowGroup>
+              {maps.map((map) => (
+                <StoredMapRow key={map.id} map={map} />
+              ))}
+            </RowGroup>
+            <Text variant="note" tone="muted">
+              {t('offlineMaps.total', {
+                size: format.bytes(
+                  sumBy(maps, ({ status, sizeBytes }) => (status === 'failed' ? 0 : sizeBytes)),
+                ),
+              })}
+            </Text>
+          </Section>
+        </>
+      )}
+      <WaysToAdd />
+      <AreasElsewhere />
+    </>
+  );
+}
+
+function WaysToAdd() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const gate = useMayAddArea();
+  const { running } = useRunningImport();
+
+  async function importFile() {
+    const id = await pickAndImportMap(session);
+    if (id) showToast(t('offlineMaps.importDone'));
+  }
+
+  return (
+    <>
+      {running && (
+        <Notice
+          title={t('offlineMaps.importing', { name: running.name })}
+          icon={FileUp}
+          action={{ label: t('common.cancel'), onPress: running.cancel }}
+        >
+          <ProgressBar share={running.share} label={t('offlineMaps.importing', { name: running.name })} />
+        </Notice>
+      )}
+      <RowGroup>
+        <Row
+          icon={Download}
+          title={t('offlineMaps.add')}
+          subtitle={t('offlineMaps.addHint')}
+          trailing={gate.isFurther && <PremiumTag />}
+          onPress={async () => (await gate.ask()) && router.push('/offline-maps/new')}
+        />
+        <Row
+          icon={FileUp}
+          title={t('offlineMaps.import')}
+          subtitle={t('offlineMaps.importHint')}
+          disabled={!!running}
+          onPress={importFile}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  overview: {
+    height: OVERVIEW_HEIGHT,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: color.divider,
+  },
+}));

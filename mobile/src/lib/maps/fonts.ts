@@ -1,1 +1,0 @@
-export const MAP_FONTS = { regular: 'noto-regular', bold: 'noto-semibold', italic: 'noto-italic' } as const;
