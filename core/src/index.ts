@@ -1,3 +1,4 @@
+export * from './account-settings';
 export * from './accounts';
 export * from './billing';
 export * from './coordinates';

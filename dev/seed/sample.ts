@@ -28,3 +28,6 @@ export function seededRandom(seed: number) {
     return state / 2 ** 32;
   };
 }
+
+export const specialtyOf = ({ breed }: Dog): 'mantrailing' | 'area' =>
+  /hound/i.test(breed) ? 'mantrailing' : 'area';

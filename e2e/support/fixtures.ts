@@ -7,7 +7,7 @@ import { startTestServer } from '../../server/test/test-server';
 export { expect };
 export { DESKTOP, PHONE } from './browser';
 
-const BUILDS = {
+export const BUILDS = {
   production: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
   withStandIns: fileURLToPath(new URL('../../dev/dist', import.meta.url)),
 };

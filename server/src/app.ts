@@ -3,6 +3,7 @@ import type { App, Context, Services } from './context';
 import { connectDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { features } from './features';
+import { closeGracefully } from './http/close';
 import { createHttpApp } from './http/create-app';
 import { serveWebApp } from './http/web-app';
 import { Jobs } from './jobs';
@@ -44,7 +45,7 @@ export async function buildServer(settings: Settings, services: Services) {
         throw new StartupProblem(`Cannot listen (${error.message}). Set HOST and PORT to a free address.`);
       }),
     async close() {
-      await app.close();
+      await closeGracefully(app);
       await jobs.stop();
       await bus.stop();
       await pool.end();

@@ -11,6 +11,7 @@ import { missions } from './missions';
 import { organizations } from './organizations';
 import { plans } from './plans';
 import { realtime } from './realtime';
+import { roster } from './roster';
 import { sync } from './sync';
 import { trackers } from './trackers';
 import { tracks } from './tracks';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   maps,
   plans,
   organizations,
+  roster,
   alerts,
   missions,
 ];

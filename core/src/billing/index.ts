@@ -1,3 +1,2 @@
 export * from './entitlement';
 export * from './shop';
-export * from '../account-settings';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertOverlay } from '../../src/components/alerts/alert-overlay';
 import { PaywallHost } from '../../src/components/billing/paywall-host';
+import { LostReservationWatcher } from '../../src/components/equipment/lost-reservations';
 import { MissionOverlay } from '../../src/components/missions/mission-overlay';
 import { Sidebar } from '../../src/components/shell/sidebar';
 import { useWideScreen } from '../../src/components/ui';
@@ -24,6 +25,7 @@ export default function SignedInLayout() {
         <Stack screenOptions={{ headerShown: false }} />
         <MissionOverlay />
         <AlertOverlay />
+        <LostReservationWatcher />
         <PaywallHost />
       </View>
     </SafeAreaView>

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
 import Dog from 'lucide-react-native/icons/dog';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { DogRow } from '../../../src/components/dogs/dog-row';
 import { useMyDogs } from '../../../src/components/dogs/use-dogs';
-import { IconButton, List, Screen } from '../../../src/components/ui';
+import { IconButton, List, Row, RowGroup, Screen } from '../../../src/components/ui';
 
 export default function DogsScreen() {
   const { t } = useTranslation();
@@ -21,6 +22,16 @@ export default function DogsScreen() {
         query={dogs}
         renderRow={(dog) => <DogRow dog={dog} />}
         headingOf={someRetired ? ({ retired }) => t(retired ? 'dogs.retired' : 'dogs.working') : undefined}
+        footer={
+          <RowGroup>
+            <Row
+              icon={Award}
+              title={t('qualifications.mine')}
+              subtitle={t('qualifications.mineHint')}
+              onPress={() => router.push('/qualifications')}
+            />
+          </RowGroup>
+        }
         empty={{
           icon: Dog,
           title: t('dogs.empty'),

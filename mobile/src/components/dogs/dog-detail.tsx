@@ -1,17 +1,27 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import type { Stored } from '../../lib/db/reader';
-import { useSession } from '../../lib/session/hooks';
+import { joinParts } from '../../lib/format';
+import { useHasRole, useSession } from '../../lib/session/hooks';
+import { useNameOf } from '../../lib/team/use-people';
 import { size } from '../../theme';
+import { RecordRows } from '../dog-record/record-rows';
+import { DogPrograms } from '../programs/dog-programs';
 import { SyncTag } from '../sync/sync-tag';
-import { Avatar, Card, Column, IconButton, Inline, Screen, Section, Tag, Text } from '../ui';
+import { DogSharing } from '../team/dog-sharing';
+import { logTraining } from '../training/training-list';
+import { Avatar, Button, Column, IconButton, Inline, Screen, Tag, Text, Written } from '../ui';
 import { DeleteDogButton } from './delete-dog-button';
 import { describeDog } from './describe-dog';
+import { DogProgress, RecentTraining } from './dog-training';
 
 export function DogDetail({ dog }: { dog: Stored<'dog'> }) {
   const { t } = useTranslation();
+  const nameOf = useNameOf();
   const isMine = dog.ownerUserId === useSession().userId;
+  const seesTraining = useHasRole(dog.orgId, 'trainer', 'training') || isMine;
   return (
     <Screen
       title={dog.name}
@@ -26,26 +36,34 @@ export function DogDetail({ dog }: { dog: Stored<'dog'> }) {
         )
       }
     >
-      <Column gap="sm" align="center">
-        <Avatar name={dog.name} photoUrl={dog.photoUrl} diameter={size.portrait} />
-        <Text variant="display" centered>
-          {dog.name}
-        </Text>
-        <Text variant="compact" tone="muted" centered>
-          {describeDog(dog)}
-        </Text>
-        <Inline>
-          {dog.retired && <Tag label={t('dogs.retired')} />}
-          <SyncTag state={dog.syncState} quiet />
-        </Inline>
+      <Column gap="md">
+        <Column gap="sm" align="center">
+          <Avatar name={dog.name} photoUrl={dog.photoUrl} diameter={size.portrait} />
+          <Text variant="display" centered>
+            {dog.name}
+          </Text>
+          <Text variant="compact" tone="muted" centered>
+            {joinParts(describeDog(dog), !isMine && nameOf(dog.ownerUserId))}
+          </Text>
+          <Inline>
+            {dog.retired && <Tag label={t('dogs.retired')} />}
+            <SyncTag state={dog.syncState} quiet />
+          </Inline>
+        </Column>
+        {seesTraining && !dog.retired && (
+          <Button
+            icon={Plus}
+            label={t(isMine ? 'training.log' : 'training.assess')}
+            onPress={() => logTraining(dog.id)}
+          />
+        )}
       </Column>
-      {!!dog.notes && (
-        <Section title={t('common.notes')}>
-          <Card>
-            <Text selectable>{dog.notes}</Text>
-          </Card>
-        </Section>
-      )}
+      {seesTraining && <DogProgress dog={dog} />}
+      <RecordRows dog={dog} withTraining={seesTraining} />
+      {seesTraining && <RecentTraining dog={dog} />}
+      {seesTraining && <DogPrograms dog={dog} />}
+      <Written title={t('common.notes')} text={dog.notes} />
+      {isMine && <DogSharing dog={dog} />}
       {isMine && <DeleteDogButton dog={dog} />}
     </Screen>
   );

@@ -2,9 +2,9 @@ import type { TrainingRecord } from '@bringsel/core';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '../ui';
 
-const TONES = { success: 'good', partial: 'caution', fail: 'muted' } as const;
+export const RESULT_TONES = { success: 'good', partial: 'caution', fail: 'muted' } as const;
 
 export function ResultTag({ result }: Pick<TrainingRecord, 'result'>) {
   const { t } = useTranslation();
-  return <Tag label={t(`training.results.${result}`)} tone={TONES[result]} />;
+  return <Tag label={t(`training.results.${result}`)} tone={RESULT_TONES[result]} />;
 }

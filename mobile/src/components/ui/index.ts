@@ -29,3 +29,4 @@ export * from './toggle-row';
 export * from './touchable';
 export * from './use-action';
 export * from './use-wide-screen';
+export * from './written';

@@ -38,7 +38,11 @@ export const pageFor = (title: string, body: Markup) =>
             width: 100%;
             border-collapse: collapse;
           }
-          tr,
+          thead,
+          tbody {
+            border-bottom: 0.5pt solid #7e8a90;
+          }
+          tbody,
           svg,
           img {
             break-inside: avoid;
@@ -46,7 +50,6 @@ export const pageFor = (title: string, body: Markup) =>
           th,
           td {
             padding: 4pt 8pt 4pt 0;
-            border-bottom: 0.5pt solid #7e8a90;
             text-align: left;
             vertical-align: top;
           }
@@ -58,6 +61,9 @@ export const pageFor = (title: string, body: Markup) =>
           .written {
             white-space: pre-wrap;
             overflow-wrap: anywhere;
+          }
+          .remark {
+            padding-top: 0;
           }
           .signature {
             display: inline-block;
@@ -73,8 +79,13 @@ export const pageFor = (title: string, body: Markup) =>
       </body>
     </html>`.text;
 
-/** A titled table, or nothing if it has no rows. */
-export const printedTable = (title: string, headings: string[], rows: MarkupPart[][]) =>
+/** A titled table, or nothing if it has no rows. A row's remark runs across the table under its cells. */
+export const printedTable = (
+  title: string,
+  headings: string[],
+  rows: MarkupPart[][],
+  remarks: MarkupPart[] = [],
+) =>
   rows.length > 0 &&
   html`<h2>${title}</h2>
     <table>
@@ -83,12 +94,19 @@ export const printedTable = (title: string, headings: string[], rows: MarkupPart
           ${headings.map((heading) => html`<th>${heading}</th>`)}
         </tr>
       </thead>
-      <tbody>
-        ${rows.map(
-          (cells) =>
-            html`<tr>
+      ${rows.map(
+        (cells, index) =>
+          html`<tbody>
+            <tr>
               ${cells.map((cell) => html`<td>${cell}</td>`)}
-            </tr>`,
-        )}
-      </tbody>
+            </tr>
+            ${
+              remarks[index] &&
+              html`<tr>
+                <td></td>
+                <td class="written muted remark" colspan="${cells.length - 1}">${remarks[index]}</td>
+              </tr>`
+            }
+          </tbody>`,
+      )}
     </table>`;

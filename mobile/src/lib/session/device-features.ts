@@ -1,3 +1,4 @@
+import { accountFeature } from '../account/feature';
 import { alertsFeature } from '../alerts/feature';
 import { billingFeature } from '../billing/feature';
 import { mapsFeature } from '../maps/feature';
@@ -10,6 +11,7 @@ import { tracksFeature } from '../tracks/feature';
 import type { DeviceFeature } from './app-session';
 
 export const deviceFeatures = (): DeviceFeature[] => [
+  accountFeature,
   photosFeature,
   billingFeature,
   tracksFeature,

@@ -10,7 +10,7 @@ export const home: typeof English.home = {
     noTraining: 'Zeichne eine Suche auf und trage ein, wie sie lief. Empfang brauchst du nicht.',
     ready: 'Bereit fürs Training?',
     record: 'Suche aufzeichnen',
-    toTracks: 'Zu den Tracks',
+    allTracks: 'Alle Tracks',
     welcome: 'Willkommen, {{name}}',
   },
 };

@@ -31,7 +31,6 @@ export const training: typeof English.training = {
     logNew: 'Neues Training eintragen',
     needsDog: 'Ein Training gehört zu einem Hund. Lege deinen an, dann öffnet sich dieses Formular.',
     nextFocus: 'Als Nächstes üben',
-    noMatch: 'Kein Training passt zu diesen Filtern',
     points_one: '{{count}} Punkt',
     points_other: '{{count}} Punkte',
     place: 'Ort',
@@ -44,7 +43,6 @@ export const training: typeof English.training = {
     score: 'Punkte',
     scoreBy: 'Punkte von {{name}}',
     scoreHint: 'Freiwillig, von 0 bis 100. Aus den Punkten entsteht die Fortschrittskurve.',
-    showAll: 'Alle Trainings zeigen',
     temperature: 'Temperatur',
     terrain: 'Gelände',
     terrains: {
@@ -59,6 +57,7 @@ export const training: typeof English.training = {
     },
     trailAge: 'Spuralter',
     type: 'Art',
+    unlinkTrack: '{{name}} entfernen',
     wind: 'Wind',
     winds: { calm: 'Windstill', light: 'Leicht', moderate: 'Mäßig', strong: 'Stark' },
   },

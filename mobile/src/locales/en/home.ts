@@ -8,7 +8,7 @@ export const home = {
     noTraining: 'Record a search, then log how it went. No reception is needed.',
     ready: 'Ready to train?',
     record: 'Record a search',
-    toTracks: 'Go to Tracks',
+    allTracks: 'All tracks',
     welcome: 'Welcome, {{name}}',
   },
 };

@@ -29,7 +29,6 @@ export const training = {
     logNew: 'Log a new training',
     needsDog: 'Training belongs to a dog. Add yours, and this form opens.',
     nextFocus: 'Work on next',
-    noMatch: 'No training matches these filters',
     points_one: '{{count}} point',
     points_other: '{{count}} points',
     place: 'Place',
@@ -42,7 +41,6 @@ export const training = {
     score: 'Score',
     scoreBy: 'Score by {{name}}',
     scoreHint: 'Optional, from 0 to 100. Scores draw the progress chart.',
-    showAll: 'Show all training',
     temperature: 'Temperature',
     terrain: 'Terrain',
     terrains: {
@@ -57,6 +55,7 @@ export const training = {
     },
     trailAge: 'Trail age',
     type: 'Type',
+    unlinkTrack: 'Unlink {{name}}',
     wind: 'Wind',
     winds: { calm: 'Calm', light: 'Light', moderate: 'Moderate', strong: 'Strong' },
   },

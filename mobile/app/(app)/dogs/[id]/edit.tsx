@@ -1,10 +1,4 @@
 import { DogForm } from '../../../../src/components/dogs/dog-form';
-import { RouteRecord } from '../../../../src/components/shell/route-record';
+import { dogRoute } from '../../../../src/components/dogs/dog-route';
 
-export default function EditDogScreen() {
-  return (
-    <RouteRecord type="dog" parent="/dogs">
-      {(dog) => <DogForm dog={dog} />}
-    </RouteRecord>
-  );
-}
+export default dogRoute(DogForm);

@@ -1,10 +1,4 @@
 import { DogDetail } from '../../../../src/components/dogs/dog-detail';
-import { RouteRecord } from '../../../../src/components/shell/route-record';
+import { dogRoute } from '../../../../src/components/dogs/dog-route';
 
-export default function DogScreen() {
-  return (
-    <RouteRecord type="dog" parent="/dogs">
-      {(dog) => <DogDetail dog={dog} />}
-    </RouteRecord>
-  );
-}
+export default dogRoute(DogDetail);

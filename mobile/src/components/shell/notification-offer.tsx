@@ -1,0 +1,27 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+import { useLocalQuery } from '../../lib/db/hooks';
+import { askToNotify, mayNotify } from '../../lib/notifications';
+import { NOTIFICATIONS_ALLOWED } from '../../lib/reminders/feature';
+import { useSession } from '../../lib/session/hooks';
+import { Notice, showToast } from '../ui';
+
+/** Shows while notifications are not allowed. `reason` says what they are for. */
+export function NotificationOffer({ reason }: { reason: string }) {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const { data: allowed = true } = useLocalQuery({
+    topics: [NOTIFICATIONS_ALLOWED],
+    key: [],
+    read: mayNotify,
+  });
+
+  async function ask() {
+    if (await askToNotify())
+      await store.transact(async (transaction) => transaction.touch(NOTIFICATIONS_ALLOWED));
+    else showToast(t('reminders.blocked'));
+  }
+
+  if (allowed) return null;
+  return <Notice icon={BellRing} text={reason} action={{ label: t('reminders.allow'), onPress: ask }} />;
+}

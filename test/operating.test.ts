@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import getPort from 'get-port';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { throwawayDatabase } from '../dev/database';
+import { connectDatabase } from '../server/src/db/connect';
+import { parseSettings } from '../server/src/settings';
+import { apiClient } from '../server/test/api-client';
+import { serverForTests } from '../server/test/server-for-tests';
+import { PASSWORD } from '../server/test/test-server';
+import { holdPushes } from './support/held-lock';
+import { startServerProcess } from './support/server-process';
+
+const server = await serverForTests();
+
+test('a missing setting and an unreachable database each say what to set', async () => {
+  expect(() => parseSettings({})).toThrow(/^DATABASE_URL: Set it to .*\nSMTP_URL: Set it to /);
+  const closedPort = await getPort({ host: '127.0.0.1' });
+  await expect(connectDatabase(`postgres://127.0.0.1:${closedPort}/none`)).rejects.toThrow(
+    /set DATABASE_URL/,
+  );
+});
+
+test('two servers that start at once on an empty database both come up, and report it when it goes', async () => {
+  const database = await throwawayDatabase();
+  const onEmpty = { settings: { ...server.settings, DATABASE_URL: database.url } };
+  const both = await Promise.all([startServerProcess(onEmpty), startServerProcess(onEmpty)]);
+  onTestFinished(() => Promise.all(both.map((host) => host.stop('SIGKILL'))));
+  const health = () => Promise.all(both.map(async ({ url }) => (await fetch(`${url}/health`)).status));
+
+  expect(await health()).toEqual([200, 200]);
+  await database.drop();
+  expect(await health()).toEqual([503, 503]);
+}, 180_000);
+
+test('on SIGTERM a server finishes the push in hand, closes its sockets and exits', async () => {
+  const host = await startServerProcess(server);
+  const user = await server.addUser();
+  const client = apiClient(host.url, user.token);
+  const { closed } = await client.connect();
+
+  const hold = await holdPushes(server);
+  const pushing = client.put('dog', { ownerUserId: user.id, name: 'Kira' });
+  await hold.untilOneWaits();
+  const stopping = host.stop();
+  await closed;
+  await hold.release();
+
+  expect(await pushing).toMatchObject({ name: 'Kira' });
+  expect(await stopping).toBe(0);
+  expect(await user.pull('dog')).toMatchObject([{ name: 'Kira' }]);
+}, 60_000);
+
+test('replies carry security headers that allow no foreign script', async () => {
+  const { headers } = await server.anonymous.get('/health');
+  expect(headers.get('content-security-policy')).toContain(
+    "default-src 'self';script-src 'self' 'wasm-unsafe-eval';",
+  );
+  expect(headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+  expect(headers.get('referrer-policy')).toBe('no-referrer');
+});
+
+test('the log holds no token, password, code, address or position', async () => {
+  const host = await startServerProcess(server);
+  const email = 'discreet@example.org';
+  const anonymous = apiClient(host.url);
+  const { token, user } = (
+    await anonymous.post('/auth/sign-up', { email, password: PASSWORD, displayName: 'Lea' })
+  ).body;
+  const code = await vi.waitUntil(() => server.lastCodeFor(email), { timeout: 30_000 });
+  await anonymous.post('/auth/code/verify', { email, code, password: PASSWORD });
+
+  const client = apiClient(host.url, token);
+  const at = { lat: 49.4871234, lon: 8.4667891 };
+  await client.put('track', {
+    ownerId: user.id,
+    name: 'Trail',
+    role: 'dog',
+    source: 'gpx',
+    date: 1,
+    start: at,
+  });
+  (await client.connect()).send('position', { missionId: randomUUID(), ...at, t: Date.now() });
+  await client.get(`/api/nothing/${token}?lat=${at.lat}&code=${code}`);
+  // A query that fails is logged, and its parameters must stay out.
+  const hold = await holdPushes(server);
+  const failing = client.tryPut('track', {
+    ownerId: user.id,
+    name: 'Trail',
+    role: 'dog',
+    source: 'gpx',
+    date: 1,
+    start: at,
+  });
+  await hold.untilOneWaits();
+  await hold.dropOtherConnections();
+  await failing;
+  await hold.release();
+  await host.stop();
+
+  expect(host.log()).toContain('/auth/code/verify');
+  expect(host.log()).toContain('request failed');
+  for (const secret of [token, PASSWORD, email, at.lat, at.lon])
+    expect(host.log()).not.toContain(String(secret));
+  expect(host.log()).not.toMatch(new RegExp(`\\D${code}\\D`));
+}, 120_000);
