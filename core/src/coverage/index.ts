@@ -1,1 +1,2 @@
+export * from './search-effort';
 export * from './searched-ground';

@@ -2,18 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, RowGroup } from '../ui';
 
-const FIRST_ROWS = 25;
+type Props<Item> = { items: readonly Item[]; first?: number; children(item: Item): ReactElement };
 
 /** Rows inside a panel that scrolls as a whole, where a recycling list cannot go. */
-export function PagedRows<Item>({
-  items,
-  children,
-}: {
-  items: readonly Item[];
-  children(item: Item): ReactElement;
-}) {
+export function PagedRows<Item>({ items, first = 25, children }: Props<Item>) {
   const { t } = useTranslation();
-  const [limit, setLimit] = useState(FIRST_ROWS);
+  const [limit, setLimit] = useState(first);
   if (items.length === 0) return null;
   return (
     <>

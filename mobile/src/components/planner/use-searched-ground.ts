@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTheme } from '../../theme';
+import { useTheme, type Colors } from '../../theme';
 import { featureCollection, linesFeature, type MapOverlay } from '../map';
 import { startSurvey, type Finding, type SurveySettings, type SweptArea } from './ground-survey';
 
@@ -43,13 +43,15 @@ export function useSearchedGround(
       shapes.map((rings) => shapeFeature(rings, id)),
     );
     const { tone, opacity } = GROUND_LOOKS[shows];
-    const overlay: MapOverlay = {
+    const data = featureCollection(features);
+    const overlayIn = (colors: Colors): MapOverlay => ({
       id: shows,
-      data: featureCollection(features),
-      layers: [{ type: 'fill', paint: { 'fill-color': color[tone], 'fill-opacity': opacity } }],
-    };
+      data,
+      layers: [{ type: 'fill', paint: { 'fill-color': colors[tone], 'fill-opacity': opacity } }],
+    });
     return {
-      overlay,
+      overlay: overlayIn(color),
+      overlayIn,
       /** Undefined until the area has been measured. */
       percentOf: (id: string) => findings?.get(id)?.coveredPercent,
     };

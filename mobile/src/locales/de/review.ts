@@ -1,3 +1,61 @@
 import type * as English from '../en/review';
 
-export const review: typeof English.review = {};
+export const review: typeof English.review = {
+  review: {
+    addNote: 'Notiz hinzufügen',
+    checkedIn: 'Kräfte vor Ort',
+    covered: '{{percent}} abgedeckt bei {{width}} Suchbreite',
+    editNote: 'Notiz bearbeiten',
+    filter: 'Einträge',
+    filters: { all: 'Alle', reports: 'Meldungen', late: 'Nachträge' },
+    gap: 'Lücke bei {{width}}',
+    looseTracks: 'Tracks ohne Suchauftrag',
+    measuring: 'Abdeckung wird berechnet',
+    neverCheckedIn: 'Hat zugesagt, wurde nie angemeldet',
+    noAssignments: 'Keine Suchaufträge',
+    noAssignmentsHint: 'Die Abdeckung wird für jeden Suchauftrag mit Gebiet berechnet.',
+    noNotes: 'Noch keine Notizen. Was lief gut, und was soll beim nächsten Mal anders laufen?',
+    noTrack: 'Zu diesem Suchauftrag gehört kein Track.',
+    nobody: 'Niemand wurde angemeldet',
+    notCheckedOut: 'Nie abgemeldet',
+    notCleared: 'Abgedeckt heißt nicht, dass dort niemand ist.',
+    note: 'Notiz',
+    noteDeleted: 'Die Notiz wurde gelöscht.',
+    points_one: '{{count}} Punkt',
+    points_other: '{{count, number}} Punkte',
+    pointsMissing: 'Keine Punkte eingegangen',
+    preparing: 'Der Bericht wird erstellt',
+    print: 'Bericht drucken',
+    showOnMap: '{{name}} auf der Karte zeigen',
+    stillRunning: 'Der Einsatz ist nicht beendet, es kann sich also noch etwas ändern.',
+    sweepWidth: 'Suchbreite',
+    sweepWidthHint:
+      '50 m sind ein vorsichtiger Anfang. Eine Studie mit vier Flächensuchteams ergab 95 m (95-%-Konfidenzintervall 44 bis 145 m). Wind, Hitze und Unterholz verändern den Wert.',
+    sweepWidthText:
+      'Als abgedeckt gilt, was höchstens eine halbe Suchbreite von den Tracks eines Suchauftrags entfernt liegt.',
+    time: 'Suchzeit',
+    timeInAll: 'Einsatzzeit insgesamt',
+    title: 'Nachbereitung',
+    titleOf: 'Nachbereitung: {{title}}',
+    tracksMissing_one: 'Die Punkte von {{count}} Track sind nicht eingegangen. Er fehlt in Karte und Zahlen.',
+    tracksMissing_other:
+      'Die Punkte von {{count}} Tracks sind nicht eingegangen. Sie fehlen in Karte und Zahlen.',
+    views: { coverage: 'Abdeckung', timeline: 'Verlauf', personnel: 'Kräfte', notes: 'Notizen' },
+    width: 'Breite',
+  },
+  report: {
+    author: 'Von',
+    hasPhoto: 'Foto in Bringsel',
+    map: 'Karte',
+    mapKey: 'Norden ist oben. Die Nummern verweisen auf das Einsatztagebuch.',
+    noMap:
+      'Dieser Bericht hat keine Karte: Der Einsatz enthält keine Position, oder die Karte ließ sich nicht zeichnen.',
+    notes: 'Notizen zur Nachbereitung',
+    period: 'Zeitraum',
+    present: 'An- und abgemeldet',
+    printed: 'Gedruckt aus Bringsel am {{when}}. Alle Zeiten in Ortszeit, zu Beginn UTC{{offset}}.',
+    signature: 'Datum und Unterschrift der Einsatzleitung',
+    teamAndTracks: 'Team und Tracks',
+    title: 'Einsatzbericht',
+  },
+};

@@ -1,0 +1,41 @@
+import { boundsOf, pointOfEvent, type Mission, type PlanPoint } from '@bringsel/core';
+import i18next from 'i18next';
+import type { DrawnArea } from '../planner/area-overlays';
+import type { Review } from './use-review';
+
+export function briefedPoints({ lastKnownPoint, meetingPoint, hazards }: Mission): PlanPoint[] {
+  const places = [
+    { at: lastKnownPoint, icon: 'lastKnown' as const, label: i18next.t('missions.lastKnownPoint') },
+    { at: meetingPoint, icon: 'meeting' as const, label: i18next.t('missions.meetingPoint') },
+    ...hazards.map(({ at, text }) => ({ at, icon: 'hazard' as const, label: text })),
+  ];
+  return places.flatMap(({ at, ...point }) => (at ? { ...at, ...point } : []));
+}
+
+/** The entries that have a position and still stand, numbered in the order of the log. */
+export const placedEntries = (entries: Review['entries']) =>
+  entries
+    .filter((entry) => !entry.corrected && pointOfEvent(entry))
+    .map((entry, index) => ({ entry, at: pointOfEvent(entry)!, number: index + 1 }));
+
+export const assignedAreas = (assignments: Review['assignments'], selectedId?: string | null): DrawnArea[] =>
+  assignments.flatMap(({ id, name, areaPolygon: polygon }) =>
+    polygon ? { id, name, polygon, selected: id === selectedId } : [],
+  );
+
+export const groundOf = (assignments: Review['assignments'], tracks: Review['tracks']) => [
+  ...assignments.map(({ areaPolygon }) => areaPolygon ?? []),
+  ...tracks.flatMap(({ drawn }) => drawn),
+];
+
+export const missionBounds = ({
+  mission,
+  assignments,
+  tracks,
+  entries,
+}: Pick<Review, 'mission' | 'assignments' | 'tracks' | 'entries'>) =>
+  boundsOf([
+    ...groundOf(assignments, tracks),
+    briefedPoints(mission),
+    placedEntries(entries).map(({ at }) => at),
+  ]);
