@@ -45,6 +45,11 @@ export class FixFilter {
     if (after) this.add(after);
   }
 
+  /** The way from the last stored fix through those that are held back, for a live map. */
+  get undecided(): Fix[] {
+    return this.anchor ? [this.anchor, ...this.held.slice(this.moved ? 0 : -1)] : [];
+  }
+
   /** Takes the next fix and returns those to store now. Repeats and late ones are dropped. */
   add(fix: Fix): KeptFix[] {
     const { last } = this;

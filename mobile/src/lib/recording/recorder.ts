@@ -36,7 +36,7 @@ const SILENT: FeedState = {
   battery: null,
   warning: null,
   segments: [],
-  pointCount: 0,
+  tip: [],
   distanceM: 0,
 };
 const IDLE = { recording: null, problem: null, phone: SILENT, tracker: SILENT };

@@ -27,9 +27,10 @@ export type FeedState = {
   fix: Fix | null;
   battery: number | null;
   warning: SourceWarning | null;
-  /** Grows in place: `pointCount` tells when. */
+  /** The stored fixes. It is another array whenever it has grown. */
   segments: Segments;
-  pointCount: number;
+  /** The way from the last of them to the newest fix. */
+  tip: Fix[];
   distanceM: number;
 };
 

@@ -17,7 +17,7 @@ import { heldChunks, writeChunks } from '../tracks/chunk-store';
  */
 export class TrackWriter {
   private readonly filter: FixFilter;
-  private readonly segments: Segments = [];
+  private segments: Segments = [];
   private readonly loose: KeptFix[] = [];
   private storedLoose = 0;
   private chunkCount = 0;
@@ -34,7 +34,7 @@ export class TrackWriter {
   }
 
   get progress() {
-    return { segments: this.segments, pointCount: this.pointCount, distanceM: this.distanceM };
+    return { segments: this.segments, tip: this.filter.undecided, distanceM: this.distanceM };
   }
 
   get hasUnstored() {
@@ -101,6 +101,8 @@ export class TrackWriter {
   }
 
   private keep(fixes: KeptFix[]) {
+    // The segments themselves grow in place, so that a fix costs the same however long the track is.
+    if (fixes.length > 0) this.segments = [...this.segments];
     for (const fix of fixes) {
       this.loose.push(fix);
       this.count(fix, fix.startsSegment);

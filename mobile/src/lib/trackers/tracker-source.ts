@@ -9,7 +9,10 @@ const radioOf = memoize((services: Services) => services.createBluetooth());
 
 export const bluetoothOf = ({ services }: AppSession) => radioOf(services);
 
-export const trackerSource = (session: AppSession, { id, kind, deviceId }: Tracker) =>
+export const trackerSource = (
+  session: AppSession,
+  { id, kind, deviceId }: Pick<Tracker, 'id' | 'kind' | 'deviceId'>,
+) =>
   kind === 'network'
     ? networkSource(session, id)
     : bluetoothSource(bluetoothOf(session), deviceId ?? '', () => session.store.now());

@@ -1,3 +1,65 @@
 import type * as English from '../en/trackers';
 
-export const trackers: typeof English.trackers = { recordTypes: { tracker: 'Tracker' } };
+export const trackers: typeof English.trackers = {
+  trackers: {
+    title: 'GPS-Tracker',
+    none: 'Kein Tracker gekoppelt',
+    noneHint:
+      'Mit einem Tracker am Halsband zeichnest du den Track des Hundes neben deinem auf und siehst, wo er ist.',
+    pairTitle: 'Tracker koppeln',
+    kinds: { bluetooth: 'Bluetooth-Tracker', network: 'Mobilfunk-Tracker' },
+    links: { bluetooth: 'Bluetooth', network: 'Mobilfunk' },
+    bluetoothHint: 'Braucht keinen Empfang. Für NMEA-Empfänger und den Dienst Location and Navigation.',
+    networkHint: 'Für jede Entfernung. Für Halsbänder mit SIM-Karte über Traccar und für Tracking-Apps.',
+    closedSystems:
+      'Garmin und Tractive bieten keine offene Live-Schnittstelle. Importiere ihre Tracks als GPX-Dateien.',
+    nearby: 'Tracker in der Nähe',
+    scanning: 'Die Suche läuft. Schalte den Tracker ein und halte ihn in der Nähe.',
+    unnamed: 'Tracker ohne Namen',
+    paired: 'Gekoppelt',
+    obstacles: {
+      off: 'Bluetooth ist aus. Schalte es ein, um deinen Tracker zu finden.',
+      denied:
+        'Bringsel darf nicht nach Bluetooth-Geräten suchen. Erlaube es in den Einstellungen. Android braucht dafür auch den Standortzugriff.',
+      unsupported: 'Dieses Gerät hat kein Bluetooth Low Energy.',
+      failed: 'Die Suche wurde abgebrochen. Prüfe, ob Bluetooth und Ortung eingeschaltet sind.',
+    },
+    pair: 'Koppeln',
+    edit: 'Tracker bearbeiten',
+    nameExample: 'Oranges Halsband',
+    wornBy: 'Getragen von',
+    wornByHint: 'Aufzeichnungen dieses Hundes nutzen dann den Tracker.',
+    waiting: 'Warten auf die erste Position',
+    lastPosition: 'Letzte Position vor {{age}}',
+    fixAge: 'vor {{age}}',
+    battery: 'Akku {{percent}}',
+    compass: { n: 'N', ne: 'NO', e: 'O', se: 'SO', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
+    setup: 'Tracker verbinden',
+    address: 'Serveradresse',
+    secret: 'Schlüssel',
+    copy: 'Kopieren: {{what}}',
+    secretHint:
+      'Trage den Schlüssel als Gerätekennung ein. Er wird nur jetzt angezeigt und erlaubt nur das Senden von Positionen.',
+    secretHidden:
+      'Der Schlüssel wurde beim Erstellen angezeigt. Wenn du ihn wieder brauchst, erstelle einen neuen.',
+    noSecret: 'Dieser Tracker hat keinen Schlüssel. Seine Positionen werden abgelehnt.',
+    otherSenders: 'OsmAnd oder ein Traccar-Server',
+    osmAndAddress: 'Adresse für die Online-Aufzeichnung in OsmAnd',
+    traccarHint:
+      'Leite auf einem Traccar-Server die Positionen als JSON an die Serveradresse weiter und gib dem Gerät das Attribut bringselSecret mit dem Schlüssel.',
+    renew: 'Neuer Schlüssel',
+    renewTitle: 'Schlüssel ersetzen?',
+    renewConfirm: 'Ersetzen',
+    revoke: 'Schlüssel sperren',
+    revokeTitle: 'Schlüssel sperren?',
+    revokeConfirm: 'Sperren',
+    endsSecret: 'Die Positionen des Trackers werden abgelehnt, bis du dort einen neuen Schlüssel einträgst.',
+    inUse: 'Dieser Tracker wird gerade aufgezeichnet. Du kannst ihn nach der Aufzeichnung entfernen.',
+    forget: 'Tracker entfernen',
+    forgetTitle: '{{name}} entfernen?',
+    forgetText: 'Seine Tracks bleiben. Um ihn wieder zu nutzen, koppelst du ihn neu.',
+    forgetConfirm: 'Entfernen',
+  },
+  recordTypes: { tracker: 'Tracker' },
+  errors: { no_bluetooth: 'Bluetooth-Tracker funktionieren in der Handy-App.' },
+};

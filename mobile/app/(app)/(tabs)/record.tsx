@@ -1,0 +1,33 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { MapLayout } from '../../../src/components/map';
+import { RecordingMap } from '../../../src/components/recording/recording-map';
+import { RecordingNotices } from '../../../src/components/recording/recording-notices';
+import { RunningPanel } from '../../../src/components/recording/running-panel';
+import { SetupPanel } from '../../../src/components/recording/setup-panel';
+import { StateTag } from '../../../src/components/recording/state-tag';
+import { Screen } from '../../../src/components/ui';
+import { useRecord } from '../../../src/lib/db/hooks';
+import { useRecording } from '../../../src/lib/recording';
+
+const PANEL_SHARE = 0.85;
+
+export default function RecordScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ trailId?: string }>();
+  const recording = useRecording();
+  const trail = useRecord('track', recording ? recording.trailId : params.trailId).data ?? null;
+  return (
+    <Screen title={t('nav.record')} layout="fill" actions={recording && <StateTag state={recording.state} />}>
+      <MapLayout
+        label={t('recording.controls')}
+        map={useIsFocused() && <RecordingMap recording={recording} trail={trail} />}
+        top={<RecordingNotices />}
+        maxShare={PANEL_SHARE}
+        raiseOn={recording?.state}
+      >
+        {recording ? <RunningPanel recording={recording} trail={trail} /> : <SetupPanel trail={trail} />}
+      </MapLayout>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Track } from '@bringsel/core';
+import { router } from 'expo-router';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import i18next from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { useRecord } from '../../lib/db/hooks';
+import { feelSuccess } from '../../lib/haptics';
+import { stopRecording } from '../../lib/recording';
+import { PremiumTag } from '../billing/premium-tag';
+import { AssignmentChoices } from '../missions/assignment-choices';
+import { TrackRow } from '../tracks/track-row';
+import { TrainingChoices } from '../training/training-choices';
+import { Button, Labelled, Row, RowGroup, Sheet, showToast } from '../ui';
+
+const useFinished = create<{ tracks: Track[] }>(() => ({ tracks: [] }));
+
+/** Stops the recording and asks where its tracks belong. */
+export async function finishRecording() {
+  const tracks = await stopRecording();
+  if (tracks.length === 0) return showToast(i18next.t('recording.nothingRecorded'));
+  feelSuccess();
+  useFinished.setState({ tracks });
+}
+
+function leave(href?: string) {
+  useFinished.setState({ tracks: [] });
+  if (href) router.push(href);
+}
+
+/** Follows the record, whose sync state and, with a network tracker, figures still change. */
+function SavedTrack({ track }: { track: Track }) {
+  const current = useRecord('track', track.id).data ?? { ...track, syncState: 'local' as const };
+  return <TrackRow underDay track={current} onPress={() => leave(`/tracks/${track.id}`)} />;
+}
+
+export function FinishedSheet() {
+  const { t } = useTranslation();
+  const { tracks } = useFinished();
+  const [main] = tracks;
+  const trail = useRecord('track', main?.partnerTrackId).data;
+  if (!main) return null;
+  const trackIds = tracks.map(({ id }) => id);
+  return (
+    <Sheet title={t('recording.saved', { count: tracks.length })} onClose={() => leave()}>
+      <RowGroup>
+        {tracks.map((track) => (
+          <SavedTrack key={track.id} track={track} />
+        ))}
+        {trail && (
+          <Row
+            icon={GitCompareArrows}
+            title={t('recording.compare')}
+            trailing={<PremiumTag />}
+            onPress={() => leave(`/compare?runnerId=${trail.id}&dogId=${main.id}`)}
+          />
+        )}
+        {main.role === 'runner' && (
+          <Row
+            icon={QrCode}
+            title={t('recording.handOver')}
+            subtitle={t('recording.handOverHint')}
+            onPress={() => leave(`/tracks/${main.id}/hand-over`)}
+          />
+        )}
+      </RowGroup>
+      <Labelled label={t('recording.belongsTo')}>
+        <AssignmentChoices trackIds={trackIds} onDone={leave} />
+        <TrainingChoices
+          trackIds={trail ? [trail.id, ...trackIds] : trackIds}
+          dogId={main.dogId}
+          onDone={leave}
+        />
+      </Labelled>
+      <Button kind="plain" label={t('recording.decideLater')} onPress={() => leave()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { MARK_KINDS, type MarkKind, type TrackRole } from '@bringsel/core';
+import { useTranslation } from 'react-i18next';
+import { feelSuccess } from '../../lib/haptics';
+import { useRecorder } from '../../lib/recording';
+import { corner, size, space, themedStyles, useTheme, WASH } from '../../theme';
+import { MARK_LOOKS } from '../trails/mark-looks';
+import { Inline, showToast, Text, Touchable } from '../ui';
+
+const KINDS: Record<TrackRole, readonly MarkKind[]> = {
+  dog: MARK_KINDS,
+  handler: MARK_KINDS,
+  runner: ['article'],
+  drone: ['article', 'find'],
+};
+
+export function MarkButtons({ role }: { role: TrackRole }) {
+  const { t } = useTranslation();
+  const { color } = useTheme();
+  const styles = useStyles();
+  const recorder = useRecorder();
+
+  async function mark(kind: MarkKind) {
+    const takeBack = await recorder.mark(kind);
+    feelSuccess();
+    showToast(t('recording.marked', { mark: t(`marks.${kind}`) }), takeBack);
+  }
+
+  return (
+    <Inline role="group" aria-label={t('recording.markGroup')} gap="xs" align="stretch">
+      {KINDS[role].map((kind) => {
+        const { icon: Icon, tone } = MARK_LOOKS[kind];
+        return (
+          <Touchable
+            key={kind}
+            filled
+            onPress={() => mark(kind)}
+            style={[styles.tile, { backgroundColor: color[WASH[tone]] }]}
+          >
+            <Icon size={size.largeIcon} color={color[tone]} />
+            <Text variant="tiny" centered maxFontSizeMultiplier={1.1}>
+              {t(`marks.${kind}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.glove,
+    paddingVertical: space.sm,
+    borderRadius: corner.control,
+  },
+}));

@@ -1,0 +1,26 @@
+import { isHiddenTrail, type Track } from '@bringsel/core';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinParts } from '../../lib/format';
+import { useFormat } from '../../lib/use-format';
+import { useNow } from '../../lib/use-now';
+import { ROLE_ICONS } from '../tracks/role-icons';
+import { Row } from '../ui';
+
+/** The trail that is being worked, with nothing that tells where it leads. */
+export function TrailRow({ trail, action }: { trail: Track; action: ReactNode }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const hidden = isHiddenTrail(trail);
+  const age = trail.startedAt !== null && format.duration(Math.max(0, now - trail.startedAt) / 1000);
+  return (
+    <Row
+      icon={hidden ? EyeOff : ROLE_ICONS.runner}
+      title={trail.name}
+      subtitle={joinParts(age && t('recording.trailAge', { age }), hidden && t('recording.trailHidden'))}
+      action={action}
+    />
+  );
+}
