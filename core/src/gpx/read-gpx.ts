@@ -28,6 +28,7 @@ export async function readGpx(
   xml: string | Uint8Array,
   { onProgress, signal }: ReadGpxOptions = {},
 ): Promise<Gpx> {
+  if (xml.length === 0) throw new Refusal('gpx_empty', 'The file is empty.');
   assertGpxSize(xml.length);
   const decoder = new TextDecoder();
   const collector = new GpxCollector();
@@ -52,11 +53,16 @@ export async function readGpx(
     : new Refusal('gpx_no_points', 'The file holds no points.');
 }
 
+/** XML allows spaces around an attribute's equals sign, and saxen does not. */
+const tightenPositions = (xml: string) =>
+  xml.includes(' =') || xml.includes('= ') ? xml.replace(/(lat|lon) *= *(?=["'])/g, '$1=') : xml;
+
 /** Checks that the document is whole and is GPX, and hands the root's descendants to the collector. */
 function parserFor(collector: GpxCollector) {
   let prefix: string | undefined;
   let depth = 0;
   let text = '';
+  let unfinished = '';
   let atEnd = false;
   const localName = (tag: string) => (prefix && tag.startsWith(prefix) ? tag.slice(prefix.length) : tag);
 
@@ -80,8 +86,13 @@ function parserFor(collector: GpxCollector) {
     });
 
   return {
-    write: (slice: string) => parser.write(slice),
+    write(slice: string) {
+      const cut = slice.lastIndexOf('>') + 1 || slice.length;
+      parser.write(tightenPositions(unfinished + slice.slice(0, cut)));
+      unfinished = slice.slice(cut);
+    },
     end() {
+      parser.write(unfinished);
       atEnd = true;
       parser.end();
       if (prefix === undefined) throw notGpx();

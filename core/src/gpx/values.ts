@@ -36,5 +36,6 @@ export function readText(markup: string): string | null {
     const codePoint = Number(`0${digits}`);
     return codePoint <= LAST_CODE_POINT ? String.fromCodePoint(codePoint) : decode(reference);
   });
-  return text.replace(/[\t\r\n][\t\r\n ]*/g, ' ').trim() || null;
+  const oneLine = text.replace(/[\t\r\n\u00a0]\s*/g, ' ');
+  return oneLine.trim().normalize() || null;
 }

@@ -1,5 +1,8 @@
 import Flatbush from 'flatbush';
-import { haversineM, localPlane, type LatLon, type LocalPlane } from '../geo';
+import { EARTH_RADIUS_M, haversineM, RADIANS_PER_DEGREE, wrapLongitude, type LatLon } from '../geo';
+
+/** On the same round earth as a track's distance. */
+const DEGREE_M = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Within this, looking through a square is quicker than through a circle. */
 const NEARBY_M = 40;
@@ -8,7 +11,8 @@ const FLAT_M = 10_000;
 
 /** Answers how far a position lies from a set of lines. It is quickest when each is near the one before. */
 export class LineIndex {
-  private readonly plane: LocalPlane;
+  private readonly origin: LatLon;
+  private readonly eastDegreeM: number;
   private readonly boxes: Flatbush;
   /** Four numbers for each leg: x and y of its start, and its step in x and y. */
   private readonly legs: Float64Array;
@@ -22,7 +26,8 @@ export class LineIndex {
   /** Needs at least one line, and none that is empty. A line of one point counts as that point. */
   constructor(lines: readonly (readonly LatLon[])[]) {
     const legCount = lines.reduce((count, line) => count + Math.max(1, line.length - 1), 0);
-    this.plane = localPlane(lines[0]![0]!);
+    this.origin = lines[0]![0]!;
+    this.eastDegreeM = DEGREE_M * Math.cos(this.origin.lat * RADIANS_PER_DEGREE);
     this.boxes = new Flatbush(legCount, 8);
     this.legs = new Float64Array(legCount * 4);
     for (const line of lines) this.addLine(line.length > 1 ? line : [line[0]!, line[0]!]);
@@ -30,9 +35,9 @@ export class LineIndex {
   }
 
   distanceM(at: LatLon): number {
-    const { boxes, legs, tryLeg } = this;
-    const x = (this.x = this.plane.x(at));
-    const y = (this.y = this.plane.y(at));
+    const { boxes, legs, tryLeg, origin, eastDegreeM } = this;
+    this.moveTo(at);
+    const { x, y } = this;
 
     // Sliding along the line from the last answer gives a tight bound. The search then makes it exact.
     const lastLeg = this.nearestLeg;
@@ -54,23 +59,29 @@ export class LineIndex {
     const start = this.nearestLeg * 4;
     const nearestX = legs[start]! + legs[start + 2]! * this.nearestShare;
     const nearestY = legs[start + 1]! + legs[start + 3]! * this.nearestShare;
-    return haversineM(at, this.plane.toLatLon(nearestX, nearestY));
+    return haversineM(at, {
+      lat: origin.lat + nearestY / DEGREE_M,
+      lon: origin.lon + nearestX / eastDegreeM,
+    });
+  }
+
+  private moveTo({ lat, lon }: LatLon) {
+    this.x = wrapLongitude(lon - this.origin.lon) * this.eastDegreeM;
+    this.y = (lat - this.origin.lat) * DEGREE_M;
   }
 
   private addLine(line: readonly LatLon[]) {
-    const { boxes, legs, plane } = this;
-    let x = plane.x(line[0]!);
-    let y = plane.y(line[0]!);
+    const { boxes, legs } = this;
+    this.moveTo(line[0]!);
     for (let index = 1; index < line.length; index++) {
-      const toX = plane.x(line[index]!);
-      const toY = plane.y(line[index]!);
+      const { x, y } = this;
+      this.moveTo(line[index]!);
+      const { x: toX, y: toY } = this;
       const start = 4 * boxes.add(Math.min(x, toX), Math.min(y, toY), Math.max(x, toX), Math.max(y, toY));
       legs[start] = x;
       legs[start + 1] = y;
       legs[start + 2] = toX - x;
       legs[start + 3] = toY - y;
-      x = toX;
-      y = toY;
     }
   }
 

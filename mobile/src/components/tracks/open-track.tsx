@@ -7,7 +7,7 @@ import { useSession } from '../../lib/session/hooks';
 import { useTrackSegments } from '../../lib/tracks';
 import { useTheme } from '../../theme';
 import { MapLayout, MapView, TrackLegend, trackOverlay, type MapHandle } from '../map';
-import { Notice, showToast } from '../ui';
+import { Inline, Notice, showToast } from '../ui';
 import { TrackActions } from './track-actions';
 import { TrackMarks, useMarksOnMap } from './track-marks';
 import { TrackSummary } from './track-summary';
@@ -41,9 +41,12 @@ export function OpenTrack({ track, mine, children }: Props) {
           fit={bounds ?? (start && [start])}
           overlays={[trackOverlay({ id, role, segments, ends: true }, color), ...marks.overlays]}
           markers={marks.markers}
-        >
+        />
+      }
+      top={
+        <Inline>
           <TrackLegend roles={[role]} />
-        </MapView>
+        </Inline>
       }
     >
       {!!error && !data && (

@@ -7,7 +7,7 @@ import {
 } from '@bringsel/core';
 import type { z } from 'zod';
 import type { AppSession } from '../session/app-session';
-import { saveTrack } from '../tracks';
+import { saveTrack } from '../tracks/points';
 
 /** Gives a teammate a copy. The server makes it, so the track has to get there first. */
 export async function sendTrack(

@@ -64,6 +64,7 @@ export const tracks: typeof English.tracks = {
   errors: {
     gpx_cut_off: 'Diese Datei bricht vor ihrem Ende ab. Kopiere oder exportiere sie noch einmal.',
     gpx_damaged: 'Diese GPX-Datei ist beschädigt. Exportiere sie noch einmal aus ihrer Quelle.',
+    gpx_empty: 'Diese Datei ist leer. Kopiere oder exportiere sie noch einmal.',
     gpx_no_points: 'Diese GPX-Datei enthält keine Punkte.',
     gpx_no_positions: 'Kein Punkt in dieser Datei hat eine gültige Breite und Länge.',
     gpx_no_track:

@@ -57,6 +57,7 @@ export const tracks = {
   errors: {
     gpx_cut_off: 'This file is cut off before its end. Copy or export it again.',
     gpx_damaged: 'This GPX file is damaged. Export it again from where it came.',
+    gpx_empty: 'This file is empty. Copy or export it again.',
     gpx_no_points: 'This GPX file holds no points.',
     gpx_no_positions: 'No point in this file has a valid latitude and longitude.',
     gpx_no_track: 'This file holds no track, only waypoints. You can import those into a plan on the map.',

@@ -84,9 +84,17 @@ export function Comparison({ runner, dog, runnerSegments, dogSegments, children 
       label={t('compare.result')}
       maxShare={0.42}
       map={
-        <MapView ref={map} fit={analysis.bounds} overlays={overlays} markers={[...marks.markers, ...walkers]}>
+        <MapView
+          ref={map}
+          fit={analysis.bounds}
+          overlays={overlays}
+          markers={[...marks.markers, ...walkers]}
+        />
+      }
+      top={
+        <Inline>
           <DeviationLegend />
-        </MapView>
+        </Inline>
       }
     >
       {unrelated && (

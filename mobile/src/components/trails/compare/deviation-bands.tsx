@@ -33,7 +33,7 @@ export function DeviationLegend() {
   return (
     <TrackLegend roles={['runner']}>
       <Inline wrap>
-        <Text variant="tiny">{t('trackRoles.dog')}</Text>
+        <Text variant="tiny">{t('trackRoles.dog')}:</Text>
         {BANDS.map(({ band, tone, width, words, limitM }) => (
           <Inline key={band} gap="xs">
             <View
