@@ -7,6 +7,8 @@ import { PositionIntake } from './position-intake';
 import { servePositions } from './position-routes';
 import { serveSharedTracks } from './shared-tracks';
 import { logStatusChanges } from './status-log';
+import { passOnTrackerFixes } from './tracker-fixes';
+import { disownTrails } from './trail-pages';
 import { serveWatchers } from './watchers';
 
 export const missions: Feature = (app, context) => {
@@ -15,10 +17,15 @@ export const missions: Feature = (app, context) => {
   announceOrders(context);
   markLateArrivals(context);
   serveSharedTracks(app, context);
+  context.records.onWrite(
+    'user',
+    ({ before, after }, { db }) => before && !after && disownTrails(db, before.id),
+  );
 
   const audiences = new MissionAudiences(context);
   const intake = new PositionIntake(context);
   servePositions(app, context, audiences, intake);
+  passOnTrackerFixes(context, audiences, intake);
   serveWatchers(context, audiences);
   app.addHook('onClose', () => intake.drained());
 };

@@ -1,9 +1,9 @@
-import type { Language, Mission, MissionOrder } from '@bringsel/core';
-import { and, eq, inArray } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
-import { accounts } from '../db/schema';
-import { queueMail } from '../mail/queue';
-import type { RecordTransaction } from '../records/transaction';
+import type { Language, MissionOrder } from '@bringsel/core';
+import { compact } from 'es-toolkit';
+import { addressFor } from '../alerts/mail-jobs';
+import type { Context } from '../context';
+import type { Database } from '../db/connect';
+import { enqueueJob } from '../jobs';
 
 export type MailedOrder = MissionOrder | 'closed';
 
@@ -31,27 +31,36 @@ const WORDING: Record<Language, Wording> = {
   },
 };
 
-/** Mail is not private, so it carries the title and nothing about the missing person. */
-export async function mailOrder(
-  records: RecordTransaction,
-  userIds: string[],
-  order: MailedOrder,
-  { id, title, exercise }: Mission,
-  publicUrl: string,
-) {
-  const pagers = await records.find('pager', { userId: { in: userIds } });
-  const confirmed = await records.db
-    .select({ userId: accounts.userId, address: accounts.email })
-    .from(accounts)
-    .where(and(inArray(accounts.userId, userIds), eq(accounts.emailConfirmed, true)));
+const MAIL_ORDER = 'mail_mission_order';
 
-  for (const user of await records.find('user', { id: { in: userIds } })) {
-    const wording = WORDING[user.language];
-    const [headline, whatToDo] = wording[order];
-    const subject = compact([exercise && `[${wording.exercise}]`, `${headline}:`, title]).join(' ');
-    const text = `${subject}\n${whatToDo}\n\n${new URL(`/missions/${id}`, publicUrl)}\n`;
-    const addresses = [...confirmed, ...pagers].filter(({ userId }) => userId === user.id);
-    for (const to of uniq(addresses.map(({ address }) => address)))
-      await queueMail(records.db, { to, subject, text });
+type Delivery = { missionId: string; order: MailedOrder; userId: string; via: 'mail' | 'pager' };
+
+/** A newer order replaces one that still waits, so a mail server that was down delivers no outdated one. */
+export async function mailOrder(db: Database, missionId: string, order: MailedOrder, userIds: string[]) {
+  for (const userId of userIds) {
+    for (const via of ['mail', 'pager'] as const) {
+      const key = [MAIL_ORDER, missionId, userId, via].join(' ');
+      await enqueueJob(db, MAIL_ORDER, { missionId, order, userId, via } satisfies Delivery, { key });
+    }
   }
+}
+
+/** Mail is not private, so it carries the title and nothing about the missing person. */
+export function defineOrderMails(context: Context) {
+  const { jobs, records, mailer, settings } = context;
+  jobs.define<Delivery>(MAIL_ORDER, async (delivery) => {
+    const mission = await records.reader().get('mission', delivery.missionId);
+    const user = await records.reader().get('user', delivery.userId);
+    const to = await addressFor(context, delivery);
+    if (!mission || !user || !to) return;
+    const wording = WORDING[user.language];
+    const [headline, whatToDo] = wording[delivery.order];
+    const subject = compact([
+      mission.exercise && `[${wording.exercise}]`,
+      `${headline}:`,
+      mission.title,
+    ]).join(' ');
+    const link = new URL(`/missions/${mission.id}`, settings.PUBLIC_URL);
+    await mailer.send({ to, subject, text: `${subject}\n${whatToDo}\n\n${link}\n` });
+  });
 }

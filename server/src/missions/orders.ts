@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit';
 import type { Context } from '../context';
 import type { RecordTransaction } from '../records/transaction';
 import { audienceIds } from './audiences';
-import { mailOrder, type MailedOrder } from './order-mails';
+import { defineOrderMails, mailOrder, type MailedOrder } from './order-mails';
 
 /** The alert's own mail tells those who accepted it of a stand-down. */
 async function recipientsOf(order: MailedOrder, mission: Mission, records: RecordTransaction) {
@@ -20,7 +20,10 @@ async function recipientsOf(order: MailedOrder, mission: Mission, records: Recor
 }
 
 /** Tells open apps at once, and closed ones by mail. */
-export function announceOrders({ records: service, sockets, settings }: Context) {
+export function announceOrders(context: Context) {
+  const { records: service, sockets } = context;
+  defineOrderMails(context);
+
   async function announce(
     records: RecordTransaction,
     mission: Mission,
@@ -31,7 +34,7 @@ export function announceOrders({ records: service, sockets, settings }: Context)
     await sockets.send(records.db, audience, 'mission.status', await missionStateOf(mission, records));
     if (!order || !byUserId) return;
     const recipients = difference(await recipientsOf(order, mission, records), [byUserId]);
-    await mailOrder(records, recipients, order, mission, settings.PUBLIC_URL);
+    await mailOrder(records.db, mission.id, order, recipients);
   }
 
   service.onWrite('mission', async ({ actor, before, after }, records) => {

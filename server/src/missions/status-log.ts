@@ -5,8 +5,15 @@ import type { RecordTransaction } from '../records/transaction';
 
 type StatusEntry = Omit<DraftOf<'missionEvent'>, 'kind' | 'authorId'> & { change: MissionChange };
 
-export const logChange = (records: RecordTransaction, by: Pick<Actor, 'userId'> | null, entry: StatusEntry) =>
-  records.save('missionEvent', { ...entry, kind: 'status', authorId: by?.userId });
+export async function logChange(
+  records: RecordTransaction,
+  by: Pick<Actor, 'userId'> | null,
+  entry: StatusEntry,
+) {
+  const mission = await records.get('mission', entry.missionId);
+  const late = mission?.status === 'closed' && entry.change !== 'closed';
+  await records.save('missionEvent', { ...entry, kind: 'status', authorId: by?.userId, late });
+}
 
 function changesOfStay(before: CheckIn | null, after: CheckIn | null, now: number) {
   const changes: Pick<StatusEntry, 'change' | 't'>[] = [];

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { carrierKey, PACKED_FIX_BYTES, packFixes, thinTrail, unpackFixes } from '@bringsel/core';
 import type { LivePosition, TrailsReply } from '@bringsel/core';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, like, sql } from 'drizzle-orm';
 import { chunk, groupBy, pick } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import { trailPages } from '../db/schema';
@@ -45,6 +46,14 @@ export async function appendToTrails(db: Database, positions: MissionPosition[])
         setWhere: sql`octet_length(${trailPages.fixes}) < ${MAX_PAGE_BYTES}`,
       });
   }
+}
+
+/** A deleted account's trails stay with the mission, under a key that no longer tells whose they were. */
+export async function disownTrails(db: Database, userId: string) {
+  await db
+    .update(trailPages)
+    .set({ carrier: sql`md5(${trailPages.carrier} || ${randomUUID()})`, dogId: null })
+    .where(and(isNull(trailPages.userId), like(trailPages.carrier, `${userId}%`)));
 }
 
 /** The cursor is the oldest transaction that was still running, so a write that commits late is not skipped. */

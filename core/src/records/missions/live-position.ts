@@ -34,8 +34,9 @@ export type PositionNews = { missionId: string; positions: LivePosition[] };
 export const missionStateSchema = z.object({
   missionId: z.string(),
   status: z.enum(MISSION_STATUSES),
-  recall: z
-    .object({ id: z.string(), t: z.number(), reason: z.enum(MISSION_ORDERS).exclude(['resumed']) })
+  /** What everyone was last told. */
+  order: z
+    .object({ t: z.number(), authorId: z.string().nullable(), reason: z.enum([...MISSION_ORDERS, 'closed']) })
     .nullable(),
 });
 export type MissionState = z.infer<typeof missionStateSchema>;

@@ -61,14 +61,12 @@ export const missionEventSchema = recordSchema({
 });
 export type MissionEvent = z.infer<typeof missionEventSchema>;
 
-/** The entry that last told everyone to come back, unless the search has been resumed since. */
-export async function standingRecall(missionId: string, records: RecordReader) {
+/** The entry that last told everyone to come back, or to go on. */
+export async function latestOrder(missionId: string, records: RecordReader) {
   const orders = await records.find('missionEvent', { missionId, change: { in: MISSION_ORDERS } });
   const last = maxBy(orders, ({ t }) => t);
-  if (!last || last.change === 'resumed') return null;
-  return { id: last.id, t: last.t, reason: last.change as Exclude<MissionOrder, 'resumed'> };
+  return last ? { t: last.t, authorId: last.authorId, reason: last.change as MissionOrder } : null;
 }
-export type Recall = NonNullable<Awaited<ReturnType<typeof standingRecall>>>;
 
 const kindFitsChange = ({ kind, change }: MissionEvent) =>
   change === null ? kind !== 'status' : kind === (change === 'personFound' ? 'find' : 'status');

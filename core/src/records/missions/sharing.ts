@@ -4,7 +4,7 @@ import type { RecordOf } from '../registry';
 import type { CheckIn } from './check-in';
 import type { MissionState } from './live-position';
 import type { Mission } from './mission';
-import { standingRecall } from './mission-event';
+import { latestOrder } from './mission-event';
 
 /** What decides whether one member's position belongs to a mission. */
 export type SharingTerms = {
@@ -30,10 +30,11 @@ export function stillShares({ closedAt, stays, sharing }: SharingTerms): boolean
 }
 
 export const missionStateOf = async (
-  { id, status }: Mission,
+  { id, status, closedAt }: Mission,
   records: RecordReader,
 ): Promise<MissionState> => ({
   missionId: id,
   status,
-  recall: await standingRecall(id, records),
+  order:
+    closedAt === null ? await latestOrder(id, records) : { t: closedAt, authorId: null, reason: 'closed' },
 });

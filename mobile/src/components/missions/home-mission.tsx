@@ -1,13 +1,15 @@
-import { participantIds, type Mission } from '@bringsel/core';
+import type { Mission } from '@bringsel/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
 import { useDeployment } from '../../lib/missions/deployment';
+import { isInvolved } from '../../lib/missions/personnel';
+import { useSharing } from '../../lib/missions/use-sharing';
 import { useRecall } from '../../lib/missions/use-log';
 import { useSession } from '../../lib/session/hooks';
 import { HeroCard } from '../home/hero-card';
-import { Button } from '../ui';
+import { Button, Tag } from '../ui';
 
 /** The newest open mission that the user commands, or takes part in and has not left. Undefined while it loads. */
 export function useHomeMission(): Mission | null | undefined {
@@ -18,10 +20,7 @@ export function useHomeMission(): Mission | null | undefined {
     async read(store) {
       const where = { status: { in: ['planning', 'active'] } } as const;
       for (const mission of await store.list('mission', { where, orderBy: 'createdAt', descending: true })) {
-        const stays = await store.find('checkIn', { missionId: mission.id, userId });
-        const hasLeft = stays.length > 0 && stays.every(({ outAt }) => outAt !== null);
-        const takesPart = !hasLeft && (await participantIds(mission, store)).includes(userId);
-        if (takesPart || mission.commanderId === userId) return mission;
+        if (await isInvolved(mission, userId, store)) return mission;
       }
       return null;
     },
@@ -31,6 +30,7 @@ export function useHomeMission(): Mission | null | undefined {
 export function MissionHero({ mission }: { mission: Mission }) {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const sharing = useSharing();
   const recall = useRecall(mission.id);
   const teams = useDeployment(mission.id).data?.teams ?? [];
   const mine = teams.find(({ memberIds, status }) => memberIds.includes(userId) && status !== 'done');
@@ -57,6 +57,7 @@ export function MissionHero({ mission }: { mission: Mission }) {
         label={t('missions.open')}
         onPress={() => router.push(`/missions/${mission.id}`)}
       />
+      {sharing?.missionId === mission.id && <Tag tone="good" label={t('searching.sharing')} />}
     </HeroCard>
   );
 }

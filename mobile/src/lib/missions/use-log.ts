@@ -1,4 +1,4 @@
-import { readLog, standingRecall, type Corrections } from '@bringsel/core';
+import { latestOrder, readLog, type Corrections } from '@bringsel/core';
 import { useLocalQuery } from '../db/hooks';
 import type { Stored } from '../db/reader';
 
@@ -16,5 +16,8 @@ export const useRecall = (missionId: string) =>
   useLocalQuery({
     topics: ['missionEvent'],
     key: ['recall', missionId],
-    read: (store) => standingRecall(missionId, store),
+    async read(store) {
+      const order = await latestOrder(missionId, store);
+      return order?.reason === 'resumed' ? null : order;
+    },
   }).data;

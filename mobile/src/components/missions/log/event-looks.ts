@@ -2,17 +2,16 @@ import type { MissionEvent } from '@bringsel/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Dog from 'lucide-react-native/icons/dog';
-import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Search from 'lucide-react-native/icons/search';
 import type { Tone } from '../../../theme';
+import { POINT_LOOKS } from '../../planner/point-markers';
 
 export const EVENT_LOOKS: Record<MissionEvent['kind'], { icon: LucideIcon; tone: Tone }> = {
   note: { icon: MessageSquareText, tone: 'accent' },
-  clue: { icon: Search, tone: 'caution' },
+  clue: POINT_LOOKS.clue,
   indication: { icon: Dog, tone: 'caution' },
-  find: { icon: Flag, tone: 'good' },
+  find: POINT_LOOKS.find,
   radio: { icon: RadioTower, tone: 'accent' },
   status: { icon: Activity, tone: 'muted' },
 };

@@ -1,4 +1,5 @@
-import History from 'lucide-react-native/icons/clock-alert';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../../lib/format';
@@ -6,16 +7,18 @@ import type { LogEntry } from '../../../lib/missions/use-log';
 import { useFormat } from '../../../lib/use-format';
 import { size, space, useTheme } from '../../../theme';
 import { SyncTag } from '../../sync/sync-tag';
-import { Column, Inline, Photo, Tag, Text, Touchable } from '../../ui';
+import { Column, IconButton, Inline, Photo, Tag, Text, Touchable } from '../../ui';
 import { EVENT_LOOKS } from './event-looks';
 import { useDescribeEvent } from './use-describe-event';
 
 export function LateTag() {
   const { t } = useTranslation();
-  return <Tag tone="caution" icon={History} label={t('missions.late')} />;
+  return <Tag tone="caution" icon={ClockAlert} label={t('missions.late')} />;
 }
 
-export function EventRow({ entry, onPress }: { entry: LogEntry; onPress?(): unknown }) {
+type Props = { entry: LogEntry; onPress?(): unknown; onCorrect?(): unknown };
+
+export function EventRow({ entry, onPress, onCorrect }: Props) {
   const { t } = useTranslation();
   const { color } = useTheme();
   const format = useFormat();
@@ -44,7 +47,7 @@ export function EventRow({ entry, onPress }: { entry: LogEntry; onPress?(): unkn
         {photoUrl && (
           <Photo photoUrl={photoUrl} label={t('missionLog.photoOf', { title })} height={size.hero} />
         )}
-        <Text variant="note" tone="muted">
+        <Text variant="note" tone="muted" style={!!onCorrect && styles.besideCorner}>
           {joinParts(author, details)}
         </Text>
         {(corrected || late || syncState !== 'synced') && (
@@ -57,16 +60,28 @@ export function EventRow({ entry, onPress }: { entry: LogEntry; onPress?(): unkn
       </Column>
     </>
   );
-  return onPress ? (
+  const row = onPress ? (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
     <View style={styles.row}>{content}</View>
   );
+  return (
+    <View>
+      {row}
+      {onCorrect && (
+        <View style={styles.corner}>
+          <IconButton icon={Pencil} tone="muted" label={t('missionLog.correct')} onPress={onCorrect} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  corner: { position: 'absolute', right: space.xs, bottom: 0 },
+  besideCorner: { marginRight: space.xl },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,0 +1,58 @@
+import { contactWith, DEFAULT_SWEEP_WIDTH_M, derivedId, type TeamContact } from '@bringsel/core';
+import { useMemo } from 'react';
+import { useRecord } from '../../../lib/db/hooks';
+import type { Team } from '../../../lib/missions/deployment';
+import type { Trail } from '../../../lib/missions/trail';
+import { useLiveTrails } from '../../../lib/missions/use-live-trails';
+import { useLog } from '../../../lib/missions/use-log';
+import { useMissionTracks } from '../../../lib/missions/use-mission-tracks';
+import { useNow } from '../../../lib/use-now';
+import { useSearchedGround } from '../../planner/use-searched-ground';
+import type { MissionProps } from '../mission-route';
+
+const AGES_TICK_MS = 5_000;
+const NONE: never[] = [];
+
+export type TeamInField = { team: Team; contact: TeamContact; coveredPercent: number | undefined };
+export type Situation = ReturnType<typeof useSituation>;
+
+export const isTrailOf = ({ memberIds }: Team, { userId }: Trail) => memberIds.includes(userId ?? '');
+
+/** All that the command map knows right now. */
+export function useSituation({ mission, deployment: { teams } }: MissionProps) {
+  const missionId = mission.id;
+  const now = useNow(AGES_TICK_MS);
+  const { trails, loaded } = useLiveTrails(missionId);
+  const log = useLog(missionId).data ?? NONE;
+  const attached = useMissionTracks(missionId, { attachedOnly: true }).data ?? NONE;
+  const sweepWidthM =
+    useRecord('missionSweep', derivedId('missionSweep', { missionId })).data?.sweepWidthM ??
+    DEFAULT_SWEEP_WIDTH_M;
+
+  const areas = useMemo(
+    () =>
+      teams.flatMap((team) => {
+        const walked = [
+          ...attached.filter(({ assignmentId }) => assignmentId === team.id),
+          ...trails.filter((trail) => isTrailOf(team, trail)),
+        ];
+        return team.areaPolygon
+          ? { id: team.id, polygon: team.areaPolygon, tracks: walked.map(({ segments }) => segments) }
+          : [];
+      }),
+    [teams, trails, attached],
+  );
+  const ground = useSearchedGround(loaded ? areas : NONE, sweepWidthM);
+
+  const latestFixes = new Map(
+    trails.filter(({ role }) => role === 'handler').map(({ userId, latest }) => [userId, latest]),
+  );
+  // Until the trails are there, every team would look silent.
+  const silenceMin = loaded && mission.status !== 'closed' ? mission.silenceMin : Infinity;
+  const inField = teams.map((team): TeamInField => ({
+    team,
+    contact: contactWith(team, { log, latestFixes, silenceMin, now }),
+    coveredPercent: ground.percentOf(team.id),
+  }));
+  return { now, trails, log, attached, inField, sweepWidthM, silenceMin, groundOverlay: ground.overlay };
+}

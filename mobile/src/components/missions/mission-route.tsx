@@ -1,0 +1,26 @@
+import type { Mission } from '@bringsel/core';
+import type { ReactNode } from 'react';
+import { useDeployment, type Deployment } from '../../lib/missions/deployment';
+import { RouteRecord } from '../shell/route-record';
+import { Loaded, Screen } from '../ui';
+
+export type MissionProps = { mission: Mission; deployment: Deployment };
+
+type Props = { children(loaded: MissionProps): ReactNode };
+
+/** Loads the route's mission with its teams and people. */
+export const MissionRoute = ({ children }: Props) => (
+  <RouteRecord type="mission" parent="/missions">
+    {(mission) => <Deployed mission={mission}>{children}</Deployed>}
+  </RouteRecord>
+);
+
+function Deployed({ mission, children }: Props & { mission: Mission }) {
+  const query = useDeployment(mission.id);
+  if (query.data) return children({ mission, deployment: query.data });
+  return (
+    <Screen title={mission.title} parent="/missions">
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
