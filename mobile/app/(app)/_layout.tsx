@@ -6,6 +6,7 @@ import { AlertOverlay } from '../../src/components/alerts/alert-overlay';
 import { PaywallHost } from '../../src/components/billing/paywall-host';
 import { LostReservationWatcher } from '../../src/components/equipment/lost-reservations';
 import { MissionOverlay } from '../../src/components/missions/mission-overlay';
+import { RecordingOverlay } from '../../src/components/recording/recording-overlay';
 import { Sidebar } from '../../src/components/shell/sidebar';
 import { useWideScreen } from '../../src/components/ui';
 import { useNotificationTaps } from '../../src/lib/notifications';
@@ -23,6 +24,7 @@ export default function SignedInLayout() {
       {wide && <Sidebar />}
       <View role="main" style={styles.main}>
         <Stack screenOptions={{ headerShown: false }} />
+        <RecordingOverlay />
         <MissionOverlay />
         <AlertOverlay />
         <LostReservationWatcher />

@@ -6,7 +6,6 @@ import { missionsFeature } from '../missions/feature';
 import { photosFeature } from '../photos/feature';
 import { recordingFeature } from '../recording/feature';
 import { remindersFeature } from '../reminders/feature';
-import { trackersFeature } from '../trackers/feature';
 import { tracksFeature } from '../tracks/feature';
 import type { DeviceFeature } from './app-session';
 
@@ -15,7 +14,6 @@ export const deviceFeatures = (): DeviceFeature[] => [
   photosFeature,
   billingFeature,
   tracksFeature,
-  trackersFeature,
   recordingFeature,
   mapsFeature,
   remindersFeature,

@@ -1,3 +1,0 @@
-import type { DeviceFeature } from '../session/app-session';
-
-export const trackersFeature: DeviceFeature = { name: 'trackers' };
