@@ -3,6 +3,7 @@ import { forbidden, Refusal } from '../../refusal';
 import type { RecordDefinition, RecordReader } from '../definition';
 import { field, recordSchema } from '../fields';
 import { toMember, toRole, type Grant } from '../grants';
+import { requireActiveMember } from '../roster/active-member';
 
 export const sessionSchema = recordSchema({
   orgId: field.id(),
@@ -94,7 +95,6 @@ export const attendance: RecordDefinition<typeof attendanceSchema> = {
   async check({ before, after }, records) {
     if (before || !after) return;
     const { orgId } = (await records.get('session', after.sessionId))!;
-    const seats = await records.find('membership', { orgId, userId: after.userId, status: 'active' });
-    if (seats.length === 0) throw forbidden();
+    await requireActiveMember(orgId, after.userId, records);
   },
 };

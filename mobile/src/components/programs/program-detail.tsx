@@ -10,14 +10,13 @@ import { useHasRole, useOrganizations, useSession } from '../../lib/session/hook
 import { SyncTag } from '../sync/sync-tag';
 import {
   Button,
+  Card,
   Column,
   confirm,
   goBack,
   IconButton,
   Inline,
   Loaded,
-  Row,
-  RowGroup,
   Screen,
   Section,
   Tag,
@@ -76,11 +75,14 @@ export function ProgramDetail({ program }: { program: Stored<'program'> }) {
       </Column>
       <EnrolledDogs program={program} />
       <Section title={t('programs.milestones')}>
-        <RowGroup>
+        <Card>
           {milestones.map((milestone, index) => (
-            <Row key={milestone.id} title={milestone.title} leading={<StepBadge index={index} />} />
+            <Inline key={milestone.id} gap="md">
+              <StepBadge index={index} />
+              <Text grow>{milestone.title}</Text>
+            </Inline>
           ))}
-        </RowGroup>
+        </Card>
       </Section>
       {mayEdit && <Button kind="danger" icon={Trash} label={t('programs.delete')} onPress={askAndDelete} />}
     </Screen>

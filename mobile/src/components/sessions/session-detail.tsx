@@ -13,7 +13,7 @@ import { useHasRole } from '../../lib/session/hooks';
 import { useNow } from '../../lib/use-now';
 import { PlaceCard } from '../places/place-card';
 import { SyncTag } from '../sync/sync-tag';
-import { Card, Column, IconButton, Inline, Notice, Row, RowGroup, Screen, Section, Text } from '../ui';
+import { Column, IconButton, Inline, Notice, Row, RowGroup, Screen, Section, Text, Written } from '../ui';
 import { AnswerChoices } from './answer-choices';
 import { CallOffButtons } from './call-off-buttons';
 import { Participants } from './participants';
@@ -37,13 +37,14 @@ const calendarEventFor = ({ id, title, start, end, place, meetingPoint, notes }:
 export function SessionDetail({ session }: { session: Stored<'session'> }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { id, title, place, meetingPoint, notes, cancelled } = session;
+  const { id, title, place, meetingPoint, cancelled } = session;
   const isTrainer = useHasRole(session.orgId, 'trainer');
   const { day, hours } = useSessionTime(session);
   const { data: plan } = useRecord('mapPlan', session.planId);
   const answer = useMyEntry('sessionAnswer', id);
   const isOpen = !cancelled && now >= session.start - OPENS_EARLY_MS;
-  const takesAnswers = !cancelled && now < session.end;
+  const isOver = now >= session.end;
+  const takesAnswers = !cancelled && !isOver;
 
   return (
     <Screen
@@ -92,28 +93,32 @@ export function SessionDetail({ session }: { session: Stored<'session'> }) {
       {takesAnswers && (
         <Section title={t('sessions.areYouComing')}>
           <AnswerChoices session={session} />
-          {answer && (
+          {answer && answer.syncState !== 'synced' && (
             <Inline>
               <SyncTag state={answer.syncState} />
             </Inline>
           )}
         </Section>
       )}
+      {!isOver && <Directions session={session} />}
+      <SessionWork session={session} invitesLogging={isOpen} />
+      <Participants session={session} takesAttendance={isTrainer && isOpen} />
+      {isOver && <Directions session={session} />}
+      {isTrainer && <CallOffButtons session={session} />}
+    </Screen>
+  );
+}
+
+function Directions({ session: { meetingPoint, place, notes } }: { session: Session }) {
+  const { t } = useTranslation();
+  return (
+    <>
       {meetingPoint && (
         <Section title={t('sessions.meetingPoint')}>
           <PlaceCard at={meetingPoint} title={place || t('sessions.meetingPoint')} />
         </Section>
       )}
-      {!!notes && (
-        <Section title={t('common.notes')}>
-          <Card>
-            <Text selectable>{notes}</Text>
-          </Card>
-        </Section>
-      )}
-      <SessionWork session={session} invitesLogging={isOpen} />
-      <Participants session={session} takesAttendance={isTrainer && isOpen} />
-      {isTrainer && <CallOffButtons session={session} />}
-    </Screen>
+      <Written title={t('common.notes')} text={notes} />
+    </>
   );
 }

@@ -8,7 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { useCount } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
 import { useActor } from '../../lib/session/hooks';
+import { AlertsRow } from '../alerts/alerts-row';
+import { ReadinessRow } from '../dog-record/readiness-row';
+import { EquipmentRow } from '../equipment/equipment-row';
+import { MissionsRow } from '../missions/missions-row';
+import { RosterRow } from '../roster/roster-row';
 import { SessionsRow } from '../sessions/sessions-row';
+import { TimesheetRow } from '../timesheet/timesheet-row';
 import { Button, Row, RowGroup, Screen } from '../ui';
 import { LeaveButton } from './leave-button';
 import { PortraitHeader } from './portrait-header';
@@ -29,6 +35,12 @@ export function TeamOverview({ organization }: { organization: Organization }) {
       {isAlone && (
         <Button icon={UserPlus} label={t('members.invite')} onPress={() => router.push('/members/invite')} />
       )}
+      {modules.includes('operations') && (
+        <RowGroup>
+          <AlertsRow organization={organization} />
+          <MissionsRow organization={organization} />
+        </RowGroup>
+      )}
       <RowGroup>
         {modules.includes('training') && <SessionsRow organization={organization} />}
         {modules.includes('training') && roles.includes('trainer') && (
@@ -39,6 +51,10 @@ export function TeamOverview({ organization }: { organization: Organization }) {
             onPress={() => router.push('/team/training')}
           />
         )}
+        {modules.includes('roster') && <RosterRow organization={organization} />}
+        {modules.includes('roster') && <TimesheetRow organization={organization} />}
+        {modules.includes('equipment') && <EquipmentRow organization={organization} />}
+        <ReadinessRow organization={organization} />
         <Row
           icon={Users}
           title={t('nav.members')}

@@ -64,7 +64,7 @@ export const team: typeof English.team = {
     timeZoneHint: 'Die Zeiten der Staffel stehen in dieser Zone, egal wo ein Mitglied gerade ist.',
     timeZoneSearch: 'Stadt suchen',
     training: 'Training der Staffel',
-    trainingHint: 'Geteilte Hunde bewerten und Feedback schreiben',
+    trainingHint: 'Bewertungen und Feedback',
     typeName: 'Tippe zur Bestätigung „{{name}}“',
     yourRoles: 'Du: {{roles}}',
   },
@@ -99,7 +99,7 @@ export const team: typeof English.team = {
   },
   invitations: {
     addresses: 'E-Mail-Adressen',
-    addressesHint: 'Du kannst mehrere auf einmal eintippen oder einfügen. Namen daneben stören nicht.',
+    addressesHint: 'Füge eine ganze Liste aus einer E-Mail oder Tabelle ein, mit oder ohne Namen.',
     alreadyMembers_one: '{{count}} Person ist schon Mitglied.',
     alreadyMembers_other: '{{count}} Personen sind schon Mitglied.',
     code: 'Einladungscode oder Link',

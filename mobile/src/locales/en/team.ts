@@ -57,7 +57,7 @@ export const team = {
     timeZoneHint: 'The team’s times are shown in this zone, wherever a member is.',
     timeZoneSearch: 'Search for a city',
     training: 'Team training',
-    trainingHint: 'Assess shared dogs and write feedback',
+    trainingHint: 'Assessments and feedback',
     typeName: 'Type “{{name}}” to confirm',
     yourRoles: 'You: {{roles}}',
   },
@@ -92,7 +92,7 @@ export const team = {
   },
   invitations: {
     addresses: 'E-mail addresses',
-    addressesHint: 'Type or paste several at once. Names beside them do no harm.',
+    addressesHint: 'Paste a whole list from a mail or a spreadsheet, with or without names.',
     alreadyMembers_one: '{{count}} person is a member already.',
     alreadyMembers_other: '{{count}} people are members already.',
     code: 'Invitation code or link',
