@@ -3,7 +3,8 @@ import { Camera, GeoJSONSource, Layer, Map, Marker } from '@maplibre/maplibre-re
 import type { CameraRef, LngLat, MapRef, ViewStateChangeEvent } from '@maplibre/maplibre-react-native';
 import { delay, isEqual } from 'es-toolkit';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { View, type NativeSyntheticEvent } from 'react-native';
+import { Platform, View, type NativeSyntheticEvent } from 'react-native';
+import { TOP_OF_BASE_MAP } from '../../lib/maps/style';
 import { toLngLat } from './geojson';
 import { layersOf, MAX_MAP_ZOOM, sourceIdOf } from './overlay-layers';
 import type { CanvasProps, MapOverlay } from './types';
@@ -14,6 +15,13 @@ const HITBOX = { top: 12, right: 12, bottom: 12, left: 12 };
 const SNAPSHOT_PATIENCE_MS = 5_000;
 
 const toLatLon = ([lon, lat]: LngLat): LatLon => ({ lat, lon: wrapLongitude(lon) });
+
+// Android counts the app's own animations as interaction too.
+const isByUser = ({
+  userInteraction,
+  animated,
+}: Pick<ViewStateChangeEvent, 'userInteraction' | 'animated'>) =>
+  userInteraction && !(Platform.OS === 'android' && animated);
 
 export default function MapCanvas({ ref, baseStyle, interactive, overlays, markers, ...props }: CanvasProps) {
   const map = useRef<MapRef>(null);
@@ -35,10 +43,8 @@ export default function MapCanvas({ ref, baseStyle, interactive, overlays, marke
 
   const reportMove =
     (settled: boolean) =>
-    ({
-      nativeEvent: { center, zoom, bearing, userInteraction },
-    }: NativeSyntheticEvent<ViewStateChangeEvent>) =>
-      props.onMove({ center: toLatLon(center), zoom, bearing }, { byUser: userInteraction, settled });
+    ({ nativeEvent: { center, zoom, bearing, ...move } }: NativeSyntheticEvent<ViewStateChangeEvent>) =>
+      props.onMove({ center: toLatLon(center), zoom, bearing }, { byUser: isByUser(move), settled });
 
   return (
     <Map
@@ -68,7 +74,7 @@ export default function MapCanvas({ ref, baseStyle, interactive, overlays, marke
         <Overlay
           key={overlay.id}
           {...overlay}
-          above={index > 0 ? layersOf(overlays[index - 1]!).at(-1)?.id : undefined}
+          above={(index > 0 && layersOf(overlays[index - 1]!).at(-1)?.id) || TOP_OF_BASE_MAP}
           onPress={onPress}
         />
       ))}
@@ -93,7 +99,7 @@ export default function MapCanvas({ ref, baseStyle, interactive, overlays, marke
   );
 }
 
-type OverlayProps = MapOverlay & Pick<CanvasProps, 'onPress'> & { above?: string };
+type OverlayProps = MapOverlay & Pick<CanvasProps, 'onPress'> & { above: string };
 
 // The source turns its data into JSON on every render, so it renders only after a real change.
 const Overlay = memo(
@@ -114,7 +120,8 @@ const Overlay = memo(
         }
       >
         {layersOf({ id, layers }).map((layer, index, all) => (
-          <Layer key={layer.id} {...layer} afterId={all[index - 1]?.id ?? above} />
+          // Moving only the first layer would split the overlay, so all are added afresh.
+          <Layer key={`${above} ${layer.id}`} {...layer} afterId={all[index - 1]?.id ?? above} />
         ))}
       </GeoJSONSource>
     );

@@ -1,13 +1,14 @@
-import { lazy, Suspense } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import type { CanvasProps } from './types';
+import { useLatest } from './use-latest';
 
-// MapLibre is larger than the rest of the first visit, so it loads with the first map.
-const BrowserCanvas = lazy(() => import('./browser/canvas'));
-
+/** MapLibre loads with the first map. If it cannot, the screen around it must go on working. */
 export default function MapCanvas(props: CanvasProps) {
-  return (
-    <Suspense>
-      <BrowserCanvas {...props} />
-    </Suspense>
+  const latest = useLatest(props);
+  const [loaded, setLoaded] = useState<{ default: ComponentType<CanvasProps> }>();
+  useEffect(
+    () => void import('./browser/canvas').then(setLoaded, () => latest.current.onFailure()),
+    [latest],
   );
+  return loaded && <loaded.default {...props} />;
 }

@@ -51,7 +51,7 @@ export function MapControls({ camera, room, onPosition, ...choice }: Props) {
           />
         </View>
       )}
-      {room > 6.5 * BUTTON_PITCH && (
+      {room > 9 * BUTTON_PITCH && (
         <>
           <IconButton kind="floating" icon={Plus} label={t('maps.zoomIn')} onPress={() => zoomBy(1)} />
           <IconButton kind="floating" icon={Minus} label={t('maps.zoomOut')} onPress={() => zoomBy(-1)} />

@@ -68,13 +68,13 @@ export function MapView({
   const onOpened = useRef(() => {});
   const [opened] = useState(() => new Promise<void>((resolve) => (onOpened.current = resolve)));
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const { controls = interactive } = props;
   const base = useBaseMap(props.sourceId);
-  const camera = useCamera(canvas, { ...props, frame, insets, home: base.home });
+  const camera = useCamera(canvas, { ...props, frame, insets, controls, home: base.home });
   const sheets = useLatest(base.sheets);
   const [broken, setBroken] = useState(false);
   const [position, setPosition] = useState<Map.MapOverlay | null>(null);
-  const { controls = interactive } = props;
-  const grid = useGridOverlay(camera.store);
+  const grid = useGridOverlay(camera.store, interactive);
   const allOverlays = useMemo(() => compact([grid, ...overlays, position]), [grid, overlays, position]);
   const positionAt = (pixel: Pixel) => positionAtPixel(camera.store.getState().live, pixel);
 
@@ -112,7 +112,7 @@ export function MapView({
           ref={canvas}
           label={props.label ?? t('maps.map')}
           baseStyle={base.style}
-          initialCamera={camera.current({ frame, insets })}
+          initialCamera={camera.current({ frame, insets, controls })}
           interactive={interactive}
           overlays={allOverlays}
           markers={markers}

@@ -20,6 +20,7 @@ type Goal = { bounds: Bounds } | MapCamera;
 type Options = {
   frame: { width: number; height: number };
   insets: MapInsets;
+  controls: boolean;
   view?: MapViewpoint | null;
   fit?: MapExtent | null;
   /** Where the base map has detail. */
@@ -41,8 +42,12 @@ function usualGoal({ home }: Options): Goal {
   return home && isEqual(lastView, WORLD_VIEW) ? { bounds: home } : { ...lastView, bearing: 0 };
 }
 
-function cameraFor(goal: Goal, { frame, insets }: Options): MapCamera {
-  if (!('bounds' in goal)) return cameraAround(goal, insets);
+function cameraFor(goal: Goal, { frame, insets: covered, controls }: Options): MapCamera {
+  if (!('bounds' in goal)) return cameraAround(goal, covered);
+  // What is fitted keeps clear of the buttons and the scale bar.
+  const insets = controls
+    ? { ...covered, right: covered.right + space.xl, bottom: covered.bottom + space.gutter }
+    : covered;
   const width = frame.width - insets.left - insets.right;
   const height = frame.height - insets.top - insets.bottom;
   const margin = 2 * Math.min(space.xxl, width / 8, height / 8);

@@ -10,9 +10,9 @@ import type { CameraStore } from './use-camera';
 /** The grid reaches beyond the screen, so that it is already there during a pan. */
 const MARGIN = { top: -400, right: -400, bottom: -400, left: -400 };
 
-export function useGridOverlay(camera: CameraStore): MapOverlay | null {
+export function useGridOverlay(camera: CameraStore, wanted: boolean): MapOverlay | null {
   const { color } = useTheme();
-  const shown = useMapPreferences(({ showsGrid }) => showsGrid);
+  const shown = useMapPreferences(({ showsGrid }) => showsGrid && wanted);
   const viewport = useStore(camera, ({ settled }) => (shown ? settled : null));
   return useMemo(() => {
     if (!viewport) return null;

@@ -1,3 +1,4 @@
+import type { Bounds } from '@bringsel/core';
 import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
@@ -10,7 +11,7 @@ import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { corner, themedStyles } from '../../theme';
 import { PremiumTag } from '../billing/premium-tag';
-import { cornersOf, MapView } from '../map';
+import { cornersOf, MapGrip, MapView, type MapMarker } from '../map';
 import { EmptyView, Notice, ProgressBar, Row, RowGroup, Section, showToast, Text } from '../ui';
 import { AreasElsewhere } from './areas-elsewhere';
 import { StoredMapRow } from './stored-map-row';
@@ -18,6 +19,19 @@ import { useMayAddArea } from './use-may-add-area';
 import { useOutlines } from './use-outlines';
 
 const OVERVIEW_HEIGHT = 220;
+
+/** Outlines shrink to nothing in a view that holds them all. */
+const areFarApart = (boxes: Bounds[]) =>
+  boxes.some(([west, south, east]) =>
+    boxes.some((other) => Math.hypot(other[0] - west, other[1] - south) > 30 * (east - west)),
+  );
+
+const dotFor = ({ id, name, bbox }: StoredMap): MapMarker => ({
+  id,
+  label: name,
+  at: cornersOf(bbox)[0]!,
+  view: <MapGrip minor selected />,
+});
 
 export function MapLibrary({ maps }: { maps: StoredMap[] }) {
   const { t } = useTranslation();
@@ -36,6 +50,7 @@ export function MapLibrary({ maps }: { maps: StoredMap[] }) {
             label={t('offlineMaps.outlines')}
             fit={boxes.flatMap(cornersOf)}
             overlays={outlines}
+            markers={areFarApart(boxes) ? maps.map(dotFor) : undefined}
             style={styles.overview}
           />
           <Section title={t('offlineMaps.here')}>

@@ -90,7 +90,8 @@ export const maps: typeof English.maps = {
     map_empty: 'Diese Kartendatei enthält keine Kacheln.',
     map_location_denied:
       'Bringsel darf deinen Standort nicht verwenden. Erlaube es in den Einstellungen des Geräts oder Browsers.',
-    map_not_drawn: 'Die Karte lässt sich nicht anzeigen. Im Browser muss dafür WebGL eingeschaltet sein.',
+    map_not_drawn:
+      'Die Karte lässt sich nicht anzeigen. Im Browser braucht sie WebGL und beim ersten Mal eine Verbindung.',
     map_schema_unknown:
       'Bringsel zeichnet Vektorkarten im Schema Protomaps 4 oder OpenMapTiles. Diese Datei nutzt ein anderes.',
     map_source_gone: 'Der Server bietet diese Karte nicht mehr an.',

@@ -87,7 +87,7 @@ export const maps = {
     map_empty: 'This map file holds no tiles.',
     map_location_denied:
       "Bringsel may not use your location. Allow it in your device's or browser's settings.",
-    map_not_drawn: 'The map cannot be shown. In a browser, it needs WebGL to be switched on.',
+    map_not_drawn: 'The map cannot be shown. In a browser, it needs WebGL, and a connection the first time.',
     map_schema_unknown:
       'Bringsel draws vector maps in the Protomaps 4 or OpenMapTiles schema. This file uses another.',
     map_source_gone: 'The server no longer offers this map.',

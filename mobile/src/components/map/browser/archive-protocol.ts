@@ -19,13 +19,14 @@ export const readArchiveTile: AddProtocolAction = async ({ url }) => {
   const [place = '', name = '', ...position] = url.split('/').slice(2);
   const { gunzip, isGzip } = await loadArchives();
   if (!opened.has(name)) opened.set(name, open(place, name));
-  try {
-    const tile = await (
-      await opened.get(name)!
-    ).readTile(...(position.map(Number) as [number, number, number]));
-    return { data: new Uint8Array(tile && isGzip(tile) ? gunzip(tile) : (tile ?? [])).buffer };
-  } catch (error) {
-    opened.delete(name);
-    throw error;
-  }
+  const tile = await opened
+    .get(name)!
+    .then((archive) => archive.readTile(...(position.map(Number) as [number, number, number])))
+    .catch((error: unknown) => {
+      opened.delete(name);
+      throw error;
+    });
+  // MapLibre answers a failed tile by enlarging a coarser one. In the overview, no tile means open sea.
+  if (!tile && name !== WORLD_FILE) throw new Error('The map has no such tile.');
+  return { data: new Uint8Array(tile && isGzip(tile) ? gunzip(tile) : (tile ?? [])).buffer };
 };

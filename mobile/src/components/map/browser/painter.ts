@@ -70,6 +70,8 @@ export function createPainter(map: LibreMap) {
     update();
   });
 
+  // MapLibre drops its style with the context, and loads it again, overlays included, once that is back.
+  map.on('webglcontextlost', () => (styleLoaded = false));
   map.on('error', (event) => {
     // A tile that does not come is everyday life out of reception.
     if ('tile' in event && 'sourceId' in event) failedSources.add(String(event.sourceId));

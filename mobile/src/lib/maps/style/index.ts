@@ -7,6 +7,9 @@ import { MAP_PALETTES, type MapPalette } from './palette';
 /** Closer in, the overview's coast is kilometres off, so all ground shows as land. */
 const LAST_OVERVIEW_ZOOM = 9;
 
+/** An unseen layer on which overlays are stacked. */
+export const TOP_OF_BASE_MAP = 'base:top';
+
 export type TileAddress = { url: string } | { tiles: string[] };
 
 /** One set of tiles in the pile that makes up the base map. */
@@ -47,6 +50,7 @@ function overviewLayers(color: MapPalette): LayerSpecification[] {
     { ...from('borders'), type: 'line', paint: { 'line-color': color.border, 'line-width': 0.8 } },
     {
       ...from('names'),
+      filter: ['>', ['get', 'area'], ['step', ['zoom'], 30, 2, 4, 4, 0]],
       ...lettering(color.text, color.halo, {
         'symbol-sort-key': ['-', 0, ['get', 'area']],
         'text-padding': 10,
@@ -88,5 +92,6 @@ export function buildBaseStyle(
     layers: overviewLayers(MAP_PALETTES[night ? 'night' : 'day']),
   };
   for (const sheet of sheets) addSheet(style, sheet, night);
+  style.layers.push({ id: TOP_OF_BASE_MAP, type: 'background', layout: { visibility: 'none' } });
   return style;
 }

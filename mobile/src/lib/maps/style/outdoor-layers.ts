@@ -86,11 +86,11 @@ function wayLooks(color: MapPalette): [Subject, Look][] {
   return [
     ['path', line(color.halo, widths(1, 3.4, 7), 13, { 'line-opacity': 0.55 })],
     ['path', line(color.path, widths(0.6, 1.3, 2.6), 12, { 'line-dasharray': [2.5, 1.5] })],
-    ['track', line(color.track, widths(0.3, 3.2, 9), 11)],
+    ['track', line(color.track, widths(0.3, 3.8, 9.5), 11)],
     ['minorRoad', line(color.roadEdge, widths(0.8, 4.6, 18), 11)],
     ['majorRoad', line(color.roadEdge, widths(2.2, 6.6, 25), 7)],
     ['highway', line(color.roadEdge, widths(3, 8.5, 30), 7)],
-    ['track', line(color.trackFill, widths(0, 1.9, 6.6), 11)],
+    ['track', line(color.trackFill, widths(0, 2.3, 7), 11)],
     ['minorRoad', line(color.minorRoad, widths(0.3, 3.2, 16), 11)],
     ['majorRoad', line(color.majorRoad, widths(1.3, 5, 22.5), 6)],
     ['highway', line(color.highway, widths(2, 6.8, 27), 4)],
