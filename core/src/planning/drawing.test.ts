@@ -69,6 +69,13 @@ describe('editing a drawing', () => {
     expect(corners).toContain(1);
   });
 
+  it("snaps to a neighbour's corner, and lets go of it again", () => {
+    const near = plane.toLatLon(8, 0);
+    expect(planning.snapToDrawing(near, drawing, 10)).toEqual(square[0]);
+    expect(planning.snapToDrawing(near, drawing, 5)).toEqual(near);
+    expect(planning.snapToDrawing(near, drawing, 10, { ...north(), from: square[0]! })).toEqual(near);
+  });
+
   it('names a U-shaped area on one of its arms, and runs lanes along its longest side', () => {
     const u = path([0, 0], [500, 0], [500, 400], [300, 400], [300, 50], [100, 50], [100, 400], [0, 400]);
     expect(plane.x(planning.labelPointOf(u))).toBeCloseTo(400, 0);

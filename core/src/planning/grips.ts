@@ -1,6 +1,8 @@
+import { minBy } from 'es-toolkit';
 import { haversineM, type LatLon } from '../geo';
+import type { Drawing } from '../records/plans/map-plan';
 import { pointBetween } from '../trails/point-between';
-import { outlineOf, type PlacedShape } from './drawing';
+import { outlineOf, shapesOf, type PlacedShape, type ShapeKey } from './drawing';
 import { pointToward } from './shapes';
 
 export type CorneredShape = PlacedShape<'areas' | 'lines'>;
@@ -22,6 +24,26 @@ export function spliceCorners(placed: CorneredShape, start: number, removed: num
   corners.splice(start, removed, ...added);
   const shape = { ...placed.shape, [placed.kind === 'areas' ? 'polygon' : 'path']: corners };
   return { ...placed, shape } as CorneredShape;
+}
+
+/**
+ * The nearest corner or point of another shape within `reachM`, or else `at`, so that neighbouring sectors meet
+ * without a sliver between them. The place that a drag started `from` holds nothing back.
+ */
+export function snapToDrawing(
+  at: LatLon,
+  drawing: Drawing,
+  reachM: number,
+  moving?: ShapeKey & { from: LatLon },
+): LatLon {
+  const anchors = shapesOf(drawing)
+    .filter(({ kind, index }) => kind !== 'circles' && !(kind === moving?.kind && index === moving.index))
+    .flatMap(outlineOf)
+    .filter(
+      (anchor) => haversineM(at, anchor) <= reachM && !(moving && haversineM(moving.from, anchor) === 0),
+    );
+  const { lat, lon } = minBy(anchors, (anchor) => haversineM(at, anchor)) ?? at;
+  return { lat, lon };
 }
 
 function cornerGrips(placed: CorneredShape, gripM: number, keptCorner: number | null): ShapeGrip[] {
@@ -56,7 +78,7 @@ export function gripsOf(placed: PlacedShape, gripM: number, keptCorner: number |
     { role: 'center', at: center, corner: null, movedTo: (to) => changed({ center: to }) },
     {
       role: 'rim',
-      at: pointToward(center, 90, radiusM),
+      at: pointToward(center, 270, radiusM),
       corner: null,
       movedTo: (to) => changed({ radiusM: Math.round(haversineM(center, to)) }),
     },

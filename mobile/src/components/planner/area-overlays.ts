@@ -16,7 +16,11 @@ export type DrawnArea = {
 };
 
 /** Three overlays: `id` for the outlines, `id-patterns` and `id-names`. */
-export function areaOverlays(areas: readonly DrawnArea[], color: Colors, id = 'areas'): MapOverlay[] {
+export function areaOverlays(
+  areas: readonly DrawnArea[],
+  color: Colors,
+  id = 'areas',
+): [outlines: MapOverlay, patterns: MapOverlay, names: MapOverlay] {
   const outlines = areas.map(({ id, name, polygon, tone = 'accent', selected = false }) =>
     polygonFeature(polygon, { id, name, selected, color: color[tone] }),
   );

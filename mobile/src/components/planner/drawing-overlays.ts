@@ -100,5 +100,6 @@ export function useDrawingOnMap(
     return { ...pointMarker(shapeId(key), point), onPress: onSelect && (() => onSelect(key)) };
   });
 
-  return { overlays: [...ofAreas, ofCircles, ofLines, ofPoints], markers };
+  const [outlines, lanes, names] = ofAreas;
+  return { overlays: [outlines, lanes, ofCircles, ofLines, ofPoints, names], markers };
 }

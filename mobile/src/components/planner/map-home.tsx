@@ -1,5 +1,12 @@
-import { boundsOf, drawingExtent, type LatLon, type MapPlan } from '@bringsel/core';
-import { isEqual } from 'es-toolkit';
+import {
+  boundsOf,
+  drawingExtent,
+  haversineM,
+  metresPerPoint,
+  type LatLon,
+  type MapPlan,
+} from '@bringsel/core';
+import { isEqual, uniqWith } from 'es-toolkit';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
@@ -18,6 +25,7 @@ import { usePlanActions } from './use-plan-actions';
 import { usePlans } from './use-plans';
 
 const MOST_PINNED_PLANS = 25;
+const PIN_ROOM = 72;
 
 function planMarker(plan: MapPlan): MapMarker | [] {
   const bounds = boundsOf([drawingExtent(plan)]);
@@ -31,12 +39,18 @@ function planMarker(plan: MapPlan): MapMarker | [] {
   };
 }
 
+/** Of the plans on one spot, the last edited gets the pin. */
+function uncrowded(pins: MapMarker[], view: MapViewpoint | null) {
+  const roomM = view ? PIN_ROOM * metresPerPoint(view.center.lat, view.zoom) : 0;
+  return uniqWith(pins, (one, other) => haversineM(one.at, other.at) < roomM);
+}
+
 export function MapHome() {
   const { t } = useTranslation();
   const plans = usePlans();
   const { createFromGpx } = usePlanActions();
   const map = useRef<MapHandle>(null);
-  const view = useRef<MapViewpoint>(null);
+  const [view, setView] = useState<MapViewpoint | null>(null);
   const search = useCoordinateSearch(map);
   const [starting, setStarting] = useState<Partial<MapPlan> | null>(null);
   const neverMoved = useMapPreferences(({ lastView }) => isEqual(lastView, WORLD_VIEW));
@@ -47,9 +61,7 @@ export function MapHome() {
 
   const start = (at?: LatLon) =>
     setStarting(
-      at
-        ? { view: { center: at, zoom: PLACE_ZOOM }, points: [{ ...at, label: '', icon: 'pin' }] }
-        : { view: view.current },
+      at ? { view: { center: at, zoom: PLACE_ZOOM }, points: [{ ...at, label: '', icon: 'pin' }] } : { view },
     );
   const openOfflineMaps = () => router.push('/offline-maps');
 
@@ -73,8 +85,8 @@ export function MapHome() {
             ref={map}
             showsCenter
             fit={neverMoved ? plans.data?.slice(0, MOST_PINNED_PLANS).flatMap(drawingExtent) : null}
-            markers={[...pins, ...search.markers]}
-            onViewChange={(seen) => (view.current = seen)}
+            markers={[...uncrowded(pins, view), ...search.markers]}
+            onViewChange={setView}
           />
         }
       >

@@ -38,10 +38,10 @@ function paperOverlays({ mission, assignments, tracks, entries, gaps }: Review):
     pointFeature(at, { label: String(number), dot: color[EVENT_LOOKS[entry.kind].tone] }),
   );
   return [
-    outlines!,
+    outlines,
     gaps.overlayIn(color),
     ...tracks.map(({ id, role, drawn }) => trackOverlay({ id, role, segments: drawn }, color)),
-    names!,
+    names,
     { id: 'places', data: featureCollection(briefed), layers: dotLayers(color) },
     {
       id: 'entries',

@@ -71,7 +71,7 @@ export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry
     <MapView
       ref={ref}
       fit={fit}
-      overlays={[outlines!, ...outcome, names!, ...replay]}
+      overlays={[outlines, ...outcome, names, ...replay]}
       markers={markers}
       onPress={(_at, hit) => onSelect(hit ? String(hit.properties.id) : null)}
     >

@@ -3,7 +3,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../../lib/format';
 import { useFormat } from '../../../lib/use-format';
-import { Notice, Text, useWideScreen } from '../../ui';
+import { Text, useWideScreen } from '../../ui';
 import { describeShape } from '../describe-shapes';
 import { ButtonPair } from './button-pair';
 import { PanelHead } from './panel-head';
@@ -19,22 +19,19 @@ export function AddingPanel({ editor, kind, single, onAddAtCenter }: Props) {
   const { sketch, sketchedCorners } = editor;
   const isEnough = !!sketch && sketchedCorners >= (kind === 'areas' ? 3 : 2);
   const problem = isEnough && sketch.kind === 'areas' && polygonProblem(sketch.shape.polygon);
+  const progress = isEnough
+    ? joinParts(t('planner.corners', { count: sketchedCorners }), describeShape(sketch, format))
+    : t(`planner.addingHints.${kind}`);
   const atCenter = { icon: Crosshair, label: t('planner.addAtCenter'), onPress: onAddAtCenter };
   return (
     <>
       <PanelHead
         title={t(`planner.adding.${kind}`)}
-        detail={
-          isEnough
-            ? joinParts(
-                t('planner.corners', { count: sketchedCorners }),
-                !problem && describeShape(sketch, format),
-              )
-            : t(`planner.addingHints.${kind}`)
-        }
+        detail={problem ? t(`errors.${problem}`) : progress}
+        warns={!!problem}
         close={!single && { label: t('common.cancel'), onPress: editor.leave }}
       />
-      {problem && <Notice tone="caution" text={t(`errors.${problem}`)} />}
+
       {sketch ? (
         <ButtonPair
           other={atCenter}

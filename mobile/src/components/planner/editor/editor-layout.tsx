@@ -1,5 +1,6 @@
+import { outlineOf, type Bounds, type LatLon } from '@bringsel/core';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapLayout, type MapHandle, type MapViewProps, type MapViewState } from '../../map';
 import { CoordinateSearch, useCoordinateSearch } from '../../places/coordinate-search';
@@ -7,7 +8,7 @@ import { useWideScreen } from '../../ui';
 import { attempt } from './attempt';
 import { EditorMap } from './editor-map';
 import { AddingPanel } from './adding-panel';
-import type { Editor } from './use-editor';
+import type { Activity, Editor } from './use-editor';
 import { useShortcuts } from './use-shortcuts';
 
 type Props = {
@@ -23,14 +24,27 @@ type Props = {
   children: ReactNode;
 };
 
+const isOutside = ({ lat, lon }: LatLon, [west, south, east, north]: Bounds) =>
+  lat < south || lat > north || lon < west || lon > east;
+
 export function EditorLayout({ editor, map, single = false, covered, notice, children }: Props) {
   const { t } = useTranslation();
   const search = useCoordinateSearch(map.ref);
   const [seen, setSeen] = useState<MapViewState | null>(null);
+  const shownFor = useRef<Activity>(null);
   const { activity, selected, sketch, history } = editor;
   const adds = activity.is === 'sketching' || activity.is === 'placing';
   const showsSearch = useWideScreen() || !selected;
   const addAtCenter = () => seen && editor.addAt(seen.center);
+
+  /** A panel that grows must not hide the point or the pattern that it is about. */
+  function keepInSight({ bounds, byUser }: MapViewState) {
+    if (byUser || !selected || shownFor.current === activity) return;
+    if (!outlineOf(selected).some((at) => isOutside(at, bounds))) return;
+    shownFor.current = activity;
+    if (selected.kind === 'points') map.ref.current?.flyTo(selected.shape);
+    if (activity.is === 'patterning') map.ref.current?.fit(outlineOf(selected));
+  }
 
   function remove() {
     if (editor.sketchedCorners > 0) history.undo();
@@ -77,6 +91,7 @@ export function EditorLayout({ editor, map, single = false, covered, notice, chi
           markers={[...(map.markers ?? []), ...search.markers]}
           onViewChange={(view) => {
             setSeen(view);
+            keepInSight(view);
             map.onViewChange?.(view);
           }}
         />

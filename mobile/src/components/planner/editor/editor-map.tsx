@@ -1,4 +1,11 @@
-import { haversineM, outlineOf, withShape, type LatLon, type PlacedShape } from '@bringsel/core';
+import {
+  haversineM,
+  outlineOf,
+  snapToDrawing,
+  withShape,
+  type LatLon,
+  type PlacedShape,
+} from '@bringsel/core';
 import { useMemo, useState } from 'react';
 import { feelTap } from '../../../lib/haptics';
 import { useTheme } from '../../../theme';
@@ -7,7 +14,7 @@ import type { DragPhase, MapHit, MapOverlay, MapViewProps, MapViewState } from '
 import { pressedShape, useDrawingOnMap } from '../drawing-overlays';
 import { attempt } from './attempt';
 import type { Editor } from './use-editor';
-import { useGrips } from './use-grips';
+import { snapReachM, useGrips } from './use-grips';
 
 function useSketchOverlay(sketch: PlacedShape | null): MapOverlay {
   const { color } = useTheme();
@@ -50,7 +57,9 @@ export function EditorMap({ editor, seen, selects, overlays = [], markers = [], 
 
   function add(at: LatLon) {
     feelTap();
-    attempt(() => editor.addAt(at));
+    attempt(() =>
+      editor.addAt(sketch || drawsCircle ? snapToDrawing(at, editor.drawing, snapReachM(seen)) : at),
+    );
   }
 
   function press(at: LatLon, hit: MapHit | null) {

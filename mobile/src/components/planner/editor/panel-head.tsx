@@ -1,9 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { Column, IconButton, Inline, Text } from '../../ui';
 
-type Props = { title: string; detail?: string | null; close?: { label: string; onPress(): void } | false };
+type Props = {
+  title: string;
+  detail?: string | null;
+  warns?: boolean;
+  close?: { label: string; onPress(): void } | false;
+};
 
-export function PanelHead({ title, detail, close }: Props) {
+export function PanelHead({ title, detail, warns, close }: Props) {
   return (
     <Inline>
       <Column gap="none" grow>
@@ -11,7 +16,7 @@ export function PanelHead({ title, detail, close }: Props) {
           {title}
         </Text>
         {!!detail && (
-          <Text variant="note" tone="muted" aria-live="polite" tabular>
+          <Text variant="note" tone={warns ? 'danger' : 'muted'} aria-live="polite" tabular>
             {detail}
           </Text>
         )}

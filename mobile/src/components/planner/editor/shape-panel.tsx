@@ -51,9 +51,8 @@ export function ShapePanel({ editor, placed }: { editor: Editor; placed: PlacedS
       <Inline align="flex-start">
         <Column grow>
           <TextBox
-            hideLabel={kind !== 'circles'}
             label={t('common.name')}
-            placeholder={t('common.name')}
+
             maxLength={MAX_PLAN_LABEL_LENGTH}
             selectTextOnFocus
             onChangeText={onChangeText}

@@ -1,7 +1,14 @@
-import { gripsOf, metresPerPoint, wrapLongitude, type LatLon, type ShapeGrip } from '@bringsel/core';
+import {
+  gripsOf,
+  metresPerPoint,
+  snapToDrawing,
+  wrapLongitude,
+  type LatLon,
+  type ShapeGrip,
+} from '@bringsel/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { size } from '../../../theme';
+import { size, space } from '../../../theme';
 import { MapGrip, type MapMarker, type MapViewState } from '../../map';
 import { pointMarker } from '../point-markers';
 import { attempt } from './attempt';
@@ -12,6 +19,11 @@ const idOf = ({ role, corner }: ShapeGrip) => `grip:${role}:${corner}`;
 /** With half a window to spare on each side, so that grips are there when the map is panned. */
 const isNear = ({ lat, lon }: LatLon, { center, bounds: [west, south, east, north] }: MapViewState) =>
   Math.abs(lat - center.lat) <= north - south && Math.abs(wrapLongitude(lon - center.lon)) <= east - west;
+
+const metresIn = (points: number, view: MapViewState | null) =>
+  view ? points * metresPerPoint(view.center.lat, view.zoom) : 0;
+
+export const snapReachM = (view: MapViewState | null) => metresIn(space.md, view);
 
 /** The markers by which the sketch or the selected shape is changed, and that shape in mid-drag. */
 export function useGrips(editor: Editor, view: MapViewState | null) {
@@ -25,7 +37,8 @@ export function useGrips(editor: Editor, view: MapViewState | null) {
   }
 
   function drop(grip: ShapeGrip, at: LatLon) {
-    const moved = grip.movedTo(at);
+    const reachM = grip.corner === null ? 0 : snapReachM(view);
+    const moved = grip.movedTo(snapToDrawing(at, editor.drawing, reachM, { ...placed!, from: grip.at }));
     if (sketch) editor.redraw(moved as typeof sketch);
     else editor.put(moved, grip.corner);
   }
@@ -42,8 +55,7 @@ export function useGrips(editor: Editor, view: MapViewState | null) {
     return !view || isNear(grip.at, view);
   }
 
-  const gripM = view ? size.touch * metresPerPoint(view.center.lat, view.zoom) : 0;
-  const markers = gripsOf(placed, gripM, corner)
+  const markers = gripsOf(placed, metresIn(size.touch, view), corner)
     .filter(isShown)
     .map((grip): MapMarker => ({
       label: t(`planner.grips.${grip.role}`, {
