@@ -11,7 +11,9 @@ export const asTimeOfDay = (clock: string) => dayjs(`2000-01-01T${timeOnClock(cl
 /** "Tue 1 Jun", with the year if it is another. */
 export function describeDay(day: string) {
   const date = dayjs(day);
-  return date.format(`${DAY_AND_MONTH[currentLocale()]}${date.isSame(dayjs(), 'year') ? '' : ' YYYY'}`);
+  return date
+    .format(`${DAY_AND_MONTH[currentLocale()]}${date.isSame(dayjs(), 'year') ? '' : ' YYYY'}`)
+    .replaceAll(' ', '\u00a0');
 }
 
 /** By the team's clock, wherever the device is. */

@@ -1,10 +1,11 @@
 import { dutyPlanners, holdsAny, wholeDayPeriod, type ReviewedDuty } from '@bringsel/core';
-import { sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActor } from '../../lib/session/hooks';
+import { useNow } from '../../lib/use-now';
 import { Button, Choices, List, Text } from '../ui';
 import { describeForeignClock } from './describe-period';
 import { DutyRow } from './duty-row';
@@ -23,24 +24,26 @@ export function DutyList({ organization, month, onMonthChange, today }: RosterVi
   const plans = holdsAny(actor, dutyPlanners(orgId));
   const clockHint = describeForeignClock(timeZone);
 
+  const now = useNow();
+  const isOver = ({ end }: ReviewedDuty) => end <= now;
   const filters = {
     all: () => true,
     mine: ({ userIds }: ReviewedDuty) => userIds.includes(actor.userId),
-    gaps: ({ missing }: ReviewedDuty) => missing > 0,
-    clashes: ({ clashes }: ReviewedDuty) => clashes.length > 0,
+    gaps: (duty: ReviewedDuty) => duty.missing > 0 && !isOver(duty),
+    clashes: (duty: ReviewedDuty) => duty.clashes.length > 0 && !isOver(duty),
   };
   const [filter, setFilter] = useState<keyof typeof filters>('all');
   const options = (Object.keys(filters) as (typeof filter)[]).map((value) => ({
     value,
     label: t(`roster.dutyFilters.${value}`, {
-      total: sumBy(duties ?? [], (duty) => Number(filters[value](duty))),
+      total: duties?.filter(filters[value]).length,
     }),
   }));
 
   return (
     <>
       <List
-        query={{ data: duties?.filter(filters[filter]), error, refetch }}
+        query={{ data: duties && sortBy(duties.filter(filters[filter]), [isOver]), error, refetch }}
         header={
           <>
             <MonthStepper month={month} onChange={onMonthChange} />
@@ -61,6 +64,7 @@ export function DutyList({ organization, month, onMonthChange, today }: RosterVi
             )}
           </>
         }
+        headingOf={(duty) => (isOver(duty) ? t('roster.past') : '')}
         renderRow={(duty) => (
           <DutyRow duty={duty} timeZone={timeZone} onEdit={plans ? () => setEditing({ duty }) : undefined} />
         )}

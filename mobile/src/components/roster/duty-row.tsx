@@ -32,20 +32,17 @@ export function DutyRow({ duty, timeZone, onEdit }: Props) {
 
   return (
     <Column role="group" aria-label={`${title}, ${when}`} gap="sm" style={styles.row}>
-      <Column gap="hair">
-        <Inline>
-          <Text variant="strong" numberOfLines={2} grow>
+      <Inline>
+        <Column gap="hair" grow>
+          <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          <Tag
-            tone={missing > 0 ? 'caution' : 'good'}
-            label={missing > 0 ? t('roster.missing', { count: missing }) : t('roster.covered')}
-          />
-        </Inline>
-        <Text variant="note" tone="muted">
-          {when}
-        </Text>
-      </Column>
+          <Text variant="note" tone="muted">
+            {when}
+          </Text>
+        </Column>
+        {onEdit && <IconButton icon={Pencil} tone="muted" label={t('roster.editDuty')} onPress={onEdit} />}
+      </Inline>
       {userIds.length > 0 && <Text variant="compact">{userIds.map(nameOf).sort().join(', ')}</Text>}
       {clashes.map((clash) => (
         <Inline key={clash.userId}>
@@ -55,33 +52,32 @@ export function DutyRow({ duty, timeZone, onEdit }: Props) {
           </Text>
         </Inline>
       ))}
-      {(isAhead || onEdit) && (
+      {isAhead && (
         <Inline gap="xs">
-          <Inline gap="xs" grow>
-            {isAhead &&
-              (userIds.includes(userId) ? (
-                <>
-                  <Chip
-                    label={t('roster.withdraw')}
-                    onPress={() =>
-                      remove('dutySignup', derivedId('dutySignup', signup), t('roster.withdrawn'))
-                    }
-                  />
-                  <IconButton
-                    icon={CalendarPlus}
-                    label={t('roster.addToCalendar')}
-                    onPress={() => addToCalendar({ id, title, start, end })}
-                  />
-                </>
-              ) : (
-                <Chip
-                  selected={missing > 0}
-                  label={t('roster.signUp')}
-                  onPress={() => store.save('dutySignup', signup)}
-                />
-              ))}
+          <Inline grow>
+            {missing > 0 && <Tag tone="caution" label={t('roster.missing', { count: missing })} />}
+            {missing === 0 && clashes.length === 0 && <Tag tone="good" label={t('roster.covered')} />}
           </Inline>
-          {onEdit && <IconButton icon={Pencil} label={t('roster.editDuty')} onPress={onEdit} />}
+          {userIds.includes(userId) ? (
+            <>
+              <IconButton
+                icon={CalendarPlus}
+                tone="muted"
+                label={t('roster.addToCalendar')}
+                onPress={() => addToCalendar({ id, title, start, end })}
+              />
+              <Chip
+                label={t('roster.withdraw')}
+                onPress={() => remove('dutySignup', derivedId('dutySignup', signup), t('roster.withdrawn'))}
+              />
+            </>
+          ) : (
+            <Chip
+              selected={missing > 0}
+              label={t('roster.signUp')}
+              onPress={() => store.save('dutySignup', signup)}
+            />
+          )}
         </Inline>
       )}
     </Column>

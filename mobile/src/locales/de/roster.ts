@@ -48,6 +48,7 @@ export const roster: typeof English.roster = {
       off: '{{days}} Tage als abwesend markiert.',
       cleared: '{{days}} Tage geleert.',
     },
+    past: 'Vergangen',
     previous: { month: 'Voriger Monat', year: 'Voriges Jahr' },
     repeat: 'Wiederholen',
     repeats: { once: 'Einmalig', daily: 'Täglich', weekly: 'Wöchentlich' },

@@ -40,6 +40,7 @@ export const roster = {
       off: '{{days}} days marked as off.',
       cleared: '{{days}} days cleared.',
     },
+    past: 'Past',
     previous: { month: 'Previous month', year: 'Previous year' },
     repeat: 'Repeat',
     repeats: { once: 'Once', daily: 'Daily', weekly: 'Weekly' },
