@@ -1,4 +1,5 @@
 import { writeTrailCodes, type HandedTrail, type Track } from '@bringsel/core';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../../lib/db/hooks';
@@ -26,6 +27,7 @@ function CodesInTurn({ texts }: { texts: string[] }) {
   const { t } = useTranslation();
   const [turn, setTurn] = useState(0);
   const total = texts.length;
+  useKeepAwake('trail-codes', { suppressDeactivateWarnings: true });
   useEffect(() => {
     if (total === 1) return;
     const timer = setInterval(() => setTurn((last) => last + 1), SHOWN_FOR_MS);

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { describeError } from '../../../lib/describe-error';
 import { feelSuccess } from '../../../lib/haptics';
 import { queryKeys } from '../../../lib/query-client';
@@ -13,7 +13,7 @@ import { useSession } from '../../../lib/session/hooks';
 import { keepScannedTrail } from '../../../lib/trails/hand-over';
 import { prepareQrReader } from '../../../lib/trails/qr-reader';
 import { corner, size, themedStyles } from '../../../theme';
-import { Column, EmptyView, Loaded, Notice, ProgressBar, Text } from '../../ui';
+import { Button, Column, EmptyView, Loaded, Notice, ProgressBar, Text } from '../../ui';
 
 export default function TrailScanner() {
   const { t } = useTranslation();
@@ -26,17 +26,22 @@ export default function TrailScanner() {
   const retry = () => permission.refetch().then(() => setBroken(false));
   return (
     <Loaded query={permission}>
-      {({ granted }) =>
+      {({ granted, canAskAgain }) =>
         granted && !broken ? (
           <Viewfinder onBroken={() => setBroken(true)} />
         ) : (
-          <EmptyView
-            icon={CameraOff}
-            tone="caution"
-            title={t('scan.noCamera')}
-            text={t(granted ? 'scan.cameraBroken' : 'errors.camera_denied')}
-            action={{ kind: 'plain', label: t('common.retry'), onPress: retry }}
-          />
+          <Column gap="none">
+            <EmptyView
+              icon={CameraOff}
+              tone="caution"
+              title={t('scan.noCamera')}
+              text={t(granted ? 'scan.cameraBroken' : 'errors.camera_denied')}
+              action={{ kind: 'plain', label: t('common.retry'), onPress: retry }}
+            />
+            {!canAskAgain && (
+              <Button label={t('recording.openSettings')} onPress={() => Linking.openSettings()} />
+            )}
+          </Column>
         )
       }
     </Loaded>
