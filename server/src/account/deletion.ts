@@ -73,6 +73,7 @@ async function eraseAccount(context: Context, userId: string) {
   }
   await removeInTurns('trainingRecord', await reader.find('trainingRecord', { handlerId: userId }));
   await removeInTurns('track', await reader.find('track', { ownerId: userId }));
+  await removeInTurns('dog', await reader.find('dog', { ownerUserId: userId }));
   await removeInTurns('availability', await reader.find('availability', { userId }));
   await removeInTurns('timeEntry', await reader.find('timeEntry', { userId }));
 

@@ -5,7 +5,7 @@ import { groupBy, pick, sortBy } from 'es-toolkit';
 import { describeAccount } from '../auth/accounts';
 import { countAttempt, type Limit } from '../auth/limits';
 import type { App, Context } from '../context';
-import { photos, subscriptions, trailPages } from '../db/schema';
+import { offlineAreas, photos, subscriptions, trailPages } from '../db/schema';
 import { photoPath } from '../media/photo-files';
 import { readTrackSegments } from '../tracks/chunks';
 import { ownRecordsOf } from './own-records';
@@ -17,7 +17,7 @@ const EXPORT_LIMIT: Limit = { name: 'data exports', attempts: 10, minutes: 60 };
 const GUIDE: Record<Language, string> = {
   en: `Your data from Bringsel
 
-account.json     Your address, signed-in devices and subscriptions.
+account.json     Your address, signed-in devices, offline map areas and subscriptions.
 records/         Your entries, and the team's entries that name you. One file for each kind.
 tracks/          Every point of each track, as GPX. The file name ends in the id from records/track.json.
                  A blind trail is left out until you have worked or revealed it.
@@ -28,7 +28,7 @@ Times in the JSON files count milliseconds since 1 January 1970, UTC.
 `,
   de: `Deine Daten aus Bringsel
 
-account.json     Deine Adresse, angemeldeten Geräte und Abos.
+account.json     Deine Adresse, angemeldeten Geräte, Offline-Gebiete und Abos.
 records/         Deine Einträge und die der Staffel, die dich nennen. Eine Datei je Art.
 tracks/          Jeder Punkt jedes Tracks, als GPX. Der Dateiname endet mit der id aus records/track.json.
                  Ein verdeckter Trail fehlt, bis du ihn gearbeitet oder aufgedeckt hast.
@@ -73,6 +73,7 @@ async function accountFile(context: Context, userId: string) {
   return jsonFile('account', {
     ...(await describeAccount(context, userId)),
     devices: await devicesOf(context.db, userId),
+    offlineAreas: await context.db.select().from(offlineAreas).where(eq(offlineAreas.userId, userId)),
     subscriptions: held.map((subscription) => pick(subscription, ['source', 'plan', 'expiresAt', 'renewal'])),
   });
 }

@@ -1,5 +1,6 @@
 import { concealIfHidden, deletionEffects, linksOf, loadActor, mayRead } from '@bringsel/core';
 import type { RecordOf, RecordReader, RecordType, Stamped, Track } from '@bringsel/core';
+import { keyBy } from 'es-toolkit';
 
 export type OwnRecords = { [Type in RecordType]?: RecordOf<Type>[] };
 
@@ -7,7 +8,11 @@ export type OwnRecords = { [Type in RecordType]?: RecordOf<Type>[] };
 export async function ownRecordsOf(userId: string, records: RecordReader): Promise<OwnRecords> {
   const actor = await loadActor(userId, records);
   const own: Partial<Record<RecordType, Stamped[]>> = { user: await records.find('user', { id: userId }) };
-  for (const { type, before, after } of await deletionEffects({ type: 'user', id: userId }, records)) {
+  const effects = await deletionEffects({ type: 'user', id: userId }, records);
+  // The last effect on a record is its fate.
+  for (const { type, before, after } of Object.values(
+    keyBy(effects, (effect) => effect.type + effect.before.id),
+  )) {
     const namesUser = linksOf(type, before).some(({ id }) => id === userId);
     if (after && !(namesUser && (await mayRead(actor, type, before, records)))) continue;
     (own[type] ??= []).push(type === 'track' ? concealIfHidden(before as Track) : before);

@@ -22,7 +22,15 @@ const countOf = (types) => Promise.all(types.map((type) => db.$count(tableOf(typ
 const DELETION_NOTICES = ['sync_feed.id', 'sync_tombstones.id'];
 
 /** A new table that names users and is no record type must go into the download, and then into this list. */
-const IN_OTHER_FILES = ['accounts', 'tokens', 'subscriptions', 'track_chunks', 'trail_pages', 'photos'];
+const IN_OTHER_FILES = [
+  'accounts',
+  'tokens',
+  'subscriptions',
+  'offline_areas',
+  'track_chunks',
+  'trail_pages',
+  'photos',
+];
 const BOOKKEEPING = [
   'sync_scopes',
   'sync_epochs',

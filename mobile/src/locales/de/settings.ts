@@ -25,7 +25,7 @@ export const settings: typeof English.settings = {
     noPassword: 'Keines. Du meldest dich mit einem Einmalcode an.',
     passwordSaved: 'Dein Passwort ist gespeichert.',
     passwordSignsOut:
-      'Deine anderen Geräte werden abgemeldet. Melde dich dort neu an, sonst verpassen sie Alarme.',
+      'Beim Speichern werden deine anderen Geräte abgemeldet. Melde dich dort neu an, sonst verpassen sie Alarme.',
     paymentDue: 'Zahlung fällig',
     phone: 'Telefonnummer',
     phoneHint: 'Deine Staffel sieht sie, um dich anrufen zu können.',

@@ -21,7 +21,7 @@ export const settings = {
     newEmailHint: 'We mail a code to it. Once you have entered that, alerts go there too.',
     noPassword: 'None. You sign in with a one-time code.',
     passwordSaved: 'Your password is saved.',
-    passwordSignsOut: 'Your other devices are signed out. Sign in there again, or they will miss alerts.',
+    passwordSignsOut: 'Saving signs your other devices out. Sign in there again, or they will miss alerts.',
     paymentDue: 'Payment due',
     phone: 'Phone number',
     phoneHint: 'Your teammates see it, so that they can call you.',
