@@ -16,8 +16,9 @@ const SMALLEST_STEP_M = 1;
 const TOLERANCES_M = [0.5, 1, 2, 3, 5, 8];
 const TOLERANCE_WITHOUT_SPEED_M = 2;
 const COARSE_TOLERANCE_M = 5;
-/** How much of earlier steps' error a step makes up for. More could swallow a small circle. */
-const MAX_CARRIED_M = 4;
+/** How much of earlier steps' error a step makes up for. Cutting more could swallow a small circle. */
+const MAX_CUT_M = 4;
+const MAX_ADDED_M = 20;
 
 export type KeptFix = Fix & { startsSegment: boolean };
 
@@ -45,9 +46,9 @@ export class FixFilter {
     if (after) this.add(after);
   }
 
-  /** The way from the last stored fix through those that are held back, for a live map. */
-  get undecided(): Fix[] {
-    return this.anchor ? [this.anchor, ...this.held.slice(this.moved ? 0 : -1)] : [];
+  /** While on the move: the last stored fix, and the course since then as far as it can be told yet. */
+  get provisional(): Fix[] {
+    return this.moved ? this.outline(COARSE_TOLERANCE_M / 2) : [];
   }
 
   /** Takes the next fix and returns those to store now. Repeats and late ones are dropped. */
@@ -111,7 +112,7 @@ export class FixFilter {
     const missingM = (outline: Fix[]) => this.travelledM + this.carriedM - trackDistanceM([outline]);
     const outlines = TOLERANCES_M.map((toleranceM) => this.outline(toleranceM));
     const truest = minBy(outlines, (outline) => Math.abs(missingM(outline)))!;
-    this.carriedM = clamp(missingM(truest), -MAX_CARRIED_M, MAX_CARRIED_M);
+    this.carriedM = clamp(missingM(truest), -MAX_CUT_M, MAX_ADDED_M);
     return this.release(truest);
   }
 

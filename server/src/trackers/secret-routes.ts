@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import {
   field,
   notFound,
@@ -10,10 +11,10 @@ import { z } from 'zod';
 import { requirePremium } from '../billing/entitlements';
 import type { App, Context } from '../context';
 import { trackerPositions, trackerSecrets } from '../db/schema';
-import { digest, randomSecret } from '../secrets';
+import { digest } from '../secrets';
 
-/** 20 characters, which can still be typed into a device. */
-const SECRET_BYTES = 15;
+/** Short and in hex, since it may have to be typed into a device. */
+const SECRET_BYTES = 12;
 const SECRET_PATH = '/api/trackers/:id/secret';
 const params = z.object({ id: field.id() });
 
@@ -61,7 +62,7 @@ export function manageSecrets(app: App, { db, records, settings, now }: Context)
     async (request) => {
       const trackerId = await ownTrackerId(request);
       await requirePremium(db, request.userId, now());
-      const secret = randomSecret(SECRET_BYTES);
+      const secret = randomBytes(SECRET_BYTES).toString('hex');
       const hashes = { secretHash: digest(secret), forwardedForHash: null };
       await db
         .insert(trackerSecrets)

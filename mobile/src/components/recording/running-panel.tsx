@@ -1,17 +1,20 @@
 import { isAccurate, isHiddenTrail, type Track } from '@bringsel/core';
+import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Radio from 'lucide-react-native/icons/radio';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { feelTap } from '../../lib/haptics';
+import { useSharing } from '../../lib/missions/use-sharing';
 import { resumeRecording, useRecorder, useRecorderState, type Recording } from '../../lib/recording';
 import { useRecordingSeconds } from '../../lib/recording/use-recording-seconds';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { useRevealTrail } from '../trails/use-reveal-trail';
-import { Button, confirm, Figures, IconButton, Inline, RowGroup } from '../ui';
+import { Button, confirm, Figures, IconButton, Inline, Row, RowGroup } from '../ui';
 import { finishRecording } from './finished-sheet';
 import { MarkButtons } from './mark-buttons';
 import { TrackerBearingRow } from './tracker-bearing-row';
@@ -51,6 +54,7 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
   const { t } = useTranslation();
   const recorder = useRecorder();
   const reveal = useRevealTrail();
+  const sharing = useSharing();
   const isRunning = recording.state === 'running';
 
   async function toggle() {
@@ -72,8 +76,16 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
   return (
     <>
       <LiveFigures recording={recording} />
-      {!!(recording.tracker || trail) && (
+      {!!(recording.tracker || trail || sharing) && (
         <RowGroup>
+          {sharing && (
+            <Row
+              icon={Radio}
+              tone="good"
+              title={t('searching.sharing')}
+              onPress={() => router.push(`/missions/${sharing.missionId}`)}
+            />
+          )}
           {recording.tracker && (
             <TrackerBearingRow tracker={recording.tracker} dogId={recording.tracks[0].dogId} />
           )}

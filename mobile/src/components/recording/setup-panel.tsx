@@ -12,7 +12,7 @@ import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { useMyDogs } from '../dogs/use-dogs';
 import { TRACKER_ICONS, useUsableTrackers } from '../trackers/use-trackers';
-import { Button, Choices, IconButton, Labelled, RowGroup, ToggleRow, type Option } from '../ui';
+import { Button, Choices, IconButton, Labelled, RowGroup, ToggleRow } from '../ui';
 import { TrailRow } from './trail-row';
 import { useTrackerOf } from './use-recording-plan';
 
@@ -46,15 +46,10 @@ function useSetup(roles: readonly TrackRole[]) {
   };
 }
 
-function Picker<Value>(props: {
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange(value: Value): void;
-}) {
+function Picker<Value>(props: Parameters<typeof Choices<Value>>[0]) {
   return (
     <Labelled label={props.label}>
-      <Choices filter {...props} />
+      <Choices {...props} />
     </Labelled>
   );
 }
@@ -101,6 +96,7 @@ export function SetupPanel({ trail }: { trail: Track | null }) {
         </RowGroup>
       )}
       <Picker
+        filter
         label={t('recording.role')}
         options={roles.map((value) => ({ value, label: t(`trackRoles.${value}`) }))}
         value={role}

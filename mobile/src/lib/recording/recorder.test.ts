@@ -67,7 +67,9 @@ test.for([1, 25, 45, 333])(
     const { phone, launch } = await setUp();
     await phone.recorder.start(PLAN);
     await phone.walk(WALK.slice(0, count));
-    const stored = shownTimes(phone);
+    const { segments, tip } = phone.recorder.state.getState().phone;
+    const stored = timesOf([[...segments[0], ...tip.slice(1)]]);
+    expect(stored[0].at(-1)).toBe(WALK[count - 1].t);
     await phone.kill();
 
     phone.clock.now = WALK[700].t;

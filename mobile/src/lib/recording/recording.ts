@@ -29,7 +29,7 @@ export type FeedState = {
   warning: SourceWarning | null;
   /** The stored fixes. It is another array whenever it has grown. */
   segments: Segments;
-  /** The way from the last of them to the newest fix. */
+  /** While on the move, the way from the last of them to the newest fix. */
   tip: Fix[];
   distanceM: number;
 };

@@ -5,6 +5,7 @@ import {
   haversineM,
   isAccurate,
   segmentsOfFixes,
+  trackDistanceM,
 } from '@bringsel/core';
 import type { Fix, KeptFix, LatLon, PointFigures, Segments, TrackPoint } from '@bringsel/core';
 import type { LocalReader } from '../db/reader';
@@ -13,13 +14,15 @@ import { heldChunks, writeChunks } from '../tracks/chunk-store';
 
 /**
  * The one writer of a track's points. A chosen fix is stored at once as a loose row, and loose rows are sealed into
- * a chunk now and then. Whatever a failed transaction left unwritten stays here for the next.
+ * a chunk now and then. The filter's provisional course is stored behind them, so a kill does not lose that either.
+ * Whatever a failed transaction left unwritten stays here for the next.
  */
 export class TrackWriter {
   private readonly filter: FixFilter;
   private segments: Segments = [];
   private readonly loose: KeptFix[] = [];
   private storedLoose = 0;
+  private storedTip: Fix | undefined;
   private chunkCount = 0;
   private pointCount = 0;
   private distanceM = 0;
@@ -34,11 +37,12 @@ export class TrackWriter {
   }
 
   get progress() {
-    return { segments: this.segments, tip: this.filter.undecided, distanceM: this.distanceM };
+    const tip = this.filter.provisional;
+    return { segments: this.segments, tip, distanceM: this.distanceM + trackDistanceM([tip]) };
   }
 
   get hasUnstored() {
-    return this.storedLoose < this.loose.length;
+    return this.storedLoose < this.loose.length || this.storedTip !== this.filter.provisional.at(-1);
   }
 
   /** Picks up what an earlier process stored. */
@@ -66,17 +70,11 @@ export class TrackWriter {
   }
 
   /** Call what it returns once the transaction has committed. */
-  async store({ sql }: LocalTransaction) {
+  async store(transaction: LocalTransaction) {
     const { length } = this.loose;
-    for (let position = this.storedLoose; position < length; position++) {
-      await sql.run(
-        'insert or replace into loose_fixes values (?, ?, ?)',
-        this.trackId,
-        position,
-        JSON.stringify(this.loose[position]),
-      );
-    }
-    return () => void (this.storedLoose = length);
+    const tip = this.filter.provisional;
+    await this.replaceRows(transaction, this.storedLoose, this.loose.slice(this.storedLoose), tip);
+    return () => void ([this.storedLoose, this.storedTip] = [length, tip.at(-1)]);
   }
 
   /** `figures` cover exactly the sealed chunks. Call `committed` once the transaction has. */
@@ -91,13 +89,23 @@ export class TrackWriter {
       chunkCount: this.chunkCount + chunks.length,
       shape: '',
     };
-    await transaction.sql.run('delete from loose_fixes where track_id = ?', this.trackId);
+    const tip = this.filter.provisional;
+    await this.replaceRows(transaction, 0, [], tip);
     await writeChunks(transaction, this.trackId, this.chunkCount, chunks);
     const committed = () => {
       this.loose.splice(0, length);
-      [this.storedLoose, this.chunkCount] = [0, figures.chunkCount];
+      [this.storedLoose, this.storedTip, this.chunkCount] = [0, tip.at(-1), figures.chunkCount];
     };
     return { figures, committed };
+  }
+
+  private async replaceRows({ sql }: LocalTransaction, from: number, chosen: KeptFix[], tip: Fix[]) {
+    const fixes = [...chosen, ...tip.slice(1).map((fix) => ({ ...fix, startsSegment: false }))];
+    await sql.run('delete from loose_fixes where track_id = ? and position >= ?', this.trackId, from);
+    await sql.run(
+      'insert into loose_fixes select ?, ? + key, value from json_each(?)',
+      ...[this.trackId, from, JSON.stringify(fixes)],
+    );
   }
 
   private keep(fixes: KeptFix[]) {

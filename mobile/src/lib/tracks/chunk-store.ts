@@ -1,4 +1,5 @@
 import type { Chunk, Track } from '@bringsel/core';
+import { fromByteArray, toByteArray } from 'base64-js';
 import type { LocalReader } from '../db/reader';
 import type { LocalTransaction } from '../db/transaction';
 
@@ -14,8 +15,9 @@ export const chunkTables = `
     -- How many chunks the server is known to hold.
     sent integer not null default 0,
     unlisted_since integer);
+  -- Not blobs: in a browser, expo-sqlite reads those from memory that SQLite has already reused.
   create table track_chunks (
-    track_id text not null, seq integer not null, bytes blob not null, primary key (track_id, seq));
+    track_id text not null, seq integer not null, base64 text not null, primary key (track_id, seq));
   create trigger drop_track_chunks after delete on track_copies
     begin delete from track_chunks where track_id = old.track_id; end`;
 
@@ -30,8 +32,10 @@ export async function heldChunks(
   from = 0,
   limit = -1,
 ): Promise<Chunk[]> {
-  const query = 'select bytes from track_chunks where track_id = ? and seq >= ? order by seq limit ?';
-  return (await sql.all<{ bytes: Chunk }>(query, trackId, from, limit)).map(({ bytes }) => bytes);
+  const query = 'select base64 from track_chunks where track_id = ? and seq >= ? order by seq limit ?';
+  return (await sql.all<{ base64: string }>(query, trackId, from, limit)).map(({ base64 }) =>
+    toByteArray(base64),
+  );
 }
 
 async function holdChunks(
@@ -43,7 +47,12 @@ async function holdChunks(
 ) {
   await sql.run('insert or ignore into track_copies (track_id, own) values (?, ?)', trackId, Number(own));
   for (const [index, bytes] of chunks.entries()) {
-    await sql.run('insert or ignore into track_chunks values (?, ?, ?)', trackId, from + index, bytes);
+    await sql.run(
+      'insert or ignore into track_chunks values (?, ?, ?)',
+      trackId,
+      from + index,
+      fromByteArray(bytes),
+    );
   }
 }
 

@@ -20,7 +20,7 @@ export const chunksPath = (trackId: string) => `/api/tracks/${trackId}/chunks`;
 
 async function nextPack(store: LocalStore, trackId: string, from: number) {
   const sizes = await store.sql.all<{ size: number }>(
-    'select length(bytes) as size from track_chunks where track_id = ? and seq >= ? order by seq limit ?',
+    'select length(base64) * 3 / 4 as size from track_chunks where track_id = ? and seq >= ? order by seq limit ?',
     ...[trackId, from, MAX_PACK_CHUNKS],
   );
   let room = PACK_BYTES;
