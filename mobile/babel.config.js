@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves out the Paper components that no screen uses.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { tilesCovering, writeArchiveIndex, type ArchiveFacts } from '../../core/src/maps/archives';
+import { tilesCovering, writeArchiveIndex, type ArchiveFacts } from '@bringsel/core/map-archives';
 import { mapValues, pickBy } from 'es-toolkit';
 import type { Feature } from 'geojson';
 import GeoJSONVT from 'geojson-vt';

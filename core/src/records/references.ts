@@ -67,7 +67,6 @@ export async function deletionEffects(target: RecordKey, records: RecordReader):
         continue;
       }
       doomed.add(key);
-      unlinked.delete(key);
       await follow({ type, id: record.id });
       deletions.push({ type, before: record, after: null });
     }

@@ -3,5 +3,3 @@
 export const useTabTitle = (_title: string) => {};
 
 export const useTabCloseWarning = (_active: boolean) => {};
-
-export const useTabAppearance = () => {};

@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import 'dayjs/locale/de';
 import 'dayjs/locale/en-gb';
 import { LANGUAGES, type Language } from '@bringsel/core';

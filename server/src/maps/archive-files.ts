@@ -1,7 +1,7 @@
 import { open, stat } from 'node:fs/promises';
 import type { Stats } from 'node:fs';
 import { Refusal } from '@bringsel/core';
-import type { ByteSource } from '../../../core/src/maps/archives';
+import type { ByteSource } from '@bringsel/core/map-archives';
 
 export const UPSTREAM_TIMEOUT_MS = 20_000;
 

@@ -1,5 +1,5 @@
 import { MAP_SOURCES_PATH, mapSourceSchema, MAX_TILE_ZOOM } from '@bringsel/core';
-import { isGzip } from '../../../core/src/maps/archives';
+import { isGzip } from '@bringsel/core/map-archives';
 import { z } from 'zod';
 import type { Feature } from '../context';
 import { areaRoutes } from './area-routes';

@@ -1,5 +1,5 @@
 import { Refusal, type AreaChoice, type MapSource } from '@bringsel/core';
-import { cutArea, damagedMap, openArchive, tileSetOf, type Cut } from '../../../core/src/maps/archives';
+import { cutArea, damagedMap, openArchive, tileSetOf, type Cut } from '@bringsel/core/map-archives';
 import { LRUCache } from 'lru-cache';
 import { TileType } from 'pmtiles';
 import type { Context } from '../context';

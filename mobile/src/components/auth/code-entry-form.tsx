@@ -1,14 +1,21 @@
 import { codeVerifySchema, Refusal } from '@bringsel/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { authApi, completeSignIn } from '../../lib/session/lifecycle';
-import { FormError, PasswordField, submitter, useSchemaForm } from '../forms';
-import { Button, Column, Inline, Notice, showToast, Text } from '../ui';
+import { authApi } from '../../lib/session/chosen-server';
+import { FormError } from '../forms/form-error';
+import { PasswordField } from '../forms/text-field';
+import { submitter, useSchemaForm } from '../forms/use-schema-form';
+import { Button } from '../ui/button';
+import { Column, Inline } from '../ui/layout';
+import { Notice } from '../ui/notice';
+import { Text } from '../ui/text';
+import { showToast } from '../ui/toast';
 import { CodeField } from './code-field';
+import type { StepProps } from './steps';
 
-type Props = { email: string; resetsPassword: boolean; onOtherAddress(): void };
+type Props = Omit<StepProps, 'goTo'> & { resetsPassword: boolean; onOtherAddress(): void };
 
-export function CodeEntryForm({ email, resetsPassword, onOtherAddress }: Props) {
+export function CodeEntryForm({ email, onSignedIn, resetsPassword, onOtherAddress }: Props) {
   const { t } = useTranslation();
   const [unconfirmed, setUnconfirmed] = useState(false);
   const form = useSchemaForm(codeVerifySchema, {
@@ -20,7 +27,7 @@ export function CodeEntryForm({ email, resetsPassword, onOtherAddress }: Props) 
 
   const submit = submitter(form, async (request) => {
     try {
-      await completeSignIn(await authApi().verifyCode(request));
+      await onSignedIn(await authApi().verifyCode(request));
     } catch (error) {
       if (unconfirmed || !(error instanceof Refusal && error.code === 'password_needed')) throw error;
       setUnconfirmed(true);
@@ -28,7 +35,7 @@ export function CodeEntryForm({ email, resetsPassword, onOtherAddress }: Props) 
   });
 
   async function startFresh() {
-    await completeSignIn(
+    await onSignedIn(
       await authApi().verifyCode({ ...form.getValues(), password: undefined, ifUnconfirmed: 'startFresh' }),
     );
   }

@@ -1,8 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { space, textStyles } from '../../theme';
-import { TextField, type FieldProps } from '../forms';
-import type { TextBoxProps } from '../ui';
+import { TextField } from '../forms/text-field';
+import { type FieldProps } from '../forms/use-field';
+import type { TextBoxProps } from '../ui/text-box';
 
 export function CodeField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output> & TextBoxProps,

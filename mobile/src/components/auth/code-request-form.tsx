@@ -1,13 +1,22 @@
 import { codeRequestSchema } from '@bringsel/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { authApi } from '../../lib/session/lifecycle';
-import { EmailField, FormError, submitter, useSchemaForm } from '../forms';
-import { Button, Column, Text } from '../ui';
+import { authApi } from '../../lib/session/chosen-server';
+import { FormError } from '../forms/form-error';
+import { EmailField } from '../forms/text-field';
+import { submitter, useSchemaForm } from '../forms/use-schema-form';
+import { Button } from '../ui/button';
+import { Column } from '../ui/layout';
+import { Text } from '../ui/text';
 import { CodeEntryForm } from './code-entry-form';
 import type { StepProps } from './steps';
 
-export function CodeRequestForm({ email, goTo, resetsPassword }: StepProps & { resetsPassword: boolean }) {
+export function CodeRequestForm({
+  email,
+  goTo,
+  onSignedIn,
+  resetsPassword,
+}: StepProps & { resetsPassword: boolean }) {
   const { t } = useTranslation();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const form = useSchemaForm(codeRequestSchema, { email });
@@ -18,7 +27,12 @@ export function CodeRequestForm({ email, goTo, resetsPassword }: StepProps & { r
 
   if (sentTo)
     return (
-      <CodeEntryForm email={sentTo} resetsPassword={resetsPassword} onOtherAddress={() => setSentTo(null)} />
+      <CodeEntryForm
+        email={sentTo}
+        onSignedIn={onSignedIn}
+        resetsPassword={resetsPassword}
+        onOtherAddress={() => setSentTo(null)}
+      />
     );
   return (
     <Column>

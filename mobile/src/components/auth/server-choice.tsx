@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createApi } from '../../lib/api/client';
 import { usePreferences } from '../../lib/preferences';
-import { chosenServerUrl } from '../../lib/session/lifecycle';
+import { chosenServerUrl } from '../../lib/session/chosen-server';
 import { serverAddressSchema } from '../../lib/session/server-address';
 import { FormSheet, TextField, useSchemaForm } from '../forms';
 import { Button } from '../ui';

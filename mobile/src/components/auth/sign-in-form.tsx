@@ -1,14 +1,17 @@
 import { signInSchema } from '@bringsel/core';
 import { useTranslation } from 'react-i18next';
-import { authApi, completeSignIn } from '../../lib/session/lifecycle';
-import { EmailField, FormError, PasswordField, submitter, useSchemaForm } from '../forms';
-import { Button, Column, Inline } from '../ui';
+import { authApi } from '../../lib/session/chosen-server';
+import { FormError } from '../forms/form-error';
+import { EmailField, PasswordField } from '../forms/text-field';
+import { submitter, useSchemaForm } from '../forms/use-schema-form';
+import { Button } from '../ui/button';
+import { Column, Inline } from '../ui/layout';
 import type { Step, StepProps } from './steps';
 
-export function SignInForm({ email, goTo }: StepProps) {
+export function SignInForm({ email, goTo, onSignedIn }: StepProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(signInSchema, { email, password: '' });
-  const submit = submitter(form, async (request) => completeSignIn(await authApi().signIn(request)));
+  const submit = submitter(form, async (request) => onSignedIn(await authApi().signIn(request)));
   const open = (step: Step) => () => goTo(step, form.getValues('email'));
   return (
     <Column>

@@ -1,14 +1,17 @@
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@bringsel/core';
 import { useTranslation } from 'react-i18next';
-import { authApi, completeSignIn } from '../../lib/session/lifecycle';
-import { EmailField, FormError, PasswordField, submitter, TextField, useSchemaForm } from '../forms';
-import { Button, Column } from '../ui';
+import { authApi } from '../../lib/session/chosen-server';
+import { FormError } from '../forms/form-error';
+import { EmailField, PasswordField, TextField } from '../forms/text-field';
+import { submitter, useSchemaForm } from '../forms/use-schema-form';
+import { Button } from '../ui/button';
+import { Column } from '../ui/layout';
 import type { StepProps } from './steps';
 
-export function SignUpForm({ email, goTo }: StepProps) {
+export function SignUpForm({ email, goTo, onSignedIn }: StepProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(signUpSchema, { displayName: '', email, password: '' });
-  const submit = submitter(form, async (request) => completeSignIn(await authApi().signUp(request)));
+  const submit = submitter(form, async (request) => onSignedIn(await authApi().signUp(request)));
   return (
     <Column>
       <TextField

@@ -44,13 +44,14 @@ export function LinePlot({ points, width, ...scale }: Scale & { points: ChartPoi
   // The library places each point by its distance to the next.
   const data = points.map(({ x, y }, index) => ({
     value: y,
-    spacing: points[index + 1] ? (points[index + 1]!.x - x) * perUnit : space.sm,
+    spacing: points[index + 1] ? (points[index + 1]!.x - x) * perUnit : 0,
   }));
   return (
     <LineChart
       {...axes}
       data={data}
       initialSpacing={span > 0 ? space.sm : width / 2}
+      endSpacing={space.sm}
       color={paint}
       thickness={space.hair}
       dataPointsColor={paint}

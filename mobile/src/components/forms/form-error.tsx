@@ -1,6 +1,7 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '../ui';
+import { Notice } from '../ui/notice';
+import { Text } from '../ui/text';
 import type { Form } from './use-schema-form';
 
 type Props<Values extends FieldValues, Output> = {

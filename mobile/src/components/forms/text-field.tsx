@@ -3,7 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { IconButton, TextBox, type TextBoxProps } from '../ui';
+import { IconButton } from '../ui/icon-button';
+import { TextBox, type TextBoxProps } from '../ui/text-box';
 import { useField, type FieldProps } from './use-field';
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & TextBoxProps;

@@ -16,7 +16,7 @@ export function LogbookPreview({ logbook: { title, lines, tables } }: { logbook:
         </Text>
       </Column>
       {tables.length === 0 && <Text>{t('logbook.nothing')}</Text>}
-      {tables.map(({ title: caption, rows }) => (
+      {tables.map(({ title: caption, headings, rows }) => (
         <Column key={caption} gap="md">
           <Text variant="heading" tone="accent" role="heading" aria-level={2}>
             {caption}
@@ -24,7 +24,9 @@ export function LogbookPreview({ logbook: { title, lines, tables } }: { logbook:
           {rows.slice(0, ROWS_SHOWN).map(({ cells: [date, what, ...rest], remarks = [] }, index) => (
             <Column key={index} gap="hair">
               <Text variant="strong">{joinParts(date, what)}</Text>
-              <Text variant="compact">{joinParts(...rest)}</Text>
+              <Text variant="compact">
+                {joinParts(...rest.map((cell, column) => cell && `${headings[column + 2]}: ${cell}`))}
+              </Text>
               {remarks.length > 0 && (
                 <Text variant="note" tone="muted">
                   {remarks.join('\n')}

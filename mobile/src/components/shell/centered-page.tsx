@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '../../theme';
-import { Column } from '../ui';
+import { Column } from '../ui/layout';
 
 /** For pages outside the signed-in app. */
 export function CenteredPage({ children }: { children: ReactNode }) {

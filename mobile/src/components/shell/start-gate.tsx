@@ -4,7 +4,6 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTabAppearance } from '../../lib/browser-tab';
 import { describeError } from '../../lib/describe-error';
 import { startSessions } from '../../lib/session/lifecycle';
 import { useSessionState } from '../../lib/session/state';
@@ -18,7 +17,6 @@ export function StartGate({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const phase = useSessionState((state) => state.phase);
   const starting = phase === 'starting' || !(fontsLoaded || fontError);
-  useTabAppearance();
 
   useEffect(() => {
     if (!starting) hideSplash();

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useRecord } from '../../lib/db/hooks';
 import type { Stored } from '../../lib/db/reader';
 import { joinParts } from '../../lib/format';
 import { useFormat } from '../../lib/use-format';
 import { useDogNameOf } from '../dogs/use-dogs';
 import { SyncTag } from '../sync/sync-tag';
+import { TrackThumbnail } from '../tracks/track-thumbnail';
 import { Column, Row } from '../ui';
 import { ResultTag } from './result-tag';
 import { SEARCH_TYPE_ICONS } from './search-type-icons';
@@ -30,6 +32,9 @@ export function TrainingRow({
         score !== null && t('training.points', { count: score }),
       )}
       icon={SEARCH_TYPE_ICONS[type]}
+      leading={
+        training.trackIds.length > 0 ? <LinkedThumbnail trackId={training.trackIds.at(-1)!} /> : undefined
+      }
       trailing={
         <Column gap="xs" align="flex-end">
           <ResultTag result={result} />
@@ -39,4 +44,10 @@ export function TrainingRow({
       onPress={() => router.push(`/training/${id}`)}
     />
   );
+}
+
+const NOT_LOADED = { shape: '', role: 'dog', blind: null } as const;
+
+function LinkedThumbnail({ trackId }: { trackId: string }) {
+  return <TrackThumbnail track={useRecord('track', trackId).data ?? NOT_LOADED} />;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openArchive } from '@bringsel/core/src/maps/archives';
+import { openArchive } from '@bringsel/core/map-archives';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { namedTile, pmtilesFile, sourceOf, tilesWithin } from '../../../../core/test/map-files';
 import { serverForTests } from '../../../../server/test/server-for-tests';

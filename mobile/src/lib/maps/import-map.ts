@@ -1,4 +1,4 @@
-import type { ByteSource } from '@bringsel/core/src/maps/archives';
+import type { ByteSource } from '@bringsel/core/map-archives';
 import { delay } from 'es-toolkit';
 import type { LocalStore } from '../db/store';
 import { loadArchives } from './load-archives';

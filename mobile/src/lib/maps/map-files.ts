@@ -1,5 +1,5 @@
 import { MAP_PART_BYTES } from '@bringsel/core';
-import type { ByteSource } from '@bringsel/core/src/maps/archives';
+import type { ByteSource } from '@bringsel/core/map-archives';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { MapFolder } from './map-folder';

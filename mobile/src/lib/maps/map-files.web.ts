@@ -1,5 +1,5 @@
 import { MAP_PART_BYTES } from '@bringsel/core';
-import type { ByteSource } from '@bringsel/core/src/maps/archives';
+import type { ByteSource } from '@bringsel/core/map-archives';
 import type * as Native from './map-files';
 
 export const sourceOf = (blob: Blob): ByteSource => ({

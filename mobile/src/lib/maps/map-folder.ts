@@ -1,5 +1,5 @@
 import { Refusal } from '@bringsel/core';
-import type { ByteSource } from '@bringsel/core/src/maps/archives';
+import type { ByteSource } from '@bringsel/core/map-archives';
 
 /** A map never takes the room that a night's recording needs. */
 const RESERVE_BYTES = 100e6;

@@ -53,6 +53,9 @@ export const pageFor = (title: string, body: Markup) =>
             text-align: left;
             vertical-align: top;
           }
+          td:first-child {
+            min-width: 66pt;
+          }
           th,
           .muted {
             font-size: 8.5pt;

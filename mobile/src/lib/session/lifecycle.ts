@@ -6,6 +6,7 @@ import { usePreferences } from '../preferences';
 import { queryClient, refreshLocalQueries } from '../query-client';
 import { countUnsent } from '../sync/unsent';
 import type { AppSession } from './app-session';
+import { storeLogin } from './chosen-server';
 import { deviceFeatures } from './device-features';
 import { followIdentity, loadIdentity, publishIdentity } from './identity';
 import { keepInTouch } from './keep-in-touch';
@@ -33,16 +34,7 @@ export async function startSessions(services: Services, { takeOver = false } = {
   }
 }
 
-export const chosenServerUrl = () =>
-  usePreferences.getState().serverUrl ?? useSessionState.getState().services!.defaultServerUrl;
-
-export const authApi = () => useSessionState.getState().services!.createAuthApi(chosenServerUrl());
-
-export async function completeSignIn(signedIn: SignedIn) {
-  const login = { ...signedIn, serverUrl: chosenServerUrl() };
-  await loginVault.write(JSON.stringify(login));
-  await openAccount(login);
-}
+export const completeSignIn = async (signedIn: SignedIn) => openAccount(await storeLogin(signedIn));
 
 /** Takes in the server's word on the account's address and password. */
 export async function rememberAccount(account: Account) {

@@ -1,4 +1,4 @@
-import type { Archive } from '@bringsel/core/src/maps/archives';
+import type { Archive } from '@bringsel/core/map-archives';
 import type { AddProtocolAction } from 'maplibre-gl';
 import { WORLD_FILE } from '../../../lib/maps/bundled';
 import { loadArchives } from '../../../lib/maps/load-archives';
