@@ -1,4 +1,5 @@
 import { revokePremium } from '../server/src/billing';
+import { saveTrackWithPoints } from '../server/src/tracks/chunks';
 import { button, expect, readyOffline, test, text } from './support/fixtures';
 import { buyPremium, grantPremium } from './support/premium';
 
@@ -28,6 +29,32 @@ test.describe('with the sandbox store', () => {
     await page.reload();
     await expect(text(page, 'You have Premium')).toBeVisible();
   });
+});
+
+test('closing the paywall does nothing, and Premium from elsewhere resumes the action', async ({
+  openApp,
+  server,
+}) => {
+  const anna = await server.addUser();
+  const points = [0, 1].map((step) => ({ lat: 49.5 + step / 1e3, lon: 8.4, ele: null, t: null, acc: null }));
+  const track = await server.context.records.transact(anna.id, (records) =>
+    saveTrackWithPoints(records, { ownerId: anna.id, name: 'Walk', role: 'dog', source: 'gpx' }, [points]),
+  );
+  const page = await openApp(anna, `/tracks/${track.id}`);
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download.suggestedFilename()));
+
+  await button(page, 'Export GPX').click();
+  await expect(text(page, 'GPX export needs Premium')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Export GPX').click();
+  await expect(button(page, 'Restore purchase')).toBeVisible();
+  expect(downloads).toEqual([]);
+
+  await grantPremium(server.context, anna.id);
+  await expect.poll(() => downloads).toEqual(['Walk.gpx']);
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test.describe('in the production web app', () => {

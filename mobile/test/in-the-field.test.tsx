@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { startLocationUpdatesAsync } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Vibration } from 'react-native';
 import '../src/lib/recording/location-task';
 import {
   expectSoundScreen,
@@ -59,5 +61,46 @@ describe('a signed-in phone', () => {
     await openScreen(`/tracks/${track.id}`);
     const drawn = screen.UNSAFE_getAllByType('MLRNGeoJSONSource').map(({ props }) => props.data);
     expect(drawn.join()).toContain('[8.4,49.50002]');
+  });
+});
+
+describe("a team member's phone", () => {
+  let session;
+  beforeAll(async () => (session = await signInAs('trainer')));
+  afterAll(wipePhone);
+
+  it('rings for an alert over any screen, and takes the answer', async () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate');
+    await openScreen('/settings');
+    vibrate.mockClear();
+
+    // Put there as a sync would, since the other tests share the server and expect no open alert.
+    const [{ id: orgId }] = await session.store.list('organization');
+    const [earlier] = await session.store.list('alert');
+    const now = session.store.now();
+    const alert = {
+      ...earlier,
+      id: randomUUID(),
+      orgId,
+      title: 'Hiker overdue',
+      status: 'open',
+      stoodDownAt: null,
+      createdAt: now,
+      updatedAt: now,
+    };
+    await act(async () => {
+      await session.store.transact((records) => records.show('alert', alert.id, JSON.stringify(alert)));
+      session.realtime.receive('alert.created', alert);
+    });
+    await findText('Hiker overdue');
+    await settle();
+    expectSoundScreen();
+    expect(vibrate).toHaveBeenCalled();
+
+    await press('Unavailable');
+    await settle();
+    expect(await session.store.find('alertResponse', { alertId: alert.id })).toMatchObject([
+      { answer: 'unavailable' },
+    ]);
   });
 });

@@ -88,12 +88,12 @@ jest.mock('../../src/lib/maps/map-resources', () => ({
   }),
 }));
 
-// MapLibre's components run as they are, over native modules that do nothing.
+// MapLibre's components and Android's date pickers run as they are, over native modules that do nothing.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
   const idle = new Proxy({}, { get: () => mockSubscription });
   return {
     ...registry,
-    getEnforcing: (name) => (name.startsWith('MLRN') ? idle : registry.getEnforcing(name)),
+    getEnforcing: (name) => (/^MLRN|^RNC\w+Picker$/.test(name) ? idle : registry.getEnforcing(name)),
   };
 });

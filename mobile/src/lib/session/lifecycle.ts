@@ -1,4 +1,4 @@
-import { accountSchema, type Account, type SignedIn } from '@bringsel/core';
+import { ACCOUNT_DELETED, accountSchema, type Account, type SignedIn } from '@bringsel/core';
 import type { Services } from '../../services';
 import { reportFault } from '../crash-reports';
 import { randomId } from '../ids';
@@ -68,6 +68,14 @@ export async function signOut({ evenUnsent = false } = {}) {
   for (const feature of deviceFeatures()) await feature.erase?.(session);
 }
 
+const erasures = new WeakMap<AppSession, Promise<void>>();
+
+/** The device that asked hears of the deletion twice: in the reply and on the socket. */
+export function eraseDeletedAccount(session: AppSession) {
+  if (!erasures.has(session)) erasures.set(session, signOut({ evenUnsent: true }));
+  return erasures.get(session)!;
+}
+
 async function openAccount(login: Login) {
   await closeAccount();
   const features = deviceFeatures();
@@ -88,6 +96,7 @@ async function openAccount(login: Login) {
     followIdentity(store, login.user),
     // If this fails, the next connection tries again.
     realtime.on('ready', () => refreshAccount().catch(() => {})),
+    realtime.on(ACCOUNT_DELETED, () => eraseDeletedAccount(session).catch(reportFault)),
     keepInTouch(session),
     ...features.flatMap((feature) => feature.start?.(session) ?? []),
   ];
