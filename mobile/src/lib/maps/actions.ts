@@ -50,7 +50,8 @@ export async function renameMap({ api, store }: AppSession, { id, area }: Stored
 /** Resolves to the new map's id, or to null if the user cancels. */
 export async function pickAndImportMap(session: AppSession) {
   // Phones know no type for these files, so a filter would grey them out.
-  const picked = (await getDocumentAsync()).assets?.[0];
+  // A browser would read the whole file into memory for `base64`.
+  const picked = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!picked) return null;
   const source = openPickedMap(picked);
   const id = randomId();
