@@ -59,6 +59,7 @@ test('a whole mission, with a team that returns only after the closing @mission'
     await assign(commander, 'North', anna, async () => {
       await button(commander, 'Draw area').click();
       for (const corner of NORTH) await pressMapAt(commander, corner);
+      await button(commander, 'Finish').click();
       await button(commander, 'Done').click();
     });
     await assign(commander, 'South', tobias, async () => {

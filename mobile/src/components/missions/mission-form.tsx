@@ -10,7 +10,6 @@ import {
   ChoiceField,
   editedValues,
   FormScreen,
-  NumberField,
   PhotoField,
   TextField,
   ToggleField,
@@ -31,7 +30,6 @@ const formSchema = missionSchema.pick({
   lastKnownPoint: true,
   meetingPoint: true,
   hazards: true,
-  silenceMin: true,
 });
 
 export function MissionForm({ orgId, mission }: { orgId: string; mission?: Mission }) {
@@ -120,7 +118,6 @@ export function MissionForm({ orgId, mission }: { orgId: string; mission?: Missi
           />
         )}
       </Section>
-      <NumberField form={form} name="silenceMin" label={t('missions.silence')} unit="min" />
       <ToggleField form={form} name="exercise" label={t('missions.exercise')} />
     </FormScreen>
   );

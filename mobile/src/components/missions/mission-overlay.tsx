@@ -10,8 +10,9 @@ import { markUnderstood, ORDERS, unreadOrder, type Order } from '../../lib/missi
 import { useSession } from '../../lib/session/hooks';
 import { useNameOf } from '../../lib/team/use-people';
 import { useFormat } from '../../lib/use-format';
+import { size, useTheme } from '../../theme';
 import { Takeover } from '../alerts/takeover';
-import { Button, Column, IconBadge, IconButton, Inline, Text } from '../ui';
+import { Button, Column, IconButton, Inline, Text } from '../ui';
 
 /** A recall or closing covers whatever screen is open, until it is understood. */
 export function MissionOverlay() {
@@ -21,6 +22,7 @@ export function MissionOverlay() {
 
 function OrderScreen({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const { color } = useTheme();
   const format = useFormat();
   const nameOf = useNameOf();
   const { store } = useSession();
@@ -33,7 +35,7 @@ function OrderScreen({ order }: { order: Order }) {
   return (
     <Takeover label={headline} tone={tone} onClose={understand}>
       <Inline justify="space-between">
-        <IconBadge large icon={Megaphone} tone={tone} />
+        <Megaphone size={size.touch} color={color[tone]} />
         <IconButton
           icon={silenced ? VolumeOff : Volume2}
           label={t('alerts.silence')}

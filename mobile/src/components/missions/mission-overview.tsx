@@ -33,13 +33,15 @@ export function MissionOverview(props: MissionProps) {
   const isOpen = mission.status !== 'closed';
   const isInField = !commands || teams.some(({ memberIds }) => memberIds.includes(userId));
   const open = (screen: string) => () => router.push(`/missions/${mission.id}/${screen}`);
+  const mine = teams.find(({ memberIds, status }) => status !== 'done' && memberIds.includes(userId));
+  const openMap = open(mine ? `map?team=${mine.id}` : 'map');
   const searching = teams.filter(({ status }) => status === 'searching').length;
 
   return (
     <Screen
       title={mission.title}
       parent="/missions"
-      actions={isOpen && <IconButton icon={MapIcon} label={t('commandMap.title')} onPress={open('map')} />}
+      actions={isOpen && <IconButton icon={MapIcon} label={t('commandMap.title')} onPress={openMap} />}
     >
       <Column gap="md">
         <Inline wrap>
@@ -61,7 +63,7 @@ export function MissionOverview(props: MissionProps) {
             icon={MapIcon}
             title={t('commandMap.title')}
             subtitle={t('missions.teamsSearching', { count: searching })}
-            onPress={open('map')}
+            onPress={openMap}
           />
         )}
         <Row icon={ScrollText} title={t('missionLog.title')} onPress={open('log')} />

@@ -1,5 +1,5 @@
 import { stillShares, type AlertResponse, type CheckIn, type SearchTeam } from '@bringsel/core';
-import { compact, groupBy, sortBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
 import { useLocalQuery } from '../db/hooks';
 import type { LocalReader } from '../db/reader';
 
@@ -18,15 +18,20 @@ export type Person = Pick<CheckIn, 'userId' | 'helperName'> & {
 export type Deployment = { teams: Team[]; people: Person[]; dogNames: Record<string, string> };
 
 async function readDeployment(records: LocalReader, missionId: string): Promise<Deployment> {
-  const closedAt = (await records.get('mission', missionId))?.closedAt ?? null;
-  const assignments = await records.list('assignment', { where: { missionId }, orderBy: 'createdAt' });
-  const statuses = await records.find('assignmentStatus', { missionId });
-  const checkIns = sortBy(await records.find('checkIn', { missionId }), ['inAt']);
-  const sharings = await records.find('positionSharing', { missionId });
-  const responses = await records.find('alertResponse', { alertId: missionId, answer: 'available' });
+  // Asked at once, so that no sync comes between them.
+  const [mission, assignments, statuses, checkIns, sharings, responses, dogs] = await Promise.all([
+    records.get('mission', missionId),
+    records.list('assignment', { where: { missionId }, orderBy: 'createdAt' }),
+    records.find('assignmentStatus', { missionId }),
+    records.list('checkIn', { where: { missionId }, orderBy: 'inAt' }),
+    records.find('positionSharing', { missionId }),
+    records.find('alertResponse', { alertId: missionId, answer: 'available' }),
+    records.list('dog'),
+  ]);
+  const closedAt = mission?.closedAt ?? null;
   const dogNames = Object.fromEntries([
     ...responses.flatMap(({ dogId, dogName }) => (dogId ? [[dogId, dogName] as const] : [])),
-    ...(await records.list('dog')).map(({ id, name }) => [id, name] as const),
+    ...dogs.map(({ id, name }) => [id, name] as const),
   ]);
   const responseOf = (userId: string | null) => responses.find((response) => response.userId === userId);
 

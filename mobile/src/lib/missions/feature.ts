@@ -35,7 +35,7 @@ function start(session: AppSession) {
   const run = (work: Promise<unknown>) => void work.catch((error: unknown) => stopped || reportFault(error));
 
   async function hear(state: MissionState) {
-    const order = await store.transact((records) => hearState(records, state));
+    const order = state.order && (await store.transact((records) => hearState(records, state)));
     if (order) await notifyOf(order);
   }
 
@@ -65,10 +65,10 @@ function start(session: AppSession) {
     // The recording's first fix can come before sharing has begun.
     if (topics.has(SHARING) && fix)
       run(share({ source: 'phone', role: 'handler', dogId: null, point: fix, battery: null }));
-    if (!['mission', 'missionEvent', 'checkIn', 'positionSharing'].some((topic) => topics.has(topic))) return;
-    await store.transact(endSharingIfOver);
-    for (const state of await syncedStates(store)) await hear(state);
-    if (topics.has('mission')) await forgetOrphanedDownloads(store);
+    const touches = (...types: string[]) => ['mission', ...types].some((type) => topics.has(type));
+    if (touches('missionEvent')) for (const state of await syncedStates(store)) await hear(state);
+    if (recorder.recording && touches('checkIn', 'positionSharing')) await store.transact(endSharingIfOver);
+    if (touches()) await forgetOrphanedDownloads(store);
   }
 
   const stops = [

@@ -1,4 +1,5 @@
 import { decodeChunks, packChunks, trailsReplySchema, unpackChunks, type TrailsReply } from '@bringsel/core';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { z } from 'zod';
 import type { LocalStore } from '../db/store';
 import type { AppSession } from '../session/app-session';
@@ -7,7 +8,7 @@ import { fetchChunks } from '../tracks/transfer';
 export const DOWNLOADS = 'missionDownloads';
 
 export const DOWNLOAD_TABLES = `
-  create table mission_track_points (id text primary key, mission_id text not null, version text not null, pack blob not null);
+  create table mission_track_points (id text primary key, mission_id text not null, version text not null, pack text not null);
   create index mission_track_points_by_mission on mission_track_points (mission_id);
   create table mission_trails (mission_id text primary key, trails text not null);`;
 
@@ -37,11 +38,11 @@ export const fetchTrails = async ({ api }: Link, missionId: string, since = 0) =
   trailsReplySchema.parse((await api.get(`/api/missions/${missionId}/trails`, { params: { since } })).data);
 
 export async function heldTrackPoints({ sql }: LocalStore, missionId: string) {
-  const rows = await sql.all<{ id: string; pack: Uint8Array }>(
+  const rows = await sql.all<{ id: string; pack: string }>(
     'select id, pack from mission_track_points where mission_id = ?',
     missionId,
   );
-  return new Map(rows.map(({ id, pack }) => [id, () => decodeChunks(unpackChunks(pack))]));
+  return new Map(rows.map(({ id, pack }) => [id, () => decodeChunks(unpackChunks(toByteArray(pack)))]));
 }
 
 /** Fetches those of the tracks whose points have changed, and keeps them for use without reception. */
@@ -65,7 +66,7 @@ export async function downloadTrackPoints(
   await store.transact(async (transaction) => {
     for (const [index, { id, version }] of outdated.entries()) {
       if (fetched[index]!.length === 0) continue;
-      const values = [id, missionId, version, packChunks(fetched[index]!)];
+      const values = [id, missionId, version, fromByteArray(packChunks(fetched[index]!))];
       await transaction.sql.run('insert or replace into mission_track_points values (?, ?, ?, ?)', ...values);
       transaction.touch(DOWNLOADS);
     }

@@ -1,26 +1,24 @@
 import type { Mission } from '@bringsel/core';
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
-import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../lib/session/hooks';
 import { useMembers, useNameOf } from '../../../lib/team/use-people';
-import { useFormat } from '../../../lib/use-format';
 import { Avatar, Button, confirm, goBack, Row, RowGroup, Sheet, showToast, Text } from '../../ui';
+import { MapSettings } from './map-settings';
 
 export function CommandSettings({ mission }: { mission: Mission }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const nameOf = useNameOf();
   const { store } = useSession();
   const commanders = useMembers(mission.orgId).data?.filter(({ membership }) =>
     membership.roles.includes('commander'),
   );
   const [handingOver, setHandingOver] = useState(false);
-  const { id, alertId, commanderId, silenceMin } = mission;
+  const { id, alertId, commanderId } = mission;
 
   async function handOver(toId: string) {
     await store.update('mission', id, { commanderId: toId });
@@ -48,16 +46,11 @@ export function CommandSettings({ mission }: { mission: Mission }) {
           subtitle={t('missions.commandedBy', { name: nameOf(commanderId) })}
           onPress={() => setHandingOver(true)}
         />
-        <Row
-          icon={Timer}
-          title={t('missions.silence')}
-          subtitle={format.duration(silenceMin * 60)}
-          onPress={() => router.push(`/missions/${id}/edit`)}
-        />
         {alertId && (
           <Row icon={Siren} title={t('missions.toAlert')} onPress={() => router.push(`/alerts/${alertId}`)} />
         )}
       </RowGroup>
+      <MapSettings mission={mission} />
       {mission.status === 'planning' && !alertId && (
         <Button kind="danger" icon={Trash} label={t('missions.delete')} onPress={remove} />
       )}

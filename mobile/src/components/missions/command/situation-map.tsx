@@ -9,6 +9,7 @@ import { useRecorderState } from '../../../lib/recording';
 import { useIsLive } from '../../../lib/session/hooks';
 import { useFormat } from '../../../lib/use-format';
 import { MapView, TrackLegend, useTrackOverlays, type DrawnTrack, type MapHandle } from '../../map';
+import { GROUND_LOOKS } from '../../planner/use-searched-ground';
 import { Tag } from '../../ui';
 import type { EntryDraft } from '../log/entry-sheet';
 import { missionSurroundings, useAssignmentOverlays } from '../mission-ground';
@@ -53,7 +54,10 @@ export function SituationMap({
   const { trails, attached, groundOverlay, sweepWidthM } = situation;
   const { teams } = deployment;
   const surroundings = useMemo(() => missionSurroundings(mission, teams), [mission, teams]);
-  const areas = useAssignmentOverlays(teams, { selectedId: selected?.id });
+  // The tint of a selected area would pass for searched ground.
+  const areas = useAssignmentOverlays(teams, {
+    selectedId: selected?.status === 'assigned' ? selected.id : '',
+  });
   const files = useTrackOverlays(attached);
   const own = useTrackOverlays(useOwnTrack(mission.id));
   const lines = useTrailOverlays(
@@ -79,7 +83,10 @@ export function SituationMap({
       }
     >
       <TrackLegend roles={uniq([...trails, ...attached].map(({ role }) => role))}>
-        <Tag tone="good" label={t('commandMap.searched', { width: format.distance(sweepWidthM) })} />
+        <Tag
+          tone={GROUND_LOOKS.covered.tone}
+          label={t('commandMap.searched', { width: format.distance(sweepWidthM) })}
+        />
       </TrackLegend>
     </MapView>
   );

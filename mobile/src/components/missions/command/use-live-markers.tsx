@@ -1,4 +1,5 @@
 import { pointOfEvent, type LatLon } from '@bringsel/core';
+import { sortBy } from 'es-toolkit';
 import Dog from 'lucide-react-native/icons/dog';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import User from 'lucide-react-native/icons/user';
@@ -59,7 +60,7 @@ export function useLiveMarkers(
     };
   });
 
-  const carriers = trails
+  const carriers = sortBy(trails, [({ role }) => Number(role === 'handler')])
     .filter(({ userId }) => people.find((person) => person.userId === userId)?.presence !== 'gone')
     .map((trail) => {
       const { key: id, latest: at, userId, dogId } = trail;

@@ -1,11 +1,11 @@
-import { contactWith, DEFAULT_SWEEP_WIDTH_M, derivedId, type TeamContact } from '@bringsel/core';
+import { contactWith, type TeamContact } from '@bringsel/core';
 import { useMemo } from 'react';
-import { useRecord } from '../../../lib/db/hooks';
 import type { Team } from '../../../lib/missions/deployment';
 import type { Trail } from '../../../lib/missions/trail';
 import { useLiveTrails } from '../../../lib/missions/use-live-trails';
 import { useLog } from '../../../lib/missions/use-log';
 import { useMissionTracks } from '../../../lib/missions/use-mission-tracks';
+import { useSweepWidth } from '../../../lib/missions/use-sweep-width';
 import { useNow } from '../../../lib/use-now';
 import { useSearchedGround } from '../../planner/use-searched-ground';
 import type { MissionProps } from '../mission-route';
@@ -25,9 +25,7 @@ export function useSituation({ mission, deployment: { teams } }: MissionProps) {
   const { trails, loaded } = useLiveTrails(missionId);
   const log = useLog(missionId).data ?? NONE;
   const attached = useMissionTracks(missionId, { attachedOnly: true }).data ?? NONE;
-  const sweepWidthM =
-    useRecord('missionSweep', derivedId('missionSweep', { missionId })).data?.sweepWidthM ??
-    DEFAULT_SWEEP_WIDTH_M;
+  const sweepWidthM = useSweepWidth(missionId);
 
   const areas = useMemo(
     () =>

@@ -43,7 +43,9 @@ export function MyPart({ mission, deployment }: MissionProps) {
         />
       ))}
       {isSharing && <SharingNotice />}
-      {!hasLeft && <ReportButtons mission={mission} deployment={deployment} />}
+      {(commands || me?.presence === 'present' || !presenceFirst) && (
+        <ReportButtons mission={mission} deployment={deployment} />
+      )}
       {!presenceFirst && presence}
     </>
   );
