@@ -9,6 +9,12 @@ async function raise(page, title) {
   await button(page, 'Alert the team').click();
 }
 
+async function end(page, how) {
+  await button(page, 'End alert').or(button(page, how)).click();
+  await button(page.getByRole('dialog'), how).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 for (const servers of ['one server', 'two server processes']) {
   test(`a member answers with ETA 15 and the commander sees it, on ${servers} @check-9`, async ({
     openApp,
@@ -66,8 +72,7 @@ test('an alert from another team sounds over a form, which keeps its text, and a
     .toEqual(['Alert · Area', 'sound', 'vibration']);
   await button(member, 'Answer later').click();
 
-  await button(commander, 'Stand everyone down').click();
-  await button(commander, 'Stand down').click();
+  await end(commander, 'Stand everyone down');
   await expect(text(member, 'You are no longer needed')).toBeVisible();
   await button(member, 'Understood').click();
   await expect(member.getByRole('dialog')).toBeHidden();
@@ -122,12 +127,10 @@ test('the silent are reached by mail or phone, and an answer without reception f
   await paulsRow.click();
   await button(commander, 'Unavailable').click();
   await expect(paulsRow).toContainText('Entered by a commander');
-  await button(commander, 'Close alert').click();
-  await button(commander, 'Stop calling').click();
+  await end(commander, 'Close alert');
   await expect.poll(() => anna.pull('alert')).toMatchObject([{ status: 'closed', stoodDownAt: null }]);
 
-  await button(commander, 'Stand everyone down').click();
-  await button(commander, 'Stand down').click();
+  await end(commander, 'Stand everyone down');
   await button(member, 'Understood').click();
   await expect(member.getByRole('dialog')).toBeHidden();
 });

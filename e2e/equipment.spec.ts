@@ -5,7 +5,7 @@ import { button, expect, field, test, text } from './support/fixtures';
 async function reserve(page, firstDay, lastDay) {
   await field(page, 'First day').fill(firstDay);
   await field(page, 'Last day').fill(lastDay);
-  await button(page, 'Save reservation').click();
+  await startingWith(page, 'Save').click();
 }
 
 test('a vehicle reserved for 1–3 June is refused for 2–4 June, in any time zone @check-11 @team', async ({

@@ -1,6 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../lib/db/hooks';
 import type { Stored } from '../../lib/db/reader';
@@ -8,8 +7,8 @@ import { useHasRole } from '../../lib/session/hooks';
 import { useSyncStatus } from '../../lib/sync/hooks';
 import { PlaceCard } from '../places/place-card';
 import { LiveNotice } from '../shell/live-notice';
-import { Button, Column, IconButton, Notice, Screen, Text } from '../ui';
-import { AlertEndings } from './alert-endings';
+import { Column, IconButton, Notice, Screen, Text } from '../ui';
+import { AlertActions } from './alert-actions';
 import { AlertTags } from './alert-tags';
 import { MyAnswer } from './my-answer';
 import { RollCall } from './roll-call';
@@ -24,10 +23,9 @@ export function AlertDetail({ alert }: { alert: Stored<'alert'> }) {
   const isStuck = useSyncStatus(
     ({ problem }) => alert.syncState === 'failed' || (alert.syncState === 'local' && !!problem),
   );
-  const missionHref = `/missions/${alert.id}`;
 
   // Whoever accepts receives the mission a moment later. Without reception, this screen still has the meeting point.
-  if (then === 'mission' && mission) return <Redirect href={missionHref} />;
+  if (then === 'mission' && mission) return <Redirect href={`/missions/${mission.id}`} />;
   return (
     <Screen
       title={t('recordTypes.alert')}
@@ -44,14 +42,8 @@ export function AlertDetail({ alert }: { alert: Stored<'alert'> }) {
         )
       }
       footer={
-        mission && (
-          <Button
-            large
-            icon={Radar}
-            label={t('alerts.openMission')}
-            onPress={() => router.push(missionHref)}
-          />
-        )
+        mission !== undefined &&
+        (commands || !!mission) && <AlertActions alert={alert} mission={mission} commands={commands} />
       }
     >
       {isStuck && <Notice tone="danger" title={t('alerts.notSent')} text={t('alerts.notSentHint')} />}
@@ -72,11 +64,7 @@ export function AlertDetail({ alert }: { alert: Stored<'alert'> }) {
       />
       {commands && <RollCall alert={alert} commands />}
       {alert.meetingPoint && <PlaceCard at={alert.meetingPoint} title={t('alerts.meetingPoint')} />}
-      {commands ? (
-        mission !== undefined && <AlertEndings alert={alert} mission={mission} />
-      ) : (
-        <RollCall alert={alert} />
-      )}
+      {!commands && <RollCall alert={alert} />}
     </Screen>
   );
 }

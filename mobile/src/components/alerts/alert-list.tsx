@@ -10,10 +10,10 @@ import { joinParts } from '../../lib/format';
 import { useHasRole, useOrganizations } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { LiveNotice } from '../shell/live-notice';
+import { NotificationOffer } from '../shell/notification-offer';
 import { SEARCH_TYPE_ICONS } from '../training/search-type-icons';
 import { Button, List, Row, RowGroup, Screen } from '../ui';
 import { AlertTags } from './alert-tags';
-import { NotificationPrompt } from './notification-prompt';
 import { PagerRow } from './pager-row';
 
 /** Lists the alerts of all the user's teams. A new one goes to the active team. */
@@ -51,7 +51,7 @@ export function AlertList({ organization }: { organization: Organization }) {
         }}
         footer={
           <>
-            <NotificationPrompt />
+            <NotificationOffer reason={t('alerts.notificationsOff')} />
             <RowGroup>
               <PagerRow />
             </RowGroup>

@@ -6,6 +6,7 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { Reply } from '../../lib/alerts/actions';
 import { describeNews } from '../../lib/alerts/describe-alert';
 import { useAlertNews } from '../../lib/alerts/hooks';
 import { dismissNews, type AlertNews } from '../../lib/alerts/news';
@@ -15,7 +16,7 @@ import { size, useTheme } from '../../theme';
 import { LiveNotice } from '../shell/live-notice';
 import { Button, Column, IconButton, Inline, Text } from '../ui';
 import { AnswerButtons } from './answer-buttons';
-import { useAskToNotifyOnPhones } from './notification-prompt';
+import { useAskToNotifyOnPhones } from './use-gets-alerts';
 import { Takeover } from './takeover';
 import { useAlertOrigin } from './use-alert-origin';
 
@@ -32,12 +33,19 @@ function NewsScreen({ news }: { news: AlertNews }) {
   const { alert, kind } = news;
   const origin = useAlertOrigin(alert);
   const [ringing, setRinging] = useState(true);
-  useAlarm(ringing);
+  const [answered, setAnswered] = useState(false);
+  useAlarm(ringing && !answered);
   useEffect(() => Keyboard.dismiss(), []);
 
   const [Icon, tone] = kind === 'call' ? [Siren, 'signal' as const] : [Undo2, 'accent' as const];
   const dismiss = () => store.transact((records) => dismissNews(records, news));
 
+  function leave(answer: Reply['answer']) {
+    setAnswered(true);
+    if (answer === 'available') router.navigate(`/alerts/${alert.id}?then=mission`);
+  }
+
+  if (answered) return null;
   return (
     <Takeover label={describeNews(news)} tone={tone} onClose={dismiss}>
       <Column gap="md">
@@ -68,9 +76,7 @@ function NewsScreen({ news }: { news: AlertNews }) {
             alert={alert}
             userId={userId}
             onTouched={() => setRinging(false)}
-            onAnswered={(answer) =>
-              answer === 'available' && router.navigate(`/alerts/${alert.id}?then=mission`)
-            }
+            onAnswered={leave}
           />
           <Button kind="quiet" label={t('alerts.later')} onPress={dismiss} />
         </Column>

@@ -8,7 +8,7 @@ import { useSession } from '../../lib/session/hooks';
 import { EmailField, FormSheet, submitter, useSchemaForm } from '../forms';
 import { RemoveButton } from '../sync/remove-button';
 import { Button, Row, showToast, Text } from '../ui';
-import { useGetsAlerts } from './notification-prompt';
+import { useGetsAlerts } from './use-gets-alerts';
 
 const formSchema = pagerSchema.pick({ address: true });
 

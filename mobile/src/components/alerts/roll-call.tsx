@@ -1,6 +1,7 @@
 import { takesAnswer, type Alert } from '@bringsel/core';
+import { isEqual } from 'es-toolkit';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeComing } from '../../lib/alerts/describe-alert';
 import { useRollCall } from '../../lib/alerts/hooks';
@@ -67,9 +68,7 @@ export function RollCall({ alert, commands }: { alert: Alert; commands?: boolean
                       key={member.id}
                       member={member}
                       onPress={
-                        commands && takesAnswer(alert, member.response ?? null)
-                          ? () => setAnswering(member)
-                          : undefined
+                        commands && takesAnswer(alert, member.response ?? null) ? setAnswering : undefined
                       }
                       showsPhone={commands}
                     />
@@ -88,13 +87,11 @@ export function RollCall({ alert, commands }: { alert: Alert; commands?: boolean
   );
 }
 
-type RowProps = { member: CalledMember; showsPhone?: boolean; onPress?(): void };
+type RowProps = { member: CalledMember; showsPhone?: boolean; onPress?(member: CalledMember): void };
 
-function CalledRow({
-  member: { displayName, phone, response, reachedBy, availability },
-  showsPhone,
-  onPress,
-}: RowProps) {
+/** Answers pour in during the first minute, and each changes only one row. */
+const CalledRow = memo(function CalledRow({ member, showsPhone, onPress }: RowProps) {
+  const { displayName, phone, response, reachedBy, availability } = member;
   const { t } = useTranslation();
   const format = useFormat();
   const status = response
@@ -108,7 +105,7 @@ function CalledRow({
       title={displayName}
       subtitle={status}
       leading={<Avatar name={displayName} />}
-      onPress={onPress}
+      onPress={onPress && (() => onPress(member))}
       action={
         showsPhone &&
         !!phone && (
@@ -135,4 +132,4 @@ function CalledRow({
       )}
     </Row>
   );
-}
+}, isEqual);

@@ -1,6 +1,5 @@
 import { missionForAlert, responseDraft } from '@bringsel/core';
 import type { Alert, AlertAnswer, AlertResponse, DraftOf } from '@bringsel/core';
-import { pick } from 'es-toolkit';
 import type { AppSession } from '../session/app-session';
 import { dismissNews, newsOf } from './news';
 
@@ -41,11 +40,10 @@ export type Reply = Pick<AlertResponse, 'answer' | 'etaMin' | 'dogId'>;
 export async function answerAlert(session: AppSession, alertId: string, userId: string, reply: Reply) {
   const { store, realtime } = session;
   const isOwn = userId === session.userId;
-  const dog = await store.get('dog', reply.dogId);
-  const response = await store.save('alertResponse', {
-    ...responseDraft({ ...reply, alertId, userId, answeredAt: store.now() }, dog),
-    enteredById: isOwn ? null : session.userId,
-  });
-  const answer: AlertAnswer = pick(response, ['alertId', 'answer', 'etaMin', 'dogId', 'answeredAt']);
+  const answer = { ...reply, alertId, answeredAt: store.now() } satisfies AlertAnswer;
   if (isOwn) realtime.send('alert.respond', answer);
+  await store.transact(async (records) => {
+    const response = responseDraft({ ...answer, userId }, await records.get('dog', reply.dogId));
+    await records.save('alertResponse', { ...response, enteredById: isOwn ? null : session.userId });
+  });
 }

@@ -14,32 +14,28 @@ export const alerts: typeof English.alerts = {
     call: '{{name}} anrufen',
     canYouCome: 'Kannst du kommen?',
     changeAnswer: 'Rückmeldung ändern',
-    close: {
-      action: 'Alarm schließen',
-      question: 'Diesen Alarm schließen?',
-      effect:
-        'Niemand wird mehr gerufen oder kann zusagen. Wer zugesagt hat, kommt weiterhin, und der Einsatz läuft weiter.',
-      confirm: 'Alarmierung beenden',
-    },
     closed: 'Geschlossen',
     closedHint: 'Dieser Alarm ist geschlossen. Es wird niemand mehr gebraucht.',
     comingCount_one: '{{count}} kommt',
     comingCount_other: '{{count}} kommen',
-    delete: {
-      action: 'Alarm löschen',
-      question: 'Diesen Alarm löschen?',
-      effect: 'Die Rückmeldungen werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
-      confirm: 'Löschen',
-    },
     earlier: 'Früher',
     edit: 'Alarm bearbeiten',
     editHint:
       'Eine Änderung erscheint auf allen Geräten, löst aber keinen Ton aus. Ändert sich der Treffpunkt, ruf alle an, die unterwegs sind.',
+    effects: {
+      close:
+        'Niemand wird mehr gerufen oder kann zusagen. Wer zugesagt hat, kommt weiterhin, und der Einsatz läuft weiter.',
+      standDown:
+        'Alle, die erreicht wurden und nicht abgesagt haben, werden in der App und per E-Mail zurückgerufen. Der Einsatz bleibt offen, bis du ihn abschließt.',
+      delete: 'Die Rückmeldungen werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
+    },
     empty: 'Noch keine Alarme',
     emptyForCommanders:
       'Ein Alarm ruft die ganze Staffel und eröffnet einen Einsatz. Probier es zuerst als Übung.',
     emptyHint:
       'Ruft die Einsatzleitung die Staffel, siehst du das überall in der App und bekommst auch eine E-Mail.',
+    end: 'Beenden',
+    endings: { close: 'Alarm schließen', standDown: 'Abbruch für alle', delete: 'Alarm löschen' },
     eta: 'Am Treffpunkt in',
     exercise: 'Übung',
     exerciseHint: 'Klingt wie ein echter Alarm und ist überall als Übung gekennzeichnet.',
@@ -57,8 +53,6 @@ export const alerts: typeof English.alerts = {
     noneOpen: 'Kein Alarm offen',
     notSent: 'Die Staffel weiß noch nichts davon',
     notSentHint: 'Das hat den Server nicht erreicht. Wenn es eilt, nimm Telefon oder Funk.',
-    notificationsBlocked:
-      'Mitteilungen sind gesperrt. Erlaube sie für Bringsel in den Einstellungen deines Geräts oder Browsers.',
     notificationsOff: 'Ohne Mitteilungen kannst du einen Alarm verpassen, während eine andere App vorn ist.',
     open: 'Offen',
     openMission: 'Einsatz öffnen',
@@ -78,13 +72,6 @@ export const alerts: typeof English.alerts = {
     silence: 'Alarmton ausschalten',
     silentCount_one: '{{count}} steht noch aus',
     silentCount_other: '{{count}} stehen noch aus',
-    standDown: {
-      action: 'Abbruch für alle',
-      question: 'Für alle abbrechen?',
-      effect:
-        'Alle, die erreicht wurden und nicht abgesagt haben, werden in der App und per E-Mail zurückgerufen. Der Einsatz bleibt offen, bis du ihn abschließt.',
-      confirm: 'Alle zurückrufen',
-    },
     stoodDown: 'Abgebrochen',
     stoodDownAt: 'Abgebrochen: {{when}}',
     takenDown: 'Von der Einsatzleitung eingetragen',

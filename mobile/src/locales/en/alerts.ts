@@ -11,30 +11,26 @@ export const alerts = {
     call: 'Call {{name}}',
     canYouCome: 'Can you come?',
     changeAnswer: 'Change answer',
-    close: {
-      action: 'Close alert',
-      question: 'Close this alert?',
-      effect: 'Nobody else is called or can accept. Those who accepted keep coming, and the mission goes on.',
-      confirm: 'Stop calling',
-    },
     closed: 'Closed',
     closedHint: 'This alert is closed. Nobody else is needed.',
     comingCount_one: '{{count}} coming',
     comingCount_other: '{{count}} coming',
-    delete: {
-      action: 'Delete alert',
-      question: 'Delete this alert?',
-      effect: 'Its answers go with it. This cannot be undone.',
-      confirm: 'Delete',
-    },
     earlier: 'Earlier',
     edit: 'Edit alert',
     editHint:
       'A change shows on every device but sounds no alarm. If the meeting point moves, call those on their way.',
+    effects: {
+      close: 'Nobody else is called or can accept. Those who accepted keep coming, and the mission goes on.',
+      standDown:
+        'Everyone who was reached and has not declined is told to turn back, in the app and by e-mail. The mission stays open until you close it.',
+      delete: 'Its answers go with it. This cannot be undone.',
+    },
     empty: 'No alerts yet',
     emptyForCommanders:
       'An alert calls out the whole team and opens a mission. Try one as an exercise first.',
     emptyHint: 'When a commander calls out the team, it shows on any screen and reaches you by e-mail too.',
+    end: 'End alert',
+    endings: { close: 'Close alert', standDown: 'Stand everyone down', delete: 'Delete alert' },
     eta: 'At the meeting point in',
     exercise: 'Exercise',
     exerciseHint: 'Sounds like a real alert, and is marked as an exercise everywhere.',
@@ -52,8 +48,6 @@ export const alerts = {
     noneOpen: 'None open',
     notSent: 'The team has not been told yet',
     notSentHint: 'This has not reached the server. If it cannot wait, use phone or radio.',
-    notificationsBlocked:
-      'Notifications are blocked. Allow them for Bringsel in the settings of your device or browser.',
     notificationsOff: 'Without notifications, you can miss an alert while another app is in front.',
     open: 'Open',
     openMission: 'Open mission',
@@ -68,13 +62,6 @@ export const alerts = {
     silence: 'Silence the alarm',
     silentCount_one: '{{count}} yet to answer',
     silentCount_other: '{{count}} yet to answer',
-    standDown: {
-      action: 'Stand everyone down',
-      question: 'Stand everyone down?',
-      effect:
-        'Everyone who was reached and has not declined is told to turn back, in the app and by e-mail. The mission stays open until you close it.',
-      confirm: 'Stand down',
-    },
     stoodDown: 'Stood down',
     stoodDownAt: 'Stood down: {{when}}',
     takenDown: 'Entered by a commander',
