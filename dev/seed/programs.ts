@@ -70,7 +70,7 @@ export async function seedPrograms({ records, organization, dogs, handler, train
   }
 }
 
-/** On each dog's latest training. Kira's is still unread. */
+/** On each dog's latest search. Kira's is still unread. */
 export async function seedFeedback({ records, organization, handler, trainer, kira, bodo }: Sample) {
   const remarks = [
     {
@@ -83,9 +83,9 @@ export async function seedFeedback({ records, organization, handler, trainer, ki
     },
   ];
   for (const { dog, text } of remarks) {
-    const [latest] = (await records.find('trainingRecord', { dogId: dog.id })).sort(
-      (one, other) => other.date - one.date,
-    );
+    const [latest] = (
+      await records.find('trainingRecord', { dogId: dog.id, type: { in: ['area', 'mantrailing'] } })
+    ).sort((one, other) => other.date - one.date);
     if (!latest) continue;
     const { id: feedbackId } = await records.save('feedback', {
       orgId: organization.id,

@@ -3,7 +3,7 @@ import { forbidden } from '../refusal';
 import type { Stamped } from '../sync';
 import type { RecordReader, Write } from './definition';
 import { actorWith, holdsAny, type Actor } from './grants';
-import { addedLinks } from './references';
+import { addedLinks, type Link } from './references';
 import { definitionOf, derivedId, type RecordType } from './registry';
 
 export async function loadActor(userId: string, records: RecordReader): Promise<Actor> {
@@ -37,6 +37,10 @@ export async function checkWrite(type: RecordType, write: Write<Stamped>, record
   await definition.check?.(write, records);
 }
 
+/** Someone who lost access to a team while offline keeps their dog, plan or training, without its link to the team. */
+const sharesWithTeam = ({ type, onDelete }: Link) =>
+  onDelete === 'unlink' && (type === 'organization' || type === 'session');
+
 /**
  * Refuses links to what the writer cannot read, and returns those that lead nowhere.
  * Only the server can tell the two apart, since a device holds nothing that its user cannot read.
@@ -49,8 +53,9 @@ export async function checkLinks(
   const dangling = [];
   for (const link of addedLinks(type, before, after)) {
     const target = await records.get(link.type, link.id);
-    if (!target) dangling.push(link);
-    else if (!(await mayRead(actor, link.type, target, records))) throw forbidden();
+    if (target && (await mayRead(actor, link.type, target, records))) continue;
+    if (target && !sharesWithTeam(link)) throw forbidden();
+    dangling.push(link);
   }
   return dangling;
 }

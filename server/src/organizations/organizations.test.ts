@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
+import { seedSampleTeam } from '../../../dev/seed';
+import { openDevice } from '../../../test/support/device';
+import { apiClient } from '../../test/api-client';
 import { serverForTests } from '../../test/server-for-tests';
+import { issueToken } from '../auth/tokens';
 
 const server = await serverForTests();
 
@@ -43,7 +47,7 @@ async function countsFor(user) {
 const ONLY_THEIR_OWN = { organization: 0, session: 0, dog: 1, mapPlan: 1, trainingRecord: 1, track: 1 };
 const erased = (orgId) =>
   vi.waitUntil(async () => !(await server.context.records.reader().get('organization', orgId)), {
-    timeout: 30_000,
+    timeout: 90_000,
   });
 
 test('the founder gets every role, and asking twice founds once', async () => {
@@ -91,6 +95,29 @@ test.each(['is removed', 'leaves'])(
   },
 );
 
+test('what a member logged offline before hearing of their removal stays theirs', async () => {
+  const { admin, anna, changeSeat } = await newTeam();
+  const phone = await openDevice(server, anna);
+  await phone.sync.syncNow();
+  const [earlier] = await phone.store.list('trainingRecord');
+  const logged = await phone.store.save('trainingRecord', { ...earlier, id: undefined });
+  await phone.store.update('dog', logged.dogId, { breed: 'Malinois' });
+
+  await changeSeat(admin, anna, { status: 'removed' });
+  await phone.sync.syncNow();
+
+  expect(await phone.store.get('trainingRecord', logged.id)).toMatchObject({
+    sessionId: null,
+    syncState: 'synced',
+  });
+  expect(await phone.store.list('dog')).toMatchObject([
+    { breed: 'Malinois', orgId: null, syncState: 'synced' },
+  ]);
+  expect(await phone.store.list('session')).toEqual([]);
+  expect(await admin.pull('trainingRecord')).toEqual([]);
+  await phone.close();
+});
+
 test('a removal made offline holds against a later change of roles', async () => {
   const { admin, anna, changeSeat } = await newTeam();
   const { record: promoted } = await changeSeat(admin, anna, { roles: ['trainer'] });
@@ -129,6 +156,21 @@ test("deleting an organization takes an admin, and spares its members' own recor
   expect(await server.context.records.reader().find('session', { orgId })).toEqual([]);
   expect(await countsFor(anna)).toEqual(ONLY_THEIR_OWN);
 });
+
+test('a team that has used every module is erased whole', async () => {
+  const { admin, handler, organization } = await seedSampleTeam(server.context);
+  const [lena, anna] = await Promise.all(
+    [admin, handler].map(async ({ id }) => apiClient(server.url, await issueToken(server.context, id))),
+  );
+  const ownTracks = async () =>
+    (await anna.pull('track')).filter(({ ownerId }) => ownerId === handler.id).length;
+  const before = await ownTracks();
+
+  expect((await lena.request('DELETE', `/api/organizations/${organization.id}`)).status).toBe(200);
+  await erased(organization.id);
+  expect(await ownTracks()).toBe(before);
+  expect(await anna.pull('dog')).toMatchObject([{ orgId: null }, { orgId: null }]);
+}, 300_000);
 
 test('an organization goes with its last member', async () => {
   const { admin, anna, orgId, changeSeat } = await newTeam();
