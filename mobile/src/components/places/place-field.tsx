@@ -45,7 +45,7 @@ export function PlaceField<Values extends FieldValues, Output>({
         placeholder={t('places.placeholder')}
         value={typed ?? (place ? write(place) : '')}
         hint={reading ? describeReading(reading, format) : hint}
-        error={complains ? `${t('places.notRecognized')}. ${t('places.examples')}` : error}
+        error={complains ? `${t('places.notRecognized')}.\n${t('places.examples')}` : error}
         autoCapitalize="characters"
         autoCorrect={false}
         onFocus={() => setTyping(true)}

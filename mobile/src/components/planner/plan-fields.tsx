@@ -1,7 +1,7 @@
-import { mapPlanSchema, SEARCH_TYPES, type MapPlan } from '@bringsel/core';
+import { mapPlanSchema, type MapPlan } from '@bringsel/core';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, TextField, useSchemaForm } from '../forms';
-import { SEARCH_TYPE_ICONS } from '../training/search-type-icons';
+import { searchTypeOptions } from '../missions/search-type-options';
 
 const formSchema = mapPlanSchema.pick({ name: true, searchType: true, orgId: true });
 
@@ -17,11 +17,7 @@ export function PlanFields({ form }: { form: ReturnType<typeof usePlanForm> }) {
         form={form}
         name="searchType"
         label={t('planner.searchType')}
-        options={SEARCH_TYPES.map((value) => ({
-          value,
-          label: t(`searchTypes.${value}`),
-          icon: SEARCH_TYPE_ICONS[value],
-        }))}
+        options={searchTypeOptions(t)}
       />
     </>
   );

@@ -7,7 +7,7 @@ import { startSurvey, type Finding, type SurveySettings, type SweptArea } from '
 export type { SweptArea };
 
 export const GROUND_LOOKS = {
-  covered: { tone: 'good', opacity: 0.3 },
+  covered: { tone: 'good', opacity: 0.45 },
   gaps: { tone: 'danger', opacity: 0.35 },
 } as const;
 

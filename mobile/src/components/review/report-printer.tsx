@@ -14,11 +14,12 @@ import {
   type MapOverlay,
 } from '../map';
 import { EVENT_LOOKS } from '../missions/log/event-looks';
+import { missionPoints } from '../missions/mission-ground';
 import { areaOverlays } from '../planner/area-overlays';
 import { dotLayers } from '../planner/drawing-overlays';
 import { POINT_LOOKS } from '../planner/point-markers';
 import { showError, showToast } from '../ui';
-import { assignedAreas, briefedPoints, missionBounds, placedEntries } from './review-geometry';
+import { assignedAreas, missionBounds, placedEntries } from './review-geometry';
 import { useReport } from './use-report';
 import type { Review } from './use-review';
 
@@ -31,7 +32,7 @@ const MAP_PATIENCE_MS = 45_000;
 function paperOverlays({ mission, assignments, tracks, entries, gaps }: Review): MapOverlay[] {
   const { color } = themes.day;
   const [outlines, , names] = areaOverlays(assignedAreas(assignments), color);
-  const briefed = briefedPoints(mission).map((point) =>
+  const briefed = missionPoints(mission).map((point) =>
     pointFeature(point, { label: point.label, dot: color[POINT_LOOKS[point.icon].tone] }),
   );
   const numbered = placedEntries(entries).map(({ entry, at, number }) =>

@@ -1,16 +1,7 @@
-import { boundsOf, pointOfEvent, type Mission, type PlanPoint } from '@bringsel/core';
-import i18next from 'i18next';
+import { boundsOf, pointOfEvent } from '@bringsel/core';
+import { missionPoints } from '../missions/mission-ground';
 import type { DrawnArea } from '../planner/area-overlays';
 import type { Review } from './use-review';
-
-export function briefedPoints({ lastKnownPoint, meetingPoint, hazards }: Mission): PlanPoint[] {
-  const places = [
-    { at: lastKnownPoint, icon: 'lastKnown' as const, label: i18next.t('missions.lastKnownPoint') },
-    { at: meetingPoint, icon: 'meeting' as const, label: i18next.t('missions.meetingPoint') },
-    ...hazards.map(({ at, text }) => ({ at, icon: 'hazard' as const, label: text })),
-  ];
-  return places.flatMap(({ at, ...point }) => (at ? { ...at, ...point } : []));
-}
 
 /** The entries that have a position and still stand, numbered in the order of the log. */
 export const placedEntries = (entries: Review['entries']) =>
@@ -36,6 +27,6 @@ export const missionBounds = ({
 }: Pick<Review, 'mission' | 'assignments' | 'tracks' | 'entries'>) =>
   boundsOf([
     ...groundOf(assignments, tracks),
-    briefedPoints(mission),
+    missionPoints(mission),
     placedEntries(entries).map(({ at }) => at),
   ]);

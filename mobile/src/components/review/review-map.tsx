@@ -3,14 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LogEntry } from '../../lib/missions';
 import { space, themedStyles } from '../../theme';
-import { MapPin, MapView, TrackLegend, useTrackOverlays, type MapHandle, type MapMarker } from '../map';
+import {
+  MapGrip,
+  MapPin,
+  MapView,
+  TrackLegend,
+  useTrackOverlays,
+  type MapHandle,
+  type MapMarker,
+} from '../map';
 import { EVENT_LOOKS } from '../missions/log/event-looks';
+import { missionPoints } from '../missions/mission-ground';
 import { useDescribeEvent } from '../missions/log/use-describe-event';
 import { useAreaOverlays } from '../planner/area-overlays';
 import { pointMarker } from '../planner/point-markers';
 import { GROUND_LOOKS } from '../planner/use-searched-ground';
 import { Text } from '../ui';
-import { assignedAreas, briefedPoints, missionBounds, placedEntries } from './review-geometry';
+import { assignedAreas, missionBounds, placedEntries } from './review-geometry';
 import { useReplayOverlays } from './use-replay-overlays';
 import type { Review } from './use-review';
 import { useReviewWords } from './use-review-words';
@@ -52,7 +61,7 @@ export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry
   const outcome = [gaps.overlay, ...whole].map((overlay) => (replays ? { ...overlay, layers: [] } : overlay));
 
   const markers: MapMarker[] = [
-    ...briefedPoints(mission).map((point, index) => ({
+    ...missionPoints(mission).map((point, index) => ({
       ...pointMarker(`briefed-${index}`, { ...point, label: '' }),
       label: point.label,
     })),
@@ -62,7 +71,8 @@ export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry
         id: entry.id,
         at,
         label: describe(entry).title,
-        view: <MapPin {...EVENT_LOOKS[entry.kind]} />,
+        // Teams report their position all night, and a pin for each would bury the clues.
+        view: entry.kind === 'radio' ? <MapGrip minor selected /> : <MapPin {...EVENT_LOOKS[entry.kind]} />,
         onPress: () => onOpenEntry(entry),
       })),
   ];

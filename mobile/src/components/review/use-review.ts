@@ -1,7 +1,6 @@
 import {
   ASSIGNMENT_STATES,
   countPoints,
-  DEFAULT_SWEEP_WIDTH_M,
   isAccurate,
   searchEffort,
   timeRangeOf,
@@ -11,6 +10,7 @@ import type { Mission } from '@bringsel/core';
 import { useMemo } from 'react';
 import { useRecords } from '../../lib/db/hooks';
 import { useDeployment, useLog, useMissionTracks } from '../../lib/missions';
+import { useSweepWidth } from '../../lib/missions/use-sweep-width';
 import { useSearchedGround } from '../planner/use-searched-ground';
 
 export type Review = ReturnType<typeof useReview>;
@@ -24,7 +24,7 @@ export function useReview(mission: Mission) {
   const log = useLog(mission.id);
   const trackQuery = useMissionTracks(mission.id);
   const notes = useRecords('reviewNote', { where, orderBy: 'createdAt' });
-  const sweepWidthM = useRecords('missionSweep', { where }).data?.[0]?.sweepWidthM ?? DEFAULT_SWEEP_WIDTH_M;
+  const sweepWidthM = useSweepWidth(mission.id);
   const teams = deployment.data?.teams;
 
   const entries = useMemo(() => [...(log.data ?? [])].reverse(), [log.data]);

@@ -5,7 +5,7 @@ export const planner: typeof English.planner = {
     clearSearch: 'Suche leeren',
     copy: 'Koordinate kopieren',
     enlarge: '{{title}}: Karte öffnen',
-    examples: 'Schreib sie wie 49.4871, 8.4663 oder 32U 461344 5481745 oder 32U MV 613 817.',
+    examples: 'Schreib sie wie 49.4871, 8.4663\noder 32U 461344 5481745 oder 32U MV 613 817.',
     formats: {
       DD: 'Dezimalgrad',
       DMS: 'Grad, Minuten und Sekunden',

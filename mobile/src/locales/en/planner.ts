@@ -3,7 +3,7 @@ export const planner = {
     clearSearch: 'Clear search',
     copy: 'Copy coordinate',
     enlarge: '{{title}}: open the map',
-    examples: 'Write it like 49.4871, 8.4663 or 32U 461344 5481745 or 32U MV 613 817.',
+    examples: 'Write it like 49.4871, 8.4663\nor 32U 461344 5481745 or 32U MV 613 817.',
     formats: {
       DD: 'decimal degrees',
       DMS: 'degrees, minutes and seconds',

@@ -81,7 +81,9 @@ export function useEditor(drawing: Drawing, onChange: (drawing: Drawing) => void
     redraw,
 
     /** Steps of the same `group`, such as the letters of a name, are undone together. */
-    change: (next: Drawing, group?: string) => history.step({ drawing: next, activity }, group),
+    change(next: Drawing, group?: string) {
+      if (!isEqual(next, drawing)) history.step({ drawing: next, activity }, group);
+    },
     select: (key: ShapeKey | null, atCorner: number | null = null) =>
       setActivity(key ? editing(key, atCorner) : BROWSING),
     editPattern: (key: ShapeKey) => setActivity({ is: 'patterning', key }),
