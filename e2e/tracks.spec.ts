@@ -48,7 +48,7 @@ test('a track that is exported, deleted and imported has the same points and dis
   const { id } = await addTrack(
     server,
     anna,
-    { name, role: 'handler', waypoints: [{ ...pointAt(0, 300), mark: 'find' }] },
+    { name, role: 'handler', waypoints: [{ lat: 49.489698, lon: 8.466, mark: 'find' }] },
     segments,
   );
   const [original] = await anna.pull('track');

@@ -1,16 +1,12 @@
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, SkeletonRows } from '../../../src/components/ui';
-
-const TrailScanner = lazy(() => import('../../../src/components/trails/hand-over/trail-scanner'));
+import { TrailScanner } from '../../../src/components/trails/hand-over/trail-scanner';
+import { Screen } from '../../../src/components/ui';
 
 export default function ScanScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('scan.title')} parent="/tracks">
-      <Suspense fallback={<SkeletonRows />}>
-        <TrailScanner />
-      </Suspense>
+      <TrailScanner />
     </Screen>
   );
 }

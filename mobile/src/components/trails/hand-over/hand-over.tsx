@@ -1,13 +1,12 @@
 import { isHiddenTrail, type Track } from '@bringsel/core';
 import { Redirect } from 'expo-router';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganizations, useProfile } from '../../../lib/session/hooks';
 import { useFormat } from '../../../lib/use-format';
-import { Card, Screen, Segmented, SkeletonRows, ToggleRow } from '../../ui';
+import { Card, Screen, Segmented, ToggleRow } from '../../ui';
 import { TeammateChoice } from './teammate-choice';
-
-const TrailCodes = lazy(() => import('./trail-codes'));
+import { TrailCodes } from './trail-codes';
 
 const WAYS = ['code', 'teammate'] as const;
 
@@ -45,9 +44,7 @@ export function HandOver({ track }: { track: Track }) {
         </Card>
       )}
       {way === 'code' ? (
-        <Suspense fallback={<SkeletonRows />}>
-          <TrailCodes track={track} name={name} from={me.displayName} blind={blind} />
-        </Suspense>
+        <TrailCodes track={track} name={name} from={me.displayName} blind={blind} />
       ) : (
         <TeammateChoice track={track} name={name} blind={blind} />
       )}

@@ -12,7 +12,7 @@ const SHOWN_FOR_MS = 900;
 
 type Props = Pick<HandedTrail, 'name' | 'from' | 'blind'> & { track: Track };
 
-export default function TrailCodes({ track, ...terms }: Props) {
+export function TrailCodes({ track, ...terms }: Props) {
   const session = useSession();
   const codes = useLocalQuery({
     topics: [],

@@ -15,7 +15,7 @@ import { prepareQrReader } from '../../../lib/trails/qr-reader';
 import { corner, size, themedStyles } from '../../../theme';
 import { Button, Column, EmptyView, Loaded, Notice, ProgressBar, Text } from '../../ui';
 
-export default function TrailScanner() {
+export function TrailScanner() {
   const { t } = useTranslation();
   const [broken, setBroken] = useState(false);
   const permission = useQuery({
