@@ -4,10 +4,11 @@ import { GROUND_CENTER, onGround } from '../dev/sample-map/ground';
 import { walkAlong } from '../dev/seed/walks';
 import { addMission } from '../server/test/missions';
 import { readTrackSegments } from '../server/src/tracks/chunks';
-import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
+import { button, expect, field, test, text } from './support/fixtures';
 import { expectDrawn, overlayData, pressMapAt } from './support/map';
 import { locatedAt, walk } from './support/walk';
 
+const LAPTOP = { width: 1200, height: 720 };
 const NORTH = [onGround(-150, 20), onGround(150, 20), onGround(150, 200), onGround(-150, 200)];
 const SOUTH = [onGround(-150, -20), onGround(150, -20), onGround(150, -200), onGround(-150, -200)];
 
@@ -40,7 +41,7 @@ test('a whole mission, with a team that returns only after the closing @mission'
     view: { center: GROUND_CENTER, zoom: 15 },
     areas: [{ name: 'Valley', polygon: SOUTH }],
   });
-  const commander = await openApp(mira, '/alerts', { viewport: DESKTOP });
+  const commander = await openApp(mira, '/alerts', { viewport: LAPTOP });
   const inTouch = await openApp(anna, '/', locatedAt(onGround(-100, 50)));
   const cutOff = await openApp(tobias, '/', locatedAt(onGround(-100, -50)));
 
@@ -194,7 +195,7 @@ test('a commander deals with a silent team, a helper, a drone file and the hando
   await anna.post(`/api/missions/${mission.id}/positions`, {
     positions: walked.map((point) => ({ ...point, battery: 12 })),
   });
-  const page = await openApp(mira, `/missions/${mission.id}`, { viewport: DESKTOP });
+  const page = await openApp(mira, `/missions/${mission.id}`, { viewport: LAPTOP });
 
   await expectDrawn(page, `trail ${anna.id}`);
   await expect(text(page, '1 team is silent')).toBeVisible();

@@ -11,9 +11,9 @@ import { POSITION_OUTBOX, PositionSender } from './position-sender';
 import { currentSharing, endSharing, endSharingIfOver, SHARING } from './sharing';
 import { DOWNLOAD_TABLES, forgetOrphanedDownloads } from './track-downloads';
 
-/** Null where the device does not tell. */
+/** Null where the device does not tell, which must not hold the position back. */
 async function phoneBattery() {
-  const level = await getBatteryLevelAsync();
+  const level = await getBatteryLevelAsync().catch(() => -1);
   return level < 0 ? null : level * 100;
 }
 

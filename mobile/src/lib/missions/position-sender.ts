@@ -44,17 +44,18 @@ export class PositionSender {
     this.lastKept.set(role, position);
 
     const unconfirmed = await store.sql.all('select 1 from position_outbox where role = ? limit 1', role);
+    const now = store.now();
+    const maySend = !inBackground && Math.abs(now - (this.lastSentAt.get(role) ?? 0)) >= SOCKET_PAUSE_MS;
+    const sent = maySend && realtime.send('position', { missionId, ...position });
+    if (sent) this.lastSentAt.set(role, now);
+
+    // After sending, so that a phone with full storage stays on the map.
     const values = [missionId, role, t, JSON.stringify(position)];
     await store.sql.run(
       'insert into position_outbox (mission_id, role, t, body) values (?, ?, ?, ?)',
       ...values,
     );
     this.uploadLeftovers();
-
-    const now = store.now();
-    const maySend = !inBackground && Math.abs(now - (this.lastSentAt.get(role) ?? 0)) >= SOCKET_PAUSE_MS;
-    const sent = maySend && realtime.send('position', { missionId, ...position });
-    if (sent) this.lastSentAt.set(role, now);
     const isDue = Math.abs(now - this.lastUploadAt) >= UPLOAD_EVERY_MS;
     if (isDue && (!sent || unconfirmed.length > 0)) await this.uploadNow();
   }
