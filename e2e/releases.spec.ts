@@ -47,7 +47,7 @@ test('the production web app and server hold nothing from dev/', async () => {
   const [withStandIns, ...shipped] = await Promise.all(
     [BUILDS.withStandIns, BUILDS.production, serverFolder].map(scriptsIn),
   );
-  const standIns = ['Sandbox store'];
+  const standIns = ['Sandbox store', 'Simulated collar'];
   const found = (scripts, marks) => marks.filter((mark) => scripts.includes(mark));
 
   expect(found(withStandIns, standIns)).toEqual(standIns);

@@ -19,6 +19,9 @@ export const bearerToken = (header: string | undefined) => header?.match(/^Beare
 export function requireTokens(app: App, context: Context) {
   app.decorateRequest('userId', '');
   app.decorateRequest('tokenId', '');
+  app.addHook('onRoute', (route) => {
+    if (route.config?.public) route.schema = { ...route.schema, security: [] };
+  });
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     if (request.routeOptions.config.public) return;
