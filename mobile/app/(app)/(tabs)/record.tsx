@@ -24,7 +24,6 @@ export default function RecordScreen() {
         map={useIsFocused() && <RecordingMap recording={recording} trail={trail} />}
         top={<RecordingNotices />}
         maxShare={PANEL_SHARE}
-        raiseOn={recording?.state}
       >
         {recording ? <RunningPanel recording={recording} trail={trail} /> : <SetupPanel trail={trail} />}
       </MapLayout>

@@ -10,6 +10,7 @@ import { feelSuccess } from '../../lib/haptics';
 import { stopRecording } from '../../lib/recording';
 import { PremiumTag } from '../billing/premium-tag';
 import { AssignmentChoices } from '../missions/assignment-choices';
+import { SyncTag } from '../sync/sync-tag';
 import { TrackRow } from '../tracks/track-row';
 import { TrainingChoices } from '../training/training-choices';
 import { Button, Labelled, Row, RowGroup, Sheet, showToast } from '../ui';
@@ -32,7 +33,10 @@ function leave(href?: string) {
 /** Follows the record, whose sync state and, with a network tracker, figures still change. */
 function SavedTrack({ track }: { track: Track }) {
   const current = useRecord('track', track.id).data ?? { ...track, syncState: 'local' as const };
-  return <TrackRow underDay track={current} onPress={() => leave(`/tracks/${track.id}`)} />;
+  const arrived = current.syncState === 'synced' && <SyncTag state="synced" />;
+  return (
+    <TrackRow underDay trailing={arrived} track={current} onPress={() => leave(`/tracks/${track.id}`)} />
+  );
 }
 
 export function FinishedSheet() {

@@ -14,7 +14,7 @@ import { useRecordingSeconds } from '../../lib/recording/use-recording-seconds';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { useRevealTrail } from '../trails/use-reveal-trail';
-import { Button, confirm, Figures, IconButton, Inline, Row, RowGroup } from '../ui';
+import { Button, confirm, Figures, IconButton, Inline, Row, RowGroup, showError } from '../ui';
 import { finishRecording } from './finished-sheet';
 import { MarkButtons } from './mark-buttons';
 import { TrackerBearingRow } from './tracker-bearing-row';
@@ -57,9 +57,10 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
   const sharing = useSharing();
   const isRunning = recording.state === 'running';
 
-  async function toggle() {
+  // Not awaited: the button would ignore the next press until the disk has caught up.
+  function toggle() {
     feelTap();
-    await (isRunning ? recorder.pause() : resumeRecording());
+    (isRunning ? recorder.pause() : resumeRecording()).catch(showError);
   }
 
   // A press in a pocket only opens the question, and nearly any further one closes it.
@@ -101,7 +102,7 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
           )}
         </RowGroup>
       )}
-      {isRunning && <MarkButtons role={recording.tracks[0].role} />}
+      <MarkButtons role={recording.tracks[0].role} />
       <Inline>
         <Button
           large

@@ -5,16 +5,17 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ENTITLEMENT } from '../../lib/billing/entitlement';
 import { useLocalQuery } from '../../lib/db/hooks';
 import { feelTap } from '../../lib/haptics';
 import { startRecording } from '../../lib/recording';
 import { useSession } from '../../lib/session/hooks';
+import { wornTrackers } from '../../lib/trackers/worn-trackers';
 import { useFormat } from '../../lib/use-format';
 import { useMyDogs } from '../dogs/use-dogs';
 import { TRACKER_ICONS, useUsableTrackers } from '../trackers/use-trackers';
 import { Button, Choices, IconButton, Labelled, RowGroup, ToggleRow } from '../ui';
 import { TrailRow } from './trail-row';
-import { useTrackerOf } from './use-recording-plan';
 
 const LAST_SETUP = 'lastRecordingSetup';
 
@@ -22,25 +23,30 @@ type Setup = { role: TrackRole; dogId: string | null; trackerId: string | null; 
 
 /** Starts from the last recording's choices, as far as they still apply. */
 function useSetup(roles: readonly TrackRole[]) {
-  const dogs = useMyDogs().data?.filter(({ retired }) => !retired) ?? [];
+  const session = useSession();
+  const myDogs = useMyDogs();
+  const dogs = myDogs.data?.filter(({ retired }) => !retired) ?? [];
   const trackers = useUsableTrackers();
-  const trackerOf = useTrackerOf();
-  const last = useLocalQuery({
-    topics: [LAST_SETUP],
+  const { data: known, isPending } = useLocalQuery({
+    topics: [LAST_SETUP, 'tracker', ENTITLEMENT],
     key: [],
-    read: (store) => store.kept<Partial<Setup>>(LAST_SETUP),
+    read: async (store) => ({
+      last: await store.kept<Partial<Setup>>(LAST_SETUP),
+      worn: await wornTrackers(session),
+    }),
   });
   const [edits, setEdits] = useState<Partial<Setup>>({});
-  const { role: wanted, dogId, trackerId, alsoHandler = true } = { ...last.data, ...edits };
+  const { role: wanted, dogId, trackerId, alsoHandler = true } = { ...known?.last, ...edits };
 
   const role = roles.find((known) => known === wanted) ?? 'dog';
   const hasDog = role === 'dog' || role === 'handler';
   const dog = hasDog && dogId !== null ? (dogs.find(({ id }) => id === dogId) ?? dogs[0]) : undefined;
-  const usual = role === 'dog' ? trackerOf(dog?.id ?? null) : null;
+  const usual = role === 'dog' ? known?.worn.find((worn) => worn.dogId === dog?.id) : null;
   return {
     ...{ role, dog, alsoHandler, trackers },
     dogs: hasDog ? dogs : [],
     tracker: trackerId === undefined ? usual : trackers.find(({ id }) => id === trackerId),
+    isLoading: isPending || myDogs.isPending,
     toRemember: { role, dogId, alsoHandler },
     choose: (choice: Partial<Setup>) => setEdits({ ...edits, ...choice }),
   };
@@ -59,7 +65,7 @@ export function SetupPanel({ trail }: { trail: Track | null }) {
   const format = useFormat();
   const { store } = useSession();
   const roles = trail ? (['dog', 'handler'] as const) : TRACK_ROLES;
-  const { role, dog, dogs, tracker, trackers, alsoHandler, toRemember, choose } = useSetup(roles);
+  const { role, dog, dogs, tracker, trackers, alsoHandler, isLoading, toRemember, choose } = useSetup(roles);
   const offersHandler = !!tracker && role !== 'handler';
   const leaveTrail = () => router.setParams({ trailId: undefined });
 
@@ -75,7 +81,7 @@ export function SetupPanel({ trail }: { trail: Track | null }) {
       role,
       dogId: dog?.id ?? null,
       name: nameFor(role),
-      tracker,
+      tracker: tracker ?? null,
       handlerTrackName: offersHandler && alsoHandler ? nameFor('handler') : null,
       trailId: trail?.id,
     });
@@ -133,7 +139,14 @@ export function SetupPanel({ trail }: { trail: Track | null }) {
           />
         </RowGroup>
       )}
-      <Button large kind="accent" icon={Play} label={t('recording.start')} onPress={start} />
+      <Button
+        large
+        kind="accent"
+        icon={Play}
+        label={t('recording.start')}
+        disabled={isLoading}
+        onPress={start}
+      />
     </>
   );
 }

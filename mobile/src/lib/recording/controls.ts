@@ -1,9 +1,11 @@
 import type { Track } from '@bringsel/core';
+import i18next from 'i18next';
 import { requirePremium } from '../billing';
 import { reportFault } from '../crash-reports';
 import type { AppSession } from '../session/app-session';
 import { currentSession } from '../session/state';
 import { bluetoothOf } from '../trackers/tracker-source';
+import { wornTrackers } from '../trackers/worn-trackers';
 import { locationAccess } from './location-access';
 import { explain } from './location-prompts';
 import { recorderOf } from './recorders';
@@ -13,6 +15,18 @@ async function mayLocate(): Promise<boolean> {
   const access = await locationAccess.request();
   if (access !== 'granted') void explain(access);
   return access === 'granted';
+}
+
+async function withDogsTracker(session: AppSession, plan: RecordingPlan): Promise<RecordingPlan> {
+  const tracker =
+    plan.tracker === undefined && (await wornTrackers(session)).find(({ dogId }) => dogId === plan.dogId);
+  if (!tracker) return plan;
+  return {
+    ...plan,
+    role: 'dog',
+    tracker,
+    handlerTrackName: `${plan.name} (${i18next.t('trackRoles.handler')})`,
+  };
 }
 
 /** The recording runs meanwhile, so no track waits for an answer. */
@@ -36,7 +50,7 @@ export async function startRecording(plan: RecordingPlan): Promise<Recording | n
   if (recorder.recording) return resumeRecording();
   if (plan.tracker && !(await requirePremium('trackerInput'))) return null;
   if (!(await mayLocate())) return null;
-  const recording = await recorder.start(plan);
+  const recording = await recorder.start(await withDogsTracker(session, plan));
   askForTheRest(session, recording).catch(reportFault);
   return recording;
 }

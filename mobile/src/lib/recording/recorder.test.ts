@@ -122,6 +122,13 @@ test('a full disk is reported, and once there is room nothing is missing', async
   expect(recorder.state.getState().problem).toBeNull();
 });
 
+test('a clock that is set back an hour does not end the track', async () => {
+  const { phone } = await setUp();
+  await phone.recorder.start(PLAN);
+  await phone.walk(WALK.map((fix, second) => (second > 200 ? { ...fix, t: fix.t - 3_600_000 } : fix)));
+  expect((await phone.recorder.stop())[0].distanceM).toBeGreaterThan(950);
+});
+
 test('hours without reception leave few changes waiting', async () => {
   const { phone } = await setUp();
   await phone.recorder.start({ ...PLAN, tracker: COLLAR, handlerTrackName: 'Anna' });

@@ -1,13 +1,14 @@
-import { isRealPosition, MAX_TRACK_WAYPOINTS, Refusal } from '@bringsel/core';
+import { MAX_TRACK_WAYPOINTS, Refusal } from '@bringsel/core';
 import type { Fix, MarkKind, Track, Tracker, TrackWaypoint } from '@bringsel/core';
-import { sortBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { LocalStore } from '../db/store';
 import { Journal } from './journal';
+import { newFixes } from './new-fixes';
 import type { PositionSink, PositionSource } from './position-source';
 import { planRecording, withState } from './recording';
 import type { Feed, FeedState, Recording, RecordingPlan } from './recording';
+import type { TrackWriter } from './track-writer';
 
 const TICK_MS = 5_000;
 /** A receiver starts with its last known position, which can be from somewhere else. */
@@ -163,7 +164,7 @@ export class Recorder {
     if (left) {
       const { recording, journal, aliveAt } = left;
       this.journal = journal;
-      this.forEachWriter(() => {});
+      this.showProgress();
       this.state.setState({
         recording: recording.state === 'running' ? withState(recording, 'interrupted', aliveAt) : recording,
       });
@@ -189,9 +190,9 @@ export class Recorder {
 
   private async take(feed: Feed, delivered: Fix[]) {
     const { recording, [feed]: shown } = this.state.getState();
-    const fixes = sortBy(delivered.filter(isRealPosition), ['t']);
+    const fixes = newFixes(delivered, shown, this.store.now());
     const newest = fixes.at(-1);
-    if (!recording || !newest || newest.t <= (shown.fix?.t ?? 0)) return;
+    if (!recording || !newest) return;
 
     const writer = this.journal?.writers.get(feed);
     for (const fix of recording.state === 'running' ? fixes : []) {
@@ -211,8 +212,12 @@ export class Recorder {
     void this.save();
   }
 
-  private forEachWriter(work: Parameters<Journal['writers']['forEach']>[0]) {
+  private forEachWriter(work: (writer: TrackWriter, feed: Feed) => void) {
     this.journal?.writers.forEach(work);
+    this.showProgress();
+  }
+
+  private showProgress() {
     this.journal?.writers.forEach((writer, feed) => this.show(feed, writer.progress));
   }
 

@@ -38,7 +38,7 @@ export type RecordingPlan = {
   role: TrackRole;
   dogId: string | null;
   name: string;
-  /** Supplies the track in place of the phone. */
+  /** Supplies the track in place of the phone. Left out, a dog that wears one is recorded beside its handler. */
   tracker?: Tracker | null;
   /** With a tracker: also records the phone, as the handler's track of this name. */
   handlerTrackName?: string | null;

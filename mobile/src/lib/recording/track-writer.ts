@@ -57,8 +57,7 @@ export class TrackWriter {
   }
 
   add(fix: Fix) {
-    // After a restart, the system can deliver fixes that the earlier process has stored.
-    if (fix.t > (this.segments.at(-1)?.at(-1)?.t ?? 0)) this.keep(this.filter.add(fix));
+    this.keep(this.filter.add(fix));
   }
 
   flush() {
