@@ -30,19 +30,17 @@ export async function readGpx(
 ): Promise<Gpx> {
   if (xml.length === 0) throw new Refusal('gpx_empty', 'The file is empty.');
   assertGpxSize(xml.length);
-  const decoder = new TextDecoder();
   const collector = new GpxCollector();
   const parser = parserFor(collector);
 
   let pausedAt = Date.now();
-  for (let offset = 0; offset < xml.length; offset += SLICE_LENGTH) {
+  for (const { offset, text } of slicesOf(xml)) {
     if (Date.now() - pausedAt > WORK_BETWEEN_PAUSES_MS) {
       onProgress?.(offset / xml.length);
       await delay(0, { signal });
       pausedAt = Date.now();
     }
-    const slice = xml.slice(offset, offset + SLICE_LENGTH);
-    parser.write(typeof slice === 'string' ? slice : decoder.decode(slice, { stream: true }));
+    parser.write(tightenPositions(text));
   }
   parser.end();
 
@@ -51,6 +49,19 @@ export async function readGpx(
   throw unreadablePoints > 0
     ? new Refusal('gpx_no_positions', 'No point in the file has a valid latitude and longitude.')
     : new Refusal('gpx_no_points', 'The file holds no points.');
+}
+
+/** Each ends with a tag, so that no character or attribute is cut in half. */
+function* slicesOf(xml: string | Uint8Array) {
+  const isText = typeof xml === 'string';
+  for (let offset = 0, end; offset < xml.length; offset = end) {
+    const from = offset + SLICE_LENGTH;
+    end = (isText ? xml.indexOf('>', from) : xml.indexOf('>'.charCodeAt(0), from)) + 1 || xml.length;
+    yield {
+      offset,
+      text: isText ? xml.slice(offset, end) : new TextDecoder().decode(xml.subarray(offset, end)),
+    };
+  }
 }
 
 /** XML allows spaces around an attribute's equals sign, and saxen does not. */
@@ -62,7 +73,6 @@ function parserFor(collector: GpxCollector) {
   let prefix: string | undefined;
   let depth = 0;
   let text = '';
-  let unfinished = '';
   let atEnd = false;
   const localName = (tag: string) => (prefix && tag.startsWith(prefix) ? tag.slice(prefix.length) : tag);
 
@@ -86,13 +96,8 @@ function parserFor(collector: GpxCollector) {
     });
 
   return {
-    write(slice: string) {
-      const cut = slice.lastIndexOf('>') + 1 || slice.length;
-      parser.write(tightenPositions(unfinished + slice.slice(0, cut)));
-      unfinished = slice.slice(cut);
-    },
+    write: (slice: string) => parser.write(slice),
     end() {
-      parser.write(unfinished);
       atEnd = true;
       parser.end();
       if (prefix === undefined) throw notGpx();
