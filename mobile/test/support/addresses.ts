@@ -21,8 +21,18 @@ const RECORD_IN_FOLDER = {
 /** What the sample team lacks, because it belongs to a device. */
 export async function addDeviceData({ store, userId }) {
   await store.save('tracker', { ownerId: userId, name: 'Harness', kind: 'network' });
-  const map = { id: randomUUID(), name: 'Forest', status: 'failed', fileName: 'forest.pmtiles' };
-  await addStoredMap(store, { ...map, bbox: [8.4, 49.4, 8.5, 49.5], sizeBytes: 4e6, addedAt: store.now() });
+  const bbox = [8.4, 49.4, 8.5, 49.5];
+  await addStoredMap(store, {
+    id: randomUUID(),
+    name: 'Forest',
+    status: 'failed',
+    refusal: { code: 'offline', message: '', details: {} },
+    area: { sourceId: 'sample', bbox, minZoom: 8, maxZoom: 15 },
+    bbox,
+    sizeBytes: 4e6,
+    fileName: 'forest.pmtiles',
+    addedAt: store.now(),
+  });
 }
 
 function thingsIn(folder, store) {

@@ -39,6 +39,7 @@ jest.mock('expo-location', () => ({
   getBackgroundPermissionsAsync: mockGranted,
   requestForegroundPermissionsAsync: mockGranted,
   hasServicesEnabledAsync: async () => true,
+  hasStartedLocationUpdatesAsync: async () => false,
   startLocationUpdatesAsync: jest.fn(),
 }));
 

@@ -25,6 +25,8 @@ export const routeFiles = getMockContext(join(__dirname, '../../app'));
 const loggedErrors = [];
 jest.spyOn(console, 'error').mockImplementation((...parts) => loggedErrors.push(format(...parts)));
 startTranslations();
+// Sync and the recorder change screens by themselves, which React would report as missing `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 /** The app as a phone starts it, signed out. Whoever signs in becomes the test login with this role. */
 export const startPhone = (role, services = {}) =>
@@ -87,5 +89,8 @@ export function expectSoundScreen() {
   expect(texts.filter(({ holder }) => holder !== 'Text')).toEqual([]);
 }
 
-export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+export async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+}
+
 export const findText = (words) => screen.findAllByText(words, {}, PATIENCE);
