@@ -8,7 +8,7 @@ export type { SweptArea };
 
 export const GROUND_LOOKS = {
   covered: { tone: 'good', opacity: 0.45 },
-  gaps: { tone: 'danger', opacity: 0.35 },
+  gaps: { tone: 'danger', opacity: 0.6 },
 } as const;
 
 /** A polygon's rings are written like a set of lines. */

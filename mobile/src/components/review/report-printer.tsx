@@ -5,20 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { printPage } from '../../lib/print';
 import { ThemeContext, themes } from '../../theme';
-import {
-  featureCollection,
-  MapView,
-  pointFeature,
-  trackOverlay,
-  type MapHandle,
-  type MapOverlay,
-} from '../map';
+import { featureCollection, MapView, pointFeature, type MapHandle, type MapOverlay } from '../map';
 import { EVENT_LOOKS } from '../missions/log/event-looks';
 import { missionPoints } from '../missions/mission-ground';
 import { areaOverlays } from '../planner/area-overlays';
 import { dotLayers } from '../planner/drawing-overlays';
 import { POINT_LOOKS } from '../planner/point-markers';
 import { showError, showToast } from '../ui';
+import { fineTrack } from './fine-track';
 import { assignedAreas, missionBounds, placedEntries } from './review-geometry';
 import { useReport } from './use-report';
 import type { Review } from './use-review';
@@ -39,9 +33,9 @@ function paperOverlays({ mission, assignments, tracks, entries, gaps }: Review):
     pointFeature(at, { label: String(number), dot: color[EVENT_LOOKS[entry.kind].tone] }),
   );
   return [
-    outlines,
     gaps.overlayIn(color),
-    ...tracks.map(({ id, role, drawn }) => trackOverlay({ id, role, segments: drawn }, color)),
+    outlines,
+    ...tracks.map(({ id, role, drawn }) => fineTrack({ id, role, segments: drawn }, color)),
     names,
     { id: 'places', data: featureCollection(briefed), layers: dotLayers(color) },
     {

@@ -2,16 +2,8 @@ import { useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LogEntry } from '../../lib/missions';
-import { space, themedStyles } from '../../theme';
-import {
-  MapGrip,
-  MapPin,
-  MapView,
-  TrackLegend,
-  useTrackOverlays,
-  type MapHandle,
-  type MapMarker,
-} from '../map';
+import { space, themedStyles, useTheme } from '../../theme';
+import { MapGrip, MapPin, MapView, TrackLegend, type MapHandle, type MapMarker } from '../map';
 import { EVENT_LOOKS } from '../missions/log/event-looks';
 import { missionPoints } from '../missions/mission-ground';
 import { useDescribeEvent } from '../missions/log/use-describe-event';
@@ -19,6 +11,7 @@ import { useAreaOverlays } from '../planner/area-overlays';
 import { pointMarker } from '../planner/point-markers';
 import { GROUND_LOOKS } from '../planner/use-searched-ground';
 import { Text } from '../ui';
+import { fineTrack } from './fine-track';
 import { assignedAreas, missionBounds, placedEntries } from './review-geometry';
 import { useReplayOverlays } from './use-replay-overlays';
 import type { Review } from './use-review';
@@ -36,6 +29,7 @@ type Props = {
 
 export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry }: Props) {
   const { t } = useTranslation();
+  const { color } = useTheme();
   const styles = useStyles();
   const words = useReviewWords(review);
   const describe = useDescribeEvent();
@@ -48,13 +42,8 @@ export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry
   );
   const areas = useMemo(() => assignedAreas(assignments, selectedId), [assignments, selectedId]);
   const [outlines, , names] = useAreaOverlays(areas);
-  const whole = useTrackOverlays(
-    tracks.map(({ id, role, drawn, assignmentId }) => ({
-      id,
-      role,
-      segments: drawn,
-      faded: !!selectedId && assignmentId !== selectedId,
-    })),
+  const whole = tracks.map(({ id, role, drawn, assignmentId }) =>
+    fineTrack({ id, role, segments: drawn, faded: !!selectedId && assignmentId !== selectedId }, color),
   );
   const replay = useReplayOverlays(tracks, time, words.carrier);
   // Without layers they are hidden, and need not be sent to the map again when the replay ends.
@@ -81,7 +70,7 @@ export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry
     <MapView
       ref={ref}
       fit={fit}
-      overlays={[outlines, ...outcome, names, ...replay]}
+      overlays={[...outcome, outlines, ...replay, names]}
       markers={markers}
       onPress={(_at, hit) => onSelect(hit ? String(hit.properties.id) : null)}
     >

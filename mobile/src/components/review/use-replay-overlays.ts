@@ -2,8 +2,9 @@ import { positionAt, segmentsUntil, simplifyLine, TRACK_ROLES } from '@bringsel/
 import { once } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTheme } from '../../theme';
-import { featureCollection, pointFeature, TRACK_LOOKS, trackOverlay, type MapOverlay } from '../map';
+import { featureCollection, pointFeature, TRACK_LOOKS, type MapOverlay } from '../map';
 import { dotLayers } from '../planner/drawing-overlays';
+import { fineTrack } from './fine-track';
 import type { ReviewedTrack } from './use-review';
 
 const TOLERANCE_M = 5;
@@ -36,7 +37,7 @@ export function useReplayOverlays(
     const segments = thinned().flatMap((track) =>
       track.role === role ? segmentsUntil(track.drawn, time) : [],
     );
-    return trackOverlay({ id: `replay-${role}`, role, segments }, color);
+    return fineTrack({ id: `replay-${role}`, role, segments }, color);
   });
   const heads = thinned().flatMap((track) => {
     const at = track.span && time <= track.span.to && positionAt(track.drawn, time);

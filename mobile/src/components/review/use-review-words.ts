@@ -54,7 +54,7 @@ export function useReviewWords({ deployment, gaps, sweepWidthM }: Review) {
     stay: ({ inAt, outAt }: CheckIn) =>
       outAt === null
         ? joinParts(format.dateAndTime(inAt), t('review.notCheckedOut'))
-        : joinParts(span(inAt, outAt), format.duration((outAt - inAt) / 1000)),
+        : `${span(inAt, outAt)} (${format.duration((outAt - inAt) / 1000)})`,
   };
 }
 
