@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
-import { Avatar, Column, ProgressBar, Row, RowGroup, Text } from '../ui';
+import { Avatar, Button, Column, ProgressBar, Row, RowGroup, Text } from '../ui';
 import type { DogProgress } from './queries';
+
+const SHOWN_AT_FIRST = 15;
 
 export function ProgressLine({ progress: { steps, reachedCount, next } }: { progress: DogProgress }) {
   const { t } = useTranslation();
@@ -32,6 +35,8 @@ export function ProgressRows({
   namedBy: 'dog' | 'program';
   whenEmpty: string;
 }) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   if (all.length === 0) {
     return (
       <Text variant="compact" tone="muted">
@@ -41,7 +46,7 @@ export function ProgressRows({
   }
   return (
     <RowGroup>
-      {all.map((progress) => (
+      {all.slice(0, limit).map((progress) => (
         <Row
           key={progress.id}
           title={progress[namedBy].name}
@@ -54,6 +59,9 @@ export function ProgressRows({
           <ProgressLine progress={progress} />
         </Row>
       ))}
+      {all.length > limit && (
+        <Button kind="quiet" label={t('common.seeAll')} onPress={() => setLimit(Infinity)} />
+      )}
     </RowGroup>
   );
 }

@@ -1,11 +1,13 @@
 import type { Session } from '@bringsel/core';
-import { countBy, partition, sortBy } from 'es-toolkit';
+import { countBy, sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, Figures, Fold, Loaded, Row, RowGroup, Section } from '../ui';
 import { STANDINGS, useRoll, type Standing } from './queries';
 import { StandingTag } from './standing-tag';
+
+const MAX_UNFOLDED = 15;
 
 type Person = { id: string; name: string; dogNames: string; standing: Standing };
 
@@ -35,10 +37,9 @@ function Turnout({ people }: { people: Person[] }) {
     label: t(`sessions.standings.${standing}`),
     value: String(counts[standing]),
   }));
-  const [coming, others] = partition(
-    sortBy(people, [({ standing }) => STANDINGS.indexOf(standing)]),
-    ({ standing }) => standing === 'present' || standing === 'attending',
-  );
+  const inOrder = sortBy(people, [({ standing }) => STANDINGS.indexOf(standing)]);
+  const coming = inOrder.slice(0, Math.min((counts.present ?? 0) + (counts.attending ?? 0), MAX_UNFOLDED));
+  const others = inOrder.slice(coming.length);
   return (
     <>
       {people.length > 0 && (

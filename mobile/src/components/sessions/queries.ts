@@ -1,8 +1,8 @@
 import { derivedId, isAskedTo, type Session } from '@bringsel/core';
 import { keyBy } from 'es-toolkit';
-import { useLocalQuery, useRecord } from '../../lib/db/hooks';
+import { useLocalQuery, useRecord, useRecords } from '../../lib/db/hooks';
 import { useSession } from '../../lib/session/hooks';
-import { listMembers } from '../../lib/team/use-people';
+import { useMembers } from '../../lib/team/use-people';
 import { useNow } from '../../lib/use-now';
 
 /** The running or next session that the user is asked to: null if there is none, undefined while it loads. */
@@ -39,30 +39,35 @@ export function standingOf(
   return 'unanswered';
 }
 
-/** Every member of the team, with their part in the session. */
-export const useRoll = (session: Session) =>
-  useLocalQuery({
-    topics: ['membership', 'user', 'dog', 'sessionAnswer', 'attendance'],
-    key: ['roll', session.id, session.participantIds],
-    async read(store) {
-      const { id: sessionId, orgId } = session;
-      const answers = keyBy(await store.find('sessionAnswer', { sessionId }), ({ userId }) => userId);
-      const attendances = keyBy(await store.find('attendance', { sessionId }), ({ userId }) => userId);
-      const dogs = keyBy(await store.find('dog', { orgId }), ({ id }) => id);
-      return (await listMembers(store, orgId)).map(({ id, displayName }) => {
-        const answer = answers[id];
-        const standing = standingOf(answer, attendances[id]);
-        return {
-          id,
-          name: displayName,
-          standing,
-          answered: standingOf(answer),
-          involved: isAskedTo(session, id) || standing !== 'unanswered',
-          dogNames: answer?.dogIds.flatMap((dogId) => dogs[dogId]?.name ?? []).join(', ') ?? '',
-        };
-      });
-    },
+/** Every member of the team, with their part in the session. A tick reads only the attendance again. */
+export function useRoll(session: Session) {
+  const { id: sessionId, orgId } = session;
+  const members = useMembers(orgId);
+  const dogs = useRecords('dog', { where: { orgId } });
+  const answers = useRecords('sessionAnswer', { where: { sessionId } });
+  const attendances = useRecords('attendance', { where: { sessionId } });
+  const parts = [members, dogs, answers, attendances];
+
+  const dogOf = keyBy(dogs.data ?? [], ({ id }) => id);
+  const answerOf = keyBy(answers.data ?? [], ({ userId }) => userId);
+  const attendanceOf = keyBy(attendances.data ?? [], ({ userId }) => userId);
+  const roll = members.data?.map(({ id, displayName }) => {
+    const standing = standingOf(answerOf[id], attendanceOf[id]);
+    return {
+      id,
+      name: displayName,
+      standing,
+      answered: standingOf(answerOf[id]),
+      involved: isAskedTo(session, id) || standing !== 'unanswered',
+      dogNames: answerOf[id]?.dogIds.flatMap((dogId) => dogOf[dogId]?.name ?? []).join(', ') ?? '',
+    };
   });
+  return {
+    data: parts.every(({ data }) => data) ? roll : undefined,
+    error: parts.find(({ error }) => error)?.error,
+    refetch: () => Promise.all(parts.map(({ refetch }) => refetch())),
+  };
+}
 
 export const useSessionWork = (sessionId: string) =>
   useLocalQuery({
