@@ -4,6 +4,7 @@ import { lineThrough, MORNING, pointAt } from '../core/test/ground';
 import { importTracks, planImport } from '../mobile/src/lib/gpx/import-tracks';
 import { tracksFeature } from '../mobile/src/lib/tracks/feature';
 import { loadSegments, saveTrack } from '../mobile/src/lib/tracks/points';
+import { trailsFeature } from '../mobile/src/lib/trails/feature';
 import { keepScannedTrail, sendTrack } from '../mobile/src/lib/trails/hand-over';
 import { serverForTests } from '../server/test/server-for-tests';
 import { openDevice } from './support/device';
@@ -99,6 +100,19 @@ describe('handing a trail over', () => {
     const [copy] = await handler.pull('track');
     expect(copy.receivedFrom).toBeNull();
     expect(await loadSegments(await phoneOf(handler), copy)).toEqual(await loadSegments(phone, trail));
+  });
+
+  test("a trail's points reach the handler's phone unasked, before reception ends", async () => {
+    const { handler, send } = await layTrail();
+    const phone = await phoneOf(handler);
+    const stop = trailsFeature.start(phone);
+    await send();
+    await phone.sync.syncNow();
+    await expect.poll(() => phone.store.sql.all('select seq from track_chunks')).toHaveLength(1);
+    await stop();
+    phone.link.loses = 'requests';
+    const [copy] = await phone.store.list('track');
+    expect((await loadSegments(phone, copy)).flat()).toHaveLength(3);
   });
 
   test('a copy that was deleted can be sent again', async () => {

@@ -25,12 +25,14 @@ export function TrackRow({ track, underDay, ...row }: Props) {
   const recording = track.status === 'recording';
 
   const who = joinParts((role !== 'dog' || !dogName) && t(`trackRoles.${role}`), dogName);
+  const distance = format.distance(track.distanceM);
+  const duration = track.durationS > 0 && format.duration(track.durationS);
+  const facts = underDay
+    ? [joinParts(who, format.time(date)), joinParts(distance, duration)]
+    : [joinParts(who, distance), joinParts(format.dateAndTime(date), duration)];
   const lines = isHiddenTrail(track)
     ? [t('trails.blind'), track.startedAt && t('trails.laid', { when: format.fromNow(track.startedAt) })]
-    : [
-        joinParts(who, underDay ? format.time(date) : format.dateAndTime(date)),
-        joinParts(format.distance(track.distanceM), track.durationS > 0 && format.duration(track.durationS)),
-      ];
+    : facts;
 
   return (
     <Row

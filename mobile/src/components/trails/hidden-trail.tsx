@@ -4,6 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTrackSegments } from '../../lib/tracks';
 import { useFormat } from '../../lib/use-format';
 import { useNow } from '../../lib/use-now';
 import { MapLayout, MapPin, MapView } from '../map';
@@ -23,6 +24,8 @@ export function HiddenTrail({ track, mine, children }: Props) {
   const format = useFormat();
   const now = useNow(10_000);
   const reveal = useRevealTrail();
+  // Fetched and not shown, so that the line is here when the trail ends out of reception.
+  useTrackSegments(track);
   const { start, startedAt } = track;
   const age = startedAt ? format.duration(Math.max(0, now - startedAt) / 1000) : t('compare.unknown');
   const pin = <MapPin icon={Footprints} tone="accent" caption={t('trails.start')} />;

@@ -7,6 +7,7 @@ import { photosFeature } from '../photos/feature';
 import { recordingFeature } from '../recording/feature';
 import { remindersFeature } from '../reminders/feature';
 import { tracksFeature } from '../tracks/feature';
+import { trailsFeature } from '../trails/feature';
 import type { DeviceFeature } from './app-session';
 
 export const deviceFeatures = (): DeviceFeature[] => [
@@ -14,6 +15,7 @@ export const deviceFeatures = (): DeviceFeature[] => [
   photosFeature,
   billingFeature,
   tracksFeature,
+  trailsFeature,
   recordingFeature,
   mapsFeature,
   remindersFeature,

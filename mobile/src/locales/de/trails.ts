@@ -77,7 +77,7 @@ export const trails: typeof English.trails = {
     not_a_teammate: 'Diese Person ist nicht mehr mit dir in einer Organisation.',
     not_a_trail_code: 'Dieser QR-Code ist kein Bringsel-Trail.',
     track_not_arrived:
-      'Dieser Track ist noch nicht vollständig auf dem Server. Versuche es wieder, sobald er synchronisiert ist.',
+      'Dieser Track ist noch nicht vollständig auf dem Server. Versuche es wieder, sobald er abgeglichen ist.',
     trail_code_damaged: 'Dieser Trail-Code ist beschädigt. Lass ihn dir noch einmal zeigen.',
     trail_code_newer: 'Dieser Code stammt aus einem neueren Bringsel. Aktualisiere die App, um ihn zu lesen.',
     trail_hidden: 'Dieser Trail ist verdeckt. Arbeite ihn erst aus oder decke ihn auf.',

@@ -4,6 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { TrainingChoices } from '../../training/training-choices';
 import { Button, goBack, Notice, Screen, Section } from '../../ui';
+import { GrowingRows } from '../growing-rows';
+import { TrackRow } from '../track-row';
 
 export function ImportDone({ tracks }: { tracks: Track[] }) {
   const { t } = useTranslation();
@@ -27,6 +29,14 @@ export function ImportDone({ tracks }: { tracks: Track[] }) {
           />
         </Section>
       )}
+      <Section title={t('nav.tracks')}>
+        <GrowingRows
+          items={tracks}
+          renderRow={(track) => (
+            <TrackRow key={track.id} track={track} onPress={() => leave(`/tracks/${track.id}`)} />
+          )}
+        />
+      </Section>
     </Screen>
   );
 }
