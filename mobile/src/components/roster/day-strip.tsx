@@ -1,5 +1,6 @@
 import { AVAILABILITY_STATES, type AvailabilityState } from '@bringsel/core';
-import { Fragment } from 'react';
+import { isEqual } from 'es-toolkit';
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -18,7 +19,7 @@ const MARKS: Record<AvailabilityState, string> = {
 type Props = { name: string; states: (AvailabilityState | undefined)[]; dayWidth: number };
 
 /** One member's month as six paths. A view for each of the grid's cells would be too slow to open. */
-export function DayStrip({ name, states, dayWidth }: Props) {
+export const DayStrip = memo(function DayStrip({ name, states, dayWidth }: Props) {
   const { t } = useTranslation();
   const { color } = useTheme();
   const groups = AVAILABILITY_STATES.map((state) => ({
@@ -58,4 +59,4 @@ export function DayStrip({ name, states, dayWidth }: Props) {
       </Svg>
     </View>
   );
-}
+}, isEqual);

@@ -1,9 +1,8 @@
 import { clocksOfPeriod, dayOnClock, timeOnClock, type Period } from '@bringsel/core';
 import dayjs from 'dayjs';
 import i18next from 'i18next';
-import { currentLocale } from '../../lib/i18n';
 
-const DAY_AND_MONTH = { en: 'ddd, MMM D', 'en-gb': 'ddd D MMM', de: 'ddd D. MMM' };
+const DAY_AND_MONTH: Record<string, string> = { en: 'ddd, MMM D', 'en-gb': 'ddd D MMM', de: 'ddd D. MMM' };
 
 /** A time of day on a date when no clocks change, so that the device's own zone cannot shift it. */
 export const asTimeOfDay = (clock: string) => dayjs(`2000-01-01T${timeOnClock(clock)}`);
@@ -12,7 +11,7 @@ export const asTimeOfDay = (clock: string) => dayjs(`2000-01-01T${timeOnClock(cl
 export function describeDay(day: string) {
   const date = dayjs(day);
   return date
-    .format(`${DAY_AND_MONTH[currentLocale()]}${date.isSame(dayjs(), 'year') ? '' : ' YYYY'}`)
+    .format(`${DAY_AND_MONTH[dayjs.locale()]}${date.isSame(dayjs(), 'year') ? '' : ' YYYY'}`)
     .replaceAll(' ', '\u00a0');
 }
 

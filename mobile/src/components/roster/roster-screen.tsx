@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
 import { Column, Inline, readingColumn, Screen, Segmented, useScreenFrame, useWideScreen } from '../ui';
+import { RestingWhileCovered } from '../ui/resting-while-covered';
 import { DutyList } from './duty-list';
 import { monthOf } from './month-stepper';
 import { MyDays } from './my-days';
@@ -32,30 +33,32 @@ export function RosterScreen({ organization }: { organization: Organization }) {
 
   return (
     <Screen title={t('nav.roster')} parent="/team" layout={wide ? 'fill' : 'list'}>
-      <Inline grow gap="none" align="stretch">
-        {wide && <TeamGrid {...shown} />}
-        <Column gap="sm" grow={!wide} style={wide && styles.panel}>
-          <View style={readingColumn}>
-            <Segmented
-              options={VIEWS.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
-              value={view}
-              onChange={(next) => router.setParams({ view: next })}
-            />
-          </View>
-          {view === 'mine' && (
-            <ScrollView
-              contentContainerStyle={[
-                readingColumn,
-                { paddingTop: space.xs, paddingBottom: space.xl + bottom },
-              ]}
-            >
-              <MyDays {...shown} />
-            </ScrollView>
-          )}
-          {view === 'team' && <TeamDay {...shown} />}
-          {view === 'duty' && <DutyList {...shown} />}
-        </Column>
-      </Inline>
+      <RestingWhileCovered>
+        <Inline grow gap="none" align="stretch">
+          {wide && <TeamGrid {...shown} />}
+          <Column gap="sm" grow={!wide} style={wide && styles.panel}>
+            <View style={readingColumn}>
+              <Segmented
+                options={VIEWS.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
+                value={view}
+                onChange={(next) => router.setParams({ view: next })}
+              />
+            </View>
+            {view === 'mine' && (
+              <ScrollView
+                contentContainerStyle={[
+                  readingColumn,
+                  { paddingTop: space.xs, paddingBottom: space.xl + bottom },
+                ]}
+              >
+                <MyDays {...shown} />
+              </ScrollView>
+            )}
+            {view === 'team' && <TeamDay {...shown} />}
+            {view === 'duty' && <DutyList {...shown} />}
+          </Column>
+        </Inline>
+      </RestingWhileCovered>
     </Screen>
   );
 }

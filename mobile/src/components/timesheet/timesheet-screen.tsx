@@ -1,4 +1,5 @@
 import type { Organization, TimeEntry, Where } from '@bringsel/core';
+import { memoize } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,11 +11,10 @@ import { useHasRole, useSession } from '../../lib/session/hooks';
 import { useNameOf } from '../../lib/team/use-people';
 import { useFormat } from '../../lib/use-format';
 import { useTeamToday } from '../roster/use-team-today';
-import { SyncTag } from '../sync/sync-tag';
-import { Column, IconButton, List, Row, Screen, Segmented, Text } from '../ui';
-import { describeCategory } from './categories';
+import { IconButton, List, Screen, Segmented } from '../ui';
 import { exportTimesheet } from './export-timesheet';
 import { HourOffers } from './hour-offers';
+import { TimeEntryRow } from './time-entry-row';
 import { TimeEntrySheet } from './time-entry-sheet';
 import { readTotals } from './timesheet-data';
 import { TimesheetSummary } from './timesheet-summary';
@@ -28,7 +28,7 @@ export function TimesheetScreen({ organization }: { organization: Organization }
   const today = useTeamToday(organization);
   const isAdmin = useHasRole(organization.id, 'admin');
   const filter = useTimesheetFilter(today, isAdmin);
-  const [editing, setEditing] = useState<{ entry?: TimeEntry } | null>(null);
+  const [editing, setEditing] = useState<TimeEntry | 'new' | null>(null);
   const ofTeam = filter.whose === 'team';
 
   const where: Where<TimeEntry> = {
@@ -38,14 +38,20 @@ export function TimesheetScreen({ organization }: { organization: Organization }
     category: filter.category,
   };
   const entries = useRecordList('timeEntry', { where, orderBy: 'date', descending: true });
-  const { data: totals } = useLocalQuery({
+  const {
+    data: totals,
+    error,
+    refetch,
+  } = useLocalQuery({
     topics: ['timeEntry'],
     key: ['totals', where],
     read: (records) => readTotals(records, where),
     keepPrevious: true,
   });
-  const hoursOn = new Map(totals?.byDay.map(({ key, hours }) => [key, hours]));
-  const duration = (hours?: number) => (hours ? format.duration(hours * 3600) : '');
+  const headingOn = memoize((date: string) => {
+    const total = totals?.byDay.find(({ key }) => key === date);
+    return joinParts(format.day(date), total && format.duration(total.hours * 3600));
+  });
 
   async function exportShown() {
     const title = joinParts(
@@ -70,7 +76,7 @@ export function TimesheetScreen({ organization }: { organization: Organization }
             disabled={!entries.data?.length}
             onPress={exportShown}
           />
-          <IconButton kind="main" icon={Plus} label={t('timesheet.add')} onPress={() => setEditing({})} />
+          <IconButton kind="main" icon={Plus} label={t('timesheet.add')} onPress={() => setEditing('new')} />
         </>
       }
       toolbar={
@@ -87,40 +93,40 @@ export function TimesheetScreen({ organization }: { organization: Organization }
       }
     >
       <List
-        query={entries}
+        query={{
+          ...entries,
+          data: totals && entries.data,
+          error: entries.error ?? error,
+          refetch: () => Promise.all([entries.refetch(), refetch()]),
+        }}
         header={
           <>
             <TimesheetSummary filter={filter} totals={totals} />
             {!ofTeam && <HourOffers organization={organization} />}
           </>
         }
-        headingOf={({ date }) => joinParts(format.day(date), duration(hoursOn.get(date)))}
-        renderRow={(entry) => (
-          <Row
-            title={ofTeam ? nameOf(entry.userId) : describeCategory(entry.category)}
-            subtitle={joinParts(ofTeam && describeCategory(entry.category), entry.notes)}
-            trailing={
-              <Column gap="hair" align="flex-end">
-                <Text variant="compact" tabular>
-                  {duration(entry.hours)}
-                </Text>
-                <SyncTag state={entry.syncState} quiet />
-              </Column>
-            }
-            onPress={ofTeam ? undefined : () => setEditing({ entry })}
-          />
-        )}
+        headingOf={({ date }) => headingOn(date)}
+        renderRow={(entry) => {
+          const isMine = entry.userId === userId;
+          return (
+            <TimeEntryRow
+              entry={entry}
+              memberName={ofTeam || !isMine ? nameOf(entry.userId) : undefined}
+              onPress={isMine ? setEditing : undefined}
+            />
+          );
+        }}
         empty={{
           icon: Clock,
           title: t('timesheet.empty'),
           text: t('timesheet.emptyHint'),
-          action: { label: t('timesheet.addFirst'), onPress: () => setEditing({}) },
+          action: { label: t('timesheet.addFirst'), onPress: () => setEditing('new') },
         }}
       />
       {editing && (
         <TimeEntrySheet
           orgId={organization.id}
-          entry={editing.entry}
+          entry={editing === 'new' ? undefined : editing}
           today={today}
           onSaved={filter.reveal}
           onClose={() => setEditing(null)}

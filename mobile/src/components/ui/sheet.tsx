@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,10 @@ type Props = {
 export function Sheet({ title, onClose: close, mayClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const wide = useWideScreen();
+  // An alert or a notification can open another screen. The sheet comes back with its own.
+  if (!useIsFocused()) return null;
+
   const onClose = mayClose ? async () => (await mayClose()) && close() : close;
   const content = (
     <>
@@ -40,7 +45,7 @@ export function Sheet({ title, onClose: close, mayClose, children }: Props) {
       {children}
     </>
   );
-  return useWideScreen() ? (
+  return wide ? (
     <Dialog
       label={title}
       onClose={onClose}
