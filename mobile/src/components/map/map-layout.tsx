@@ -1,11 +1,20 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { corner, floatingShadow, size, space, themedStyles } from '../../theme';
-import { Column, InSheetContext, SheetBackground, SheetHandle, useScreenFrame, useWideScreen } from '../ui';
+import {
+  Column,
+  InSheetContext,
+  SheetBackground,
+  SheetHandle,
+  Touchable,
+  useScreenFrame,
+  useWideScreen,
+} from '../ui';
 import { MapInsetsContext } from './map-insets';
 
-const HANDLE_HEIGHT = space.lg;
+const HANDLE_HEIGHT = space.section;
 const LOWERED_HEIGHT = HANDLE_HEIGHT + size.control;
 
 type Props = {
@@ -17,7 +26,7 @@ type Props = {
   label: string;
   /** The share of a phone's map that the sheet may cover. Longer content scrolls. */
   maxShare?: number;
-  /** A sheet that the user has pushed down rises again when this changes. */
+  /** When this changes, the panel scrolls to its top, and a sheet that was pushed down rises again. */
   raiseOn?: unknown;
   /** The panel's content. */
   children?: ReactNode;
@@ -34,11 +43,15 @@ export function MapLayout({ map, top, label, maxShare = 0.5, raiseOn, children }
   const wide = useWideScreen();
   const barHeight = useScreenFrame().bottom;
   const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<ScrollView>(null);
   const [height, setHeight] = useState(0);
   const [topHeight, setTopHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [lowered, setLowered] = useState(false);
-  useEffect(() => sheet.current?.snapToIndex(1), [raiseOn]);
+  useEffect(() => {
+    sheet.current?.snapToIndex(1);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [raiseOn]);
 
   const hasSheet = !wide && !!children;
   const low = barHeight + LOWERED_HEIGHT;
@@ -63,7 +76,7 @@ export function MapLayout({ map, top, label, maxShare = 0.5, raiseOn, children }
       </View>
       {wide && !!children && (
         <View role="region" aria-label={label} style={styles.side}>
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
             <Column style={styles.sideContent}>{children}</Column>
           </ScrollView>
         </View>
@@ -76,15 +89,20 @@ export function MapLayout({ map, top, label, maxShare = 0.5, raiseOn, children }
           enableDynamicSizing={false}
           animateOnMount={false}
           // Sliders and lists in the panel keep their own gestures.
-          enableContentPanningGesture={lowered}
+          enableContentPanningGesture={false}
+          // Room for overdragging would let a browser scroll the sheet out of place to show a focused field.
+          overDragResistanceFactor={0}
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           keyboardBlurBehavior="restore"
           onChange={(index) => setLowered(index === 0)}
           backgroundComponent={SheetBackground}
           backgroundStyle={styles.sheet}
-          handleComponent={SheetHandle}
+          handleComponent={TogglingHandle}
         >
           <BottomSheetScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             style={{ marginBottom: barHeight }}
             tabIndex={0}
@@ -101,6 +119,23 @@ export function MapLayout({ map, top, label, maxShare = 0.5, raiseOn, children }
         </BottomSheet>
       )}
     </View>
+  );
+}
+
+/** A tap does what a drag does, for gloves and keyboards. */
+function TogglingHandle() {
+  const { t } = useTranslation();
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  return (
+    <Touchable
+      filled
+      aria-label={t('maps.togglePanel')}
+      hitSlop={space.md}
+      style={useStyles().handle}
+      onPress={() => snapToIndex(animatedIndex.get() < 0.5 ? 1 : 0)}
+    >
+      <SheetHandle />
+    </Touchable>
   );
 }
 
@@ -124,5 +159,6 @@ const useStyles = themedStyles((color) => ({
   },
   sideContent: { padding: space.gutter },
   sheet: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet, ...floatingShadow },
-  sheetContent: { padding: space.gutter, paddingTop: space.xs },
+  handle: { height: HANDLE_HEIGHT },
+  sheetContent: { padding: space.gutter, paddingTop: 0 },
 }));

@@ -112,7 +112,7 @@ export function MapView({
           ref={canvas}
           label={props.label ?? t('maps.map')}
           baseStyle={base.style}
-          initialCamera={camera.current({ frame, insets, controls })}
+          initialCamera={camera.current({ ...props, frame, insets, controls })}
           interactive={interactive}
           overlays={allOverlays}
           markers={markers}

@@ -21,6 +21,7 @@ type Options = {
   frame: { width: number; height: number };
   insets: MapInsets;
   controls: boolean;
+  showsCenter?: boolean;
   view?: MapViewpoint | null;
   fit?: MapExtent | null;
   /** Where the base map has detail. */
@@ -42,11 +43,15 @@ function usualGoal({ home }: Options): Goal {
   return home && isEqual(lastView, WORLD_VIEW) ? { bounds: home } : { ...lastView, bearing: 0 };
 }
 
-function cameraFor(goal: Goal, { frame, insets: covered, controls }: Options): MapCamera {
+function cameraFor(goal: Goal, { frame, insets: covered, controls, showsCenter }: Options): MapCamera {
   if (!('bounds' in goal)) return cameraAround(goal, covered);
   // What is fitted keeps clear of the buttons and the scale bar.
   const insets = controls
-    ? { ...covered, right: covered.right + space.xl, bottom: covered.bottom + space.gutter }
+    ? {
+        ...covered,
+        right: covered.right + space.xl,
+        bottom: covered.bottom + (showsCenter ? space.xxl : space.gutter),
+      }
     : covered;
   const width = frame.width - insets.left - insets.right;
   const height = frame.height - insets.top - insets.bottom;

@@ -15,6 +15,7 @@ export const maps: typeof English.maps = {
     northUp: 'Kompass: Karte einnorden',
     offlineHint: 'Nimm die Karte mit ins Funkloch',
     scale: 'Maßstab: {{length}}',
+    togglePanel: 'Leiste ein- oder ausklappen',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
   },

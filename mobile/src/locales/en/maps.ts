@@ -13,6 +13,7 @@ export const maps = {
     northUp: 'Compass: turn north up',
     offlineHint: 'Take the map where there is no reception',
     scale: 'Scale: {{length}}',
+    togglePanel: 'Lower or lift the panel',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },

@@ -36,6 +36,8 @@ function openMap(
     interactive,
     maxZoom: MAX_MAP_ZOOM,
     maxPitch: 0,
+    // Fading labels would keep a live map repainting after every position.
+    fadeDuration: 0,
     attributionControl: false,
     transformRequest: (url) => ({
       url,
@@ -98,8 +100,9 @@ export default function BrowserCanvas({ ref, ...props }: CanvasProps) {
   useEffect(() => painter?.setOverlays(overlays), [painter, overlays]);
 
   return (
-    <div ref={container} style={{ position: 'absolute', inset: 0 }}>
-      {map && markers.map((marker) => <BrowserMarker key={marker.id} map={map} {...marker} />)}
+    <div ref={container} style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
+      {map &&
+        markers.map((marker, index) => <BrowserMarker key={marker.id} map={map} order={index} {...marker} />)}
     </div>
   );
 }

@@ -15,7 +15,7 @@ const ARROW_STEPS: Record<string, [number, number]> = {
 
 export const toLatLon = ({ lat, lng }: LngLat): LatLon => ({ lat, lon: wrapLongitude(lng) });
 
-export function BrowserMarker({ map, ...props }: MapMarker & { map: LibreMap }) {
+export function BrowserMarker({ map, order, ...props }: MapMarker & { map: LibreMap; order: number }) {
   const { at, anchor, label, view, onPress, onDrag } = props;
   const latest = useLatest(props);
   const dragging = useRef(false);
@@ -39,8 +39,8 @@ export function BrowserMarker({ map, ...props }: MapMarker & { map: LibreMap }) 
   useEffect(() => {
     if (dragging.current) return;
     marker.setLngLat([at.lon, at.lat]).setDraggable(!!onDrag);
-    marker.getElement().style.pointerEvents = isControl ? 'auto' : 'none';
-  }, [marker, at.lat, at.lon, onDrag, isControl]);
+    Object.assign(marker.getElement().style, { pointerEvents: isControl ? 'auto' : 'none', zIndex: order });
+  }, [marker, at.lat, at.lon, onDrag, isControl, order]);
 
   useEffect(() => {
     marker.addTo(map);
