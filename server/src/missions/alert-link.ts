@@ -18,7 +18,9 @@ export function followAlerts({ records: service }: Context) {
   // An answer has no link to the mission, so the feed needs a write to ask again who reads it.
   service.onWrite('alertResponse', async ({ before, after }, records) => {
     if ((before?.answer === 'available') === (after?.answer === 'available')) return;
-    const mission = await records.get('mission', (after ?? before)!.alertId);
+    const { alertId: missionId, userId } = (after ?? before)!;
+    if ((await records.find('checkIn', { missionId, userId })).length > 0) return;
+    const mission = await records.get('mission', missionId);
     if (mission?.alertId) await records.put('mission', mission, null);
   });
 

@@ -1,4 +1,4 @@
-import { missionStateOf, participantIds } from '@bringsel/core';
+import { MISSION_ORDERS, missionStateOf, participantIds } from '@bringsel/core';
 import type { Mission, MissionState, RecordReader, SharingTerms } from '@bringsel/core';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
@@ -58,7 +58,7 @@ export class MissionAudiences {
     );
     bus.subscribe(BUS_RESUMED, () => this.known.clear());
 
-    for (const type of ['checkIn', 'positionSharing', 'missionEvent'] as const)
+    for (const type of ['checkIn', 'positionSharing'] as const)
       service.onWrite(type, ({ before, after }, { db }) =>
         bus.publish(db, CHANGED, (after ?? before)!.missionId),
       );
@@ -67,8 +67,9 @@ export class MissionAudiences {
     service.onWrite('mission', ({ before, after }, { db }) =>
       bus.publish(db, CHANGED, (after ?? before)!.id),
     );
-    service.onWrite('alertResponse', async ({ before, after }, { db }) => {
-      if (before?.answer !== after?.answer) await bus.publish(db, CHANGED, (after ?? before)!.alertId);
+    service.onWrite('missionEvent', async ({ after }, { db }) => {
+      if (after && MISSION_ORDERS.some((order) => order === after.change))
+        await bus.publish(db, CHANGED, after.missionId);
     });
   }
 

@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { carrierKey, Refusal, sharesAt, type LivePosition, type SentPosition } from '@bringsel/core';
+import { sql } from 'drizzle-orm';
 import { chunk, groupBy, sortBy, uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Audience } from './audiences';
-import { appendToTrails, type MissionPosition } from './trail-pages';
+import { appendingToTrails, type MissionPosition } from './trail-pages';
 
 export const POSITIONS_STORED = 'missions.positions';
 export const TRAILS_FILLED = 'missions.trailsFilled';
@@ -15,7 +16,7 @@ const POSITIONS_PER_MESSAGE = 24;
 /** Of a longer run only the newest are passed on. Maps fetch the rest, thinned. */
 const NEWEST_PER_CARRIER = 5;
 
-/** Stores positions and passes them on. All that arrive at about the same moment share one transaction. */
+/** Stores positions and passes them on. All that arrive at about the same moment share one statement. */
 export class PositionIntake {
   private waiting: MissionPosition[] = [];
   private nextWrite: Promise<void> | null = null;
@@ -63,11 +64,10 @@ export class PositionIntake {
     );
     const newest = runs.flatMap((run) => run.slice(-NEWEST_PER_CARRIER));
     const filled = runs.filter((run) => run.length > NEWEST_PER_CARRIER).map((run) => run[0]!.missionId);
-    await db.transaction(async (transaction) => {
-      await appendToTrails(transaction, inOrder);
-      for (const part of chunk(newest, POSITIONS_PER_MESSAGE))
-        await bus.publish(transaction, POSITIONS_STORED, part);
-      for (const missionId of uniq(filled)) await bus.publish(transaction, TRAILS_FILLED, missionId);
-    });
+    const news = [
+      ...chunk(newest, POSITIONS_PER_MESSAGE).map((part) => [POSITIONS_STORED, part] as const),
+      ...uniq(filled).map((missionId) => [TRAILS_FILLED, missionId] as const),
+    ];
+    await db.execute(sql`with stored as (${appendingToTrails(inOrder)}) ${bus.publishing(news)}`);
   }
 }

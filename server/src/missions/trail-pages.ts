@@ -3,49 +3,50 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { carrierKey, PACKED_FIX_BYTES, packFixes, thinTrail, unpackFixes } from '@bringsel/core';
 import type { LivePosition, TrailsReply } from '@bringsel/core';
 import { and, eq, gte, isNull, like, sql } from 'drizzle-orm';
-import { chunk, groupBy, pick } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import { trailPages } from '../db/schema';
 
-const PAGE_MS = 600_000;
+/** Each position rewrites its page, so a page stays small enough for PostgreSQL to keep it in its row. */
+const PAGE_MS = 100_000;
 /** Five fixes a second. A page that is full takes no more. */
-const MAX_PAGE_BYTES = 3_000 * PACKED_FIX_BYTES;
-const PAGES_PER_INSERT = 2_000;
+const MAX_PAGE_BYTES = 500 * PACKED_FIX_BYTES;
 
 export type MissionPosition = { missionId: string; position: LivePosition };
 
 const pageOf = ({ t }: LivePosition) => Math.floor(t / PAGE_MS);
 
-export async function appendToTrails(db: Database, positions: MissionPosition[]) {
+/** The statement that stores positions. It skips those of an account or mission that has just been deleted. */
+export function appendingToTrails(positions: MissionPosition[]) {
   const byPage = groupBy(
     positions,
     ({ missionId, position }) => `${missionId} ${carrierKey(position)} ${pageOf(position)}`,
   );
+  const pages = Object.values(byPage).map((added) => {
+    const { missionId, position } = added[0]!;
+    const { userId, role, dogId } = position;
+    const fixes = Buffer.from(packFixes(added.map((one) => one.position))).toString('base64');
+    return {
+      mission: missionId,
+      carrier: carrierKey(position),
+      page: pageOf(position),
+      member: userId,
+      role,
+      dog: dogId,
+      fixes,
+    };
+  });
   // In one order on all servers, so that they queue up instead of deadlocking.
-  const pages = Object.keys(byPage)
-    .sort()
-    .map((key) => {
-      const added = byPage[key as keyof typeof byPage]!;
-      const { missionId, position } = added[0]!;
-      return {
-        ...pick(position, ['userId', 'role', 'dogId']),
-        missionId,
-        carrier: carrierKey(position),
-        page: pageOf(position),
-        fixes: Buffer.from(packFixes(added.map((one) => one.position))),
-        writtenBy: sql`txid_current()`,
-      };
-    });
-  for (const rows of chunk(pages, PAGES_PER_INSERT)) {
-    await db
-      .insert(trailPages)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [trailPages.missionId, trailPages.carrier, trailPages.page],
-        set: { fixes: sql`${trailPages.fixes} || excluded.fixes`, writtenBy: sql`excluded.written_by` },
-        setWhere: sql`octet_length(${trailPages.fixes}) < ${MAX_PAGE_BYTES}`,
-      });
-  }
+  return sql`
+    insert into trail_pages (mission_id, carrier, page, user_id, role, dog_id, fixes, written_by)
+    select mission, carrier, page, member, role, dog, decode(fixes, 'base64'), txid_current()
+    from json_to_recordset(${JSON.stringify(pages)})
+      as added(mission uuid, carrier text, page integer, member uuid, role text, dog uuid, fixes text)
+    where member in (select id from users) and mission in (select id from missions)
+    order by mission, carrier, page
+    on conflict (mission_id, carrier, page) do update
+      set fixes = trail_pages.fixes || excluded.fixes, written_by = excluded.written_by
+      where octet_length(trail_pages.fixes) < ${MAX_PAGE_BYTES}`;
 }
 
 /** A deleted account's trails stay with the mission, under a key that no longer tells whose they were. */

@@ -24,7 +24,13 @@ export class Bus {
 
   /** Given a transaction, the message leaves when that commits. */
   async publish(db: Database, topic: string, payload: unknown) {
-    await db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify([topic, payload])})`);
+    await db.execute(this.publishing([[topic, payload]]));
+  }
+
+  /** The query that publishes, for a caller that makes it part of a larger statement. */
+  publishing(messages: (readonly [topic: string, payload: unknown])[]) {
+    const texts = sql.param(messages.map((message) => JSON.stringify(message)));
+    return sql`select pg_notify(${CHANNEL}, message) from unnest(${texts}::text[]) as message`;
   }
 
   subscribe<Payload>(topic: string, listener: (payload: Payload) => void) {

@@ -176,7 +176,7 @@ export const keptTrackParts = pgTable('kept_track_parts', {
   points: bytes().notNull(),
 });
 
-/** Live positions, packed by carrier and a few minutes at a time, so that a long night is read in few rows. */
+/** Live positions, packed by carrier and 100 seconds at a time, so that a long night is read in few rows. */
 export const trailPages = pgTable(
   'trail_pages',
   {

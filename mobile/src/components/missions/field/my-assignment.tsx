@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRecords } from '../../../lib/db/hooks';
 import { joinParts } from '../../../lib/format';
 import { feelSuccess } from '../../../lib/haptics';
 import type { Team } from '../../../lib/missions/deployment';
@@ -12,7 +11,6 @@ import { useRecall } from '../../../lib/missions/use-log';
 import { useSharing } from '../../../lib/missions/use-sharing';
 import { useSession } from '../../../lib/session/hooks';
 import { space } from '../../../theme';
-import { usePlanFor } from '../../recording/use-recording-plan';
 import { Button, Card, Column, Section, showToast, Text } from '../../ui';
 import { AssignmentFacts } from '../assignments/assignment-facts';
 import { AssignmentMap } from '../assignments/assignment-map';
@@ -26,13 +24,12 @@ export function MyAssignment({ mission, team, broughtDogId }: Props) {
   const session = useSession();
   const isSearching = useSharing()?.assignmentId === team.id;
   const recalled = !!useRecall(mission.id);
-  const planFor = usePlanFor();
-  const { data: ownDogs = [] } = useRecords('dog', { where: { ownerUserId: session.userId } });
 
   async function start() {
     const name = joinParts(team.name, mission.title).slice(0, MAX_TRACK_NAME);
-    const dogId = ownDogs.find(({ id }) => id === (team.dogId ?? broughtDogId))?.id ?? null;
-    await startSearching(session, mission.id, team.id, planFor('handler', dogId, name));
+    const dog = await session.store.get('dog', team.dogId ?? broughtDogId);
+    const dogId = dog?.ownerUserId === session.userId ? dog.id : null;
+    await startSearching(session, mission.id, team.id, { role: 'handler', dogId, name });
   }
 
   async function finish() {
