@@ -4,7 +4,7 @@ import { grantPremium } from '../server/src/billing/entitlements';
 import { addMission } from '../server/test/missions';
 import { reportFix } from '../server/test/network-tracker';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
-import { expectDrawn, overlayData } from './support/map';
+import { expectDrawn, mapAtRest, overlayData } from './support/map';
 import { buyPremium } from './support/premium';
 import { locatedAt, pressStart, pressStop } from './support/walk';
 
@@ -38,7 +38,9 @@ test("a network tracker's positions reach the command map and the saved track @t
   await expect(text(page, /^Last position/)).toBeVisible();
 
   await page.goto(`/missions/${mission.id}`);
+  await mapAtRest(page);
   await button(page, 'Start searching').click();
+  await expect.poll(() => anna.pull('track')).toMatchObject([{ dogId: kira.id }, { dogId: kira.id }]);
   await expect.poll(() => anna.pull('positionSharing')).toHaveLength(1);
   const commander = await openApp(mira, `/missions/${mission.id}/map`, { viewport: DESKTOP });
   await expect(commander.getByRole('button', { name: 'North' }).first()).toBeVisible();
