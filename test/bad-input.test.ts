@@ -11,7 +11,8 @@ const sample = await seedSampleTeam(server.context);
 const clientOf = async ({ id }) => apiClient(server.url, await issueToken(server.context, id));
 
 const oddValue = fc.oneof(
-  fc.jsonValue({ maxDepth: 2 }),
+  // Fastify refuses a whole body that holds this key.
+  fc.jsonValue({ maxDepth: 2 }).filter((value) => !JSON.stringify(value).includes('__proto__')),
   fc.constantFrom(
     '',
     '\0',

@@ -76,7 +76,8 @@ export function BarPlot({ bars, width, ...scale }: Scale & { bars: Bar[]; width:
       data={values.map((value) => ({ value }))}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      // The library indents by this twice.
+      initialSpacing={(slot - barWidth) / 4}
       frontColor={paint}
       barBorderTopLeftRadius={corner.tiny}
       barBorderTopRightRadius={corner.tiny}

@@ -17,6 +17,15 @@ import { ToastHost } from './toast';
 import { useDismissKey } from './use-dismiss-key';
 import { useWideScreen } from './use-wide-screen';
 
+export const PLAIN_SHEET = {
+  // Left alone, the library presents the whole sheet to screen readers as one slider.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  // Its room for over-dragging lets a browser scroll the sheet off its place when a control takes the focus.
+  overDragResistanceFactor: 0,
+};
+
 type Props = {
   title: string;
   onClose(): void;
@@ -75,7 +84,7 @@ function RisingSheet({ title, onClose, mayClose, children }: Props) {
   return (
     <BottomSheetModal
       ref={sheet}
-      accessible={false}
+      {...PLAIN_SHEET}
       topInset={insets.top + space.gutter}
       // The sheet also reports its dismissal after it was unmounted, when another may be open already.
       onDismiss={() => sheet.current && onClose()}
