@@ -1,7 +1,7 @@
 import { isAccurate, TRAIL_GAP_MS, unpackFixes } from '@bringsel/core';
 import type { LiveFix, Segments, TrackPoint, TrailsReply } from '@bringsel/core';
 import { toByteArray } from 'base64-js';
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 export type TrailCarrier = Omit<TrailsReply['trails'][number], 'fixes'>;
 
@@ -17,7 +17,7 @@ export const fixesOf = (packed: string) => unpackFixes(toByteArray(packed));
 
 function extend(segments: Segments, points: TrackPoint[]): Segments {
   const extended = segments.map((segment, index) => (index === segments.length - 1 ? [...segment] : segment));
-  for (const point of points) {
+  for (const point of points.sort((one, other) => one.t! - other.t!)) {
     const sinceLastMs = point.t! - (extended.at(-1)?.at(-1)?.t ?? -Infinity);
     if (sinceLastMs > TRAIL_GAP_MS) extended.push([point]);
     else if (sinceLastMs > 0) extended.at(-1)!.push(point);
@@ -34,11 +34,11 @@ export function withFixes(trail: Trail | undefined, carrier: TrailCarrier, fixes
     .map(({ lat, lon, t, acc }): TrackPoint => ({ lat, lon, t, acc, ele: null }));
   const endsAt = segments.at(-1)?.at(-1)?.t ?? -Infinity;
   return points.every(({ t }) => t! >= endsAt)
-    ? { ...carrier, latest, fills, segments: extend(segments, sortBy(points, ['t'])) }
+    ? { ...carrier, latest, fills, segments: extend(segments, points) }
     : {
         ...carrier,
         latest,
         fills: fills + 1,
-        segments: extend([], sortBy([...segments.flat(), ...points], ['t'])),
+        segments: extend([], [...segments.flat(), ...points]),
       };
 }

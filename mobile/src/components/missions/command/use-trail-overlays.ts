@@ -2,7 +2,8 @@ import type { Segments } from '@bringsel/core';
 import { sumBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import type { Trail } from '../../../lib/missions/trail';
-import { useTrackOverlays, type DrawnTrack } from '../../map';
+import { useTheme, type Colors } from '../../../theme';
+import { TRACK_LOOKS, trackOverlay, type DrawnTrack, type MapOverlay } from '../../map';
 
 const LONGEST_TAIL = 120;
 const REDRAWN_AT_ONCE = 4;
@@ -34,12 +35,28 @@ function redrawSome(trails: readonly Trail[], drawn: ReadonlyMap<string, Trail>)
   );
 }
 
+/** Finer than a single track and without its casing, so that the ground between many lanes stays in view. */
+const trailOverlay = (track: DrawnTrack, color: Colors): MapOverlay => ({
+  ...trackOverlay(track, color),
+  layers: [
+    {
+      type: 'line',
+      paint: {
+        'line-color': color[TRACK_LOOKS[track.role].tone],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 12, 0.5, 15, 2, 18, 3.5],
+        'line-opacity': track.faded ? 0.35 : 1,
+      },
+    },
+  ],
+});
+
 /** Sending every trail to the map each second would block the screen, so only their new ends travel that often. */
 export function useTrailOverlays(trails: readonly Trail[], standsOut: (trail: Trail) => boolean) {
+  const { color } = useTheme();
   const [shown, setShown] = useState(() => ({ trails, drawn: redrawSome(trails, new Map()) }));
   if (shown.trails !== trails) setShown({ trails, drawn: redrawSome(trails, shown.drawn) });
 
-  const tracks = useMemo((): DrawnTrack[] => {
+  return useMemo(() => {
     const bodies = [...shown.drawn.values()].map((trail) => ({
       ...trail,
       id: `trail ${trail.key}`,
@@ -52,7 +69,6 @@ export function useTrailOverlays(trails: readonly Trail[], standsOut: (trail: Tr
         .filter((trail) => trail.role === role)
         .flatMap((trail) => tailOf(trail, shown.drawn.get(trail.key)!)),
     }));
-    return [...bodies, ...tails];
-  }, [shown, standsOut]);
-  return useTrackOverlays(tracks);
+    return [...bodies, ...tails].map((track) => trailOverlay(track, color));
+  }, [shown, standsOut, color]);
 }
