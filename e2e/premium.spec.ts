@@ -44,11 +44,11 @@ test('closing the paywall does nothing, and Premium from elsewhere resumes the a
   const downloads = [];
   page.on('download', (download) => downloads.push(download.suggestedFilename()));
 
-  await button(page, 'Export GPX').click();
+  await page.getByRole('button', { name: 'Export GPX' }).click();
   await expect(text(page, 'GPX export needs Premium')).toBeVisible();
   await button(page, 'Close').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await button(page, 'Export GPX').click();
+  await page.getByRole('button', { name: 'Export GPX' }).click();
   await expect(button(page, 'Restore purchase')).toBeVisible();
   expect(downloads).toEqual([]);
 
