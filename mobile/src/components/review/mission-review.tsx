@@ -119,7 +119,11 @@ function ReviewScreen({ review }: { review: Review }) {
         <Segmented
           options={VIEWS.map((value) => ({ value, label: t(`review.views.${value}`) }))}
           value={view}
-          onChange={(chosen) => setView(chosen)}
+          onChange={(chosen) => {
+            setView(chosen);
+            // The gaps are those at the end, so a replay hides them.
+            if (chosen === 'coverage') setTime(null);
+          }}
         />
         {mission.status !== 'closed' && <Notice text={t('review.stillRunning')} />}
         {view === 'coverage' && (
