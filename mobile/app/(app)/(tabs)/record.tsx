@@ -10,7 +10,9 @@ import { Screen } from '../../../src/components/ui';
 import { useRecord } from '../../../src/lib/db/hooks';
 import { useRecording } from '../../../src/lib/recording';
 
-const PANEL_SHARE = 0.85;
+/** Enough for Stop to show on a small phone, below the tracker's row and the marks. */
+const RUNNING_SHARE = 0.74;
+const SETUP_SHARE = 0.62;
 
 export default function RecordScreen() {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ export default function RecordScreen() {
         label={t('recording.controls')}
         map={useIsFocused() && <RecordingMap recording={recording} trail={trail} />}
         top={<RecordingNotices />}
-        maxShare={PANEL_SHARE}
+        maxShare={recording ? RUNNING_SHARE : SETUP_SHARE}
       >
         {recording ? <RunningPanel recording={recording} trail={trail} /> : <SetupPanel trail={trail} />}
       </MapLayout>

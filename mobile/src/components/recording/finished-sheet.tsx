@@ -5,7 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { useRecord } from '../../lib/db/hooks';
+import { useRecord, useRecords } from '../../lib/db/hooks';
 import { feelSuccess } from '../../lib/haptics';
 import { stopRecording } from '../../lib/recording';
 import { PremiumTag } from '../billing/premium-tag';
@@ -13,7 +13,7 @@ import { AssignmentChoices } from '../missions/assignment-choices';
 import { SyncTag } from '../sync/sync-tag';
 import { TrackRow } from '../tracks/track-row';
 import { TrainingChoices } from '../training/training-choices';
-import { Button, Labelled, Row, RowGroup, Sheet, showToast } from '../ui';
+import { Button, Inline, Labelled, Row, RowGroup, Sheet, showToast } from '../ui';
 
 const useFinished = create<{ tracks: Track[] }>(() => ({ tracks: [] }));
 
@@ -30,27 +30,25 @@ function leave(href?: string) {
   if (href) router.push(href);
 }
 
-/** Follows the record, whose sync state and, with a network tracker, figures still change. */
-function SavedTrack({ track }: { track: Track }) {
-  const current = useRecord('track', track.id).data ?? { ...track, syncState: 'local' as const };
-  const arrived = current.syncState === 'synced' && <SyncTag state="synced" />;
-  return (
-    <TrackRow underDay trailing={arrived} track={current} onPress={() => leave(`/tracks/${track.id}`)} />
-  );
-}
-
 export function FinishedSheet() {
   const { t } = useTranslation();
   const { tracks } = useFinished();
   const [main] = tracks;
   const trail = useRecord('track', main?.partnerTrackId).data;
-  if (!main) return null;
   const trackIds = tracks.map(({ id }) => id);
+  // Their sync state still changes, and with a network tracker their figures too.
+  const { data: stored } = useRecords('track', { where: { id: { in: trackIds } }, orderBy: 'role' });
+  if (!main) return null;
   return (
     <Sheet title={t('recording.saved', { count: tracks.length })} onClose={() => leave()}>
+      {stored?.every(({ syncState }) => syncState === 'synced') && (
+        <Inline>
+          <SyncTag state="synced" />
+        </Inline>
+      )}
       <RowGroup>
-        {tracks.map((track) => (
-          <SavedTrack key={track.id} track={track} />
+        {(stored ?? tracks).map((track) => (
+          <TrackRow key={track.id} underDay track={track} onPress={() => leave(`/tracks/${track.id}`)} />
         ))}
         {trail && (
           <Row

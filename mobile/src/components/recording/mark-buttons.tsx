@@ -13,6 +13,12 @@ const KINDS: Record<TrackRole, readonly MarkKind[]> = {
   drone: ['article', 'find'],
 };
 
+const USUAL_LETTERS = 8;
+
+/** Five tiles share a small phone's width, so a long word takes a little from the others. */
+const widthShareOf = (label: string) =>
+  Math.max(USUAL_LETTERS, ...label.split(' ').map(({ length }) => length));
+
 export function MarkButtons({ role }: { role: TrackRole }) {
   const { t } = useTranslation();
   const { color } = useTheme();
@@ -29,16 +35,17 @@ export function MarkButtons({ role }: { role: TrackRole }) {
     <Inline role="group" aria-label={t('recording.markGroup')} gap="xs" align="stretch">
       {KINDS[role].map((kind) => {
         const { icon: Icon, tone } = MARK_LOOKS[kind];
+        const label = t(`marks.${kind}`);
         return (
           <Touchable
             key={kind}
             filled
             onPress={() => mark(kind)}
-            style={[styles.tile, { backgroundColor: color[WASH[tone]] }]}
+            style={[styles.tile, { flex: widthShareOf(label), backgroundColor: color[WASH[tone]] }]}
           >
             <Icon size={size.largeIcon} color={color[tone]} />
             <Text variant="tiny" centered maxFontSizeMultiplier={1.1}>
-              {t(`marks.${kind}`)}
+              {label}
             </Text>
           </Touchable>
         );
@@ -49,7 +56,6 @@ export function MarkButtons({ role }: { role: TrackRole }) {
 
 const useStyles = themedStyles(() => ({
   tile: {
-    flex: 1,
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.glove,

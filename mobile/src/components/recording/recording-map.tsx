@@ -1,8 +1,9 @@
-import { isHiddenTrail, type LatLon, type Track, type TrackRole } from '@bringsel/core';
+import { haversineM, isHiddenTrail, type LatLon, type Track, type TrackRole } from '@bringsel/core';
 import { compact } from 'es-toolkit';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useRecorderState, type Recording } from '../../lib/recording';
 import type { Feed } from '../../lib/recording/recording';
 import { useTrackSegments } from '../../lib/tracks';
@@ -13,6 +14,9 @@ import { useMarksOnMap } from '../tracks/track-marks';
 import { Chip, Column } from '../ui';
 import { useServerWrittenTrack } from './use-server-written-track';
 
+const REFRAME_M = 15;
+/** On a shorter window the legend would cover the team. The pins carry the same colours. */
+const LEGEND_MIN_HEIGHT = 800;
 const NO_MARKS: Recording['marks'] = [];
 const TONES = { dog: 'signal', runner: 'accent', handler: 'ink', drone: 'violet' } as const;
 
@@ -36,6 +40,7 @@ function useLinesOf(recording: Recording | null, feed: Feed): DrawnTrack[] {
 export function RecordingMap({ recording, trail }: { recording: Recording | null; trail: Track | null }) {
   const { t } = useTranslation();
   const map = useRef<MapHandle>(null);
+  const hasRoom = useWindowDimensions().height >= LEGEND_MIN_HEIGHT;
   const [follows, setFollows] = useState(true);
   const own = useRecorderState(({ phone }) => phone.fix);
   const tracked = useRecorderState(({ tracker }) => tracker.fix);
@@ -47,8 +52,14 @@ export function RecordingMap({ recording, trail }: { recording: Recording | null
     ...useLinesOf(recording, 'tracker'),
   ];
 
+  // Moving the map for every fix would keep it drawing, which costs battery.
+  const framed = useRef<LatLon[]>([]);
   useEffect(() => {
-    if (follows) map.current?.fit(compact([own, tracked]));
+    const wanted = follows ? compact([own, tracked]) : [];
+    const hasStayed = (at: LatLon, index: number) => haversineM(at, framed.current[index]!) < REFRAME_M;
+    if (wanted.length === framed.current.length && wanted.every(hasStayed)) return;
+    framed.current = wanted;
+    map.current?.fit(wanted);
   }, [follows, own, tracked]);
 
   const role = recording?.tracks[0].role ?? 'handler';
@@ -67,7 +78,9 @@ export function RecordingMap({ recording, trail }: { recording: Recording | null
       onViewChange={({ byUser }) => byUser && recording && setFollows(false)}
     >
       <Column gap="sm" align="flex-start">
-        <TrackLegend roles={lines.map((line) => line.role)} />
+        {hasRoom && lines.some((line) => line.role !== role) && (
+          <TrackLegend roles={lines.map((line) => line.role)} />
+        )}
         {!follows && own && (
           <Chip icon={LocateFixed} label={t('recording.follow')} onPress={() => setFollows(true)} />
         )}

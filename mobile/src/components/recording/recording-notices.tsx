@@ -1,10 +1,11 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useRecorderState, useRecording } from '../../lib/recording';
 import { describeSaveProblem } from '../../lib/recording/describe-problem';
 import { locationAccess } from '../../lib/recording/location-access';
 import { useLocationPrompt } from '../../lib/recording/location-prompts';
 import type { Feed } from '../../lib/recording/recording';
-import { Inline, Notice, Tag } from '../ui';
+import { Inline, Notice, Row, RowGroup, Tag } from '../ui';
 import { useLocationBlocked } from './use-location-blocked';
 
 function SettingsNotice(words: { title?: string; text: string }) {
@@ -25,6 +26,20 @@ function SourceNotice({ feed }: { feed: Feed }) {
   if (!warning || warning === 'reconnecting' || warning === 'offline') return null;
   const text = t(`recording.warnings.${warning}`);
   if (warning === 'bluetoothOff') return <Notice tone="caution" text={text} />;
+  if (warning === 'foregroundOnly') {
+    // The user may have chosen this, so it stays small enough to live with.
+    return (
+      <RowGroup>
+        <Row
+          icon={CircleAlert}
+          tone="caution"
+          title={t('recording.keepOnScreen')}
+          subtitle={text}
+          onPress={locationAccess.openSettings}
+        />
+      </RowGroup>
+    );
+  }
   if (warning !== 'pageMustStayOpen') return <SettingsNotice text={text} />;
   return (
     <Inline>

@@ -41,8 +41,8 @@ function LiveFigures({ recording }: { recording: Recording }) {
         { label: t('recording.time'), value: format.stopwatch(seconds) },
         { label: t('recording.distance'), value: format.distance(fromServer?.distanceM ?? distanceM) },
         {
-          label: t('recording.accuracy'),
-          value: acc === null ? t('recording.noFix') : `±${format.distance(acc)}`,
+          label: t(acc === null ? 'recording.noFix' : 'recording.accuracy'),
+          value: acc === null ? '–' : `±${format.distance(acc)}`,
           tone: acc !== null && isAccurate({ acc }) ? 'ink' : 'caution',
         },
       ]}
@@ -77,29 +77,9 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
   return (
     <>
       <LiveFigures recording={recording} />
-      {!!(recording.tracker || trail || sharing) && (
+      {recording.tracker && (
         <RowGroup>
-          {sharing && (
-            <Row
-              icon={Radio}
-              tone="good"
-              title={t('searching.sharing')}
-              onPress={() => router.push(`/missions/${sharing.missionId}`)}
-            />
-          )}
-          {recording.tracker && (
-            <TrackerBearingRow tracker={recording.tracker} dogId={recording.tracks[0].dogId} />
-          )}
-          {trail && (
-            <TrailRow
-              trail={trail}
-              action={
-                isHiddenTrail(trail) && (
-                  <IconButton icon={Eye} label={t('recording.reveal')} onPress={() => reveal(trail)} />
-                )
-              }
-            />
-          )}
+          <TrackerBearingRow tracker={recording.tracker} dogId={recording.tracks[0].dogId} />
         </RowGroup>
       )}
       <MarkButtons role={recording.tracks[0].role} />
@@ -114,6 +94,28 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
         />
         <Button large icon={Square} label={t('recording.stop')} onPress={stop} style={styles.half} />
       </Inline>
+      {!!(trail || sharing) && (
+        <RowGroup>
+          {sharing && (
+            <Row
+              icon={Radio}
+              tone="good"
+              title={t('searching.sharing')}
+              onPress={() => router.push(`/missions/${sharing.missionId}`)}
+            />
+          )}
+          {trail && (
+            <TrailRow
+              trail={trail}
+              action={
+                isHiddenTrail(trail) && (
+                  <IconButton icon={Eye} label={t('recording.reveal')} onPress={() => reveal(trail)} />
+                )
+              }
+            />
+          )}
+        </RowGroup>
+      )}
     </>
   );
 }

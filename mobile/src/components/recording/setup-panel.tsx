@@ -93,6 +93,14 @@ export function SetupPanel({ trail }: { trail: Track | null }) {
 
   return (
     <>
+      <Button
+        large
+        kind="accent"
+        icon={Play}
+        label={t('recording.start')}
+        disabled={isLoading}
+        onPress={start}
+      />
       {trail && (
         <RowGroup>
           <TrailRow
@@ -139,14 +147,6 @@ export function SetupPanel({ trail }: { trail: Track | null }) {
           />
         </RowGroup>
       )}
-      <Button
-        large
-        kind="accent"
-        icon={Play}
-        label={t('recording.start')}
-        disabled={isLoading}
-        onPress={start}
-      />
     </>
   );
 }

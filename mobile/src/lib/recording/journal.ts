@@ -45,7 +45,7 @@ export class Journal {
       [this.saved, this.sealedAt] = [recording, now];
     } else if ([...this.writers.values()].some((writer) => writer.hasUnstored)) {
       await this.commit(async (transaction) => {
-        await transaction.sql.run('update recording set alive_at = ?', now);
+        await transaction.sql.run('update recording set alive_at = ?', this.store.now());
         const whenCommitted = [];
         for (const writer of this.writers.values()) whenCommitted.push(await writer.store(transaction));
         return whenCommitted;

@@ -50,6 +50,7 @@ export const recording: typeof English.recording = {
     trailHidden: 'Blind: erscheint nach dem Stopp',
     leaveTrail: 'Ohne diesen Trail aufzeichnen',
     reveal: 'Trail aufdecken',
+    keepOnScreen: 'Zeichnet nur im Vordergrund auf',
     openSettings: 'Einstellungen öffnen',
     goOn: 'Weiter',
     prompts: {
@@ -67,8 +68,7 @@ export const recording: typeof English.recording = {
       },
     },
     warnings: {
-      foregroundOnly:
-        'Bringsel zeichnet nur auf, solange es zu sehen ist. Erlaube den Standort immer, um das Handy einzustecken.',
+      foregroundOnly: 'Erlaube den Standort immer, um das Handy einzustecken.',
       pageMustStayOpen: 'Der Browser zeichnet nur bei offener Seite auf',
       approximate:
         'Dein Standort ist nur ungefähr und zählt nicht zur Strecke. Erlaube den genauen Standort.',

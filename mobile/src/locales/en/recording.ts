@@ -13,7 +13,7 @@ export const recording = {
     time: 'Time',
     distance: 'Distance',
     accuracy: 'Accuracy',
-    noFix: 'No fix',
+    noFix: 'No GPS fix',
     you: 'You',
     controls: 'Recording controls',
     follow: 'Follow',
@@ -47,6 +47,7 @@ export const recording = {
     trailHidden: 'Blind: it shows when you stop',
     leaveTrail: 'Record without this trail',
     reveal: 'Reveal the trail',
+    keepOnScreen: 'Records only while on screen',
     openSettings: 'Open settings',
     goOn: 'Continue',
     prompts: {
@@ -64,8 +65,7 @@ export const recording = {
       },
     },
     warnings: {
-      foregroundOnly:
-        'Recording works only while Bringsel is on the screen. Allow location all the time to pocket the phone.',
+      foregroundOnly: 'Allow location all the time to pocket the phone.',
       pageMustStayOpen: 'A browser records only while this page shows',
       approximate: 'Your location is only approximate, so it adds no distance. Allow precise location.',
       locationDenied: 'Bringsel may no longer use your location, so your track has stopped growing.',
