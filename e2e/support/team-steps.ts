@@ -1,7 +1,7 @@
 import { button, expect, field, text } from './fixtures';
 
 /** A row's name goes on with its subtitle. */
-export const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+export { startingWith as row } from './duty-team';
 
 export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
 

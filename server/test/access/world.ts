@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ROLES } from '@bringsel/core';
+import { grantPremium } from '../../src/billing';
 
 /** `handler` owns the dogs and is checked in to the mission. `searcher` has accepted its alert. `member` has done neither. */
 export const TEAM = ['handler', 'searcher', 'member', 'trainer', 'commander', 'admin'];
@@ -34,7 +35,11 @@ async function furnish(save, { id: orgId }, memberIds) {
 /** Three organizations: `home`, a `sister` with the same people in the same roles, and a `foreign` one. */
 export async function buildWorld(server) {
   const people = {};
-  for (const name of EVERYONE) people[name] = await server.addUser(name);
+  for (const name of EVERYONE) {
+    people[name] = await server.addUser(name);
+    // So that no refusal is the paywall's.
+    await grantPremium(server.context, people[name].id);
+  }
   const { handler, searcher, admin, invited, removed, otherAdmin } = people;
   const onServer = (work) => server.context.records.transact(admin.id, work);
   const save = async (type, fields) => (await onServer((records) => records.save(type, fields))).id;

@@ -1,4 +1,11 @@
-import { instantOfWallClock, sessionSchema, wallClockAt, type Session } from '@bringsel/core';
+import {
+  instantOfWallClock,
+  sessionSchema,
+  shiftDay,
+  timeOnClock,
+  wallClockAt,
+  type Session,
+} from '@bringsel/core';
 import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
 import { useEffect, useState } from 'react';
@@ -70,8 +77,8 @@ export function SessionForm({ orgId, session }: { orgId: string; session?: Sessi
   useSteadyLength(form);
 
   function teamInstant(picked: number, weeksLater: number) {
-    const [day, time] = deviceWallClock(picked).split('T');
-    return instantOfWallClock(`${dayOf(dayjs(day).add(weeksLater, 'week'))}T${time}`, timeZone);
+    const day = shiftDay(dayOf(picked), 7 * weeksLater);
+    return instantOfWallClock(`${day}T${timeOnClock(deviceWallClock(picked))}`, timeZone);
   }
 
   async function save(values: z.output<typeof formSchema>) {

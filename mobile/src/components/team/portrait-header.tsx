@@ -1,20 +1,18 @@
-import type { ReactNode } from 'react';
 import { size } from '../../theme';
 import { Avatar, Column, Text } from '../ui';
 
-type Props = { name: string; title?: string; subtitle: string; children?: ReactNode };
+type Props = { name: string; subtitle: string };
 
-export function PortraitHeader({ name, title = name, subtitle, children }: Props) {
+export function PortraitHeader({ name, subtitle }: Props) {
   return (
     <Column gap="sm" align="center">
       <Avatar name={name} diameter={size.tabBar} />
       <Text variant="title" role="heading" aria-level={2} centered style={{ maxWidth: '100%' }}>
-        {title}
+        {name}
       </Text>
       <Text variant="compact" tone="muted" centered>
         {subtitle}
       </Text>
-      {children}
     </Column>
   );
 }
