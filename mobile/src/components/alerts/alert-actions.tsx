@@ -63,7 +63,7 @@ export function AlertActions({ alert, mission, commands }: Props) {
           onPress={() => router.push(`/missions/${mission.id}`)}
         />
       )}
-      {ending && (
+      {ending && endings[0] && (
         <Sheet title={t('alerts.end')} onClose={close}>
           {endings.map((name) => {
             const { act, ...look } = ENDINGS[name];

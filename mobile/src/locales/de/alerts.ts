@@ -7,7 +7,7 @@ export const alerts: typeof English.alerts = {
     answerFor: 'Rückmeldung für {{name}}',
     answerWaits:
       'Deine Rückmeldung ist noch nicht bei der Einsatzleitung. Sie geht raus, sobald es eine Verbindung gibt.',
-    answered: { available: 'Zugesagt', unavailable: 'Abgesagt' },
+    answered: { available: 'Du hast zugesagt', unavailable: 'Du hast abgesagt' },
     available: 'Verfügbar',
     briefing: 'Kurze Lage',
     briefingHint: 'Das lesen alle in {{team}}. Angaben zur vermissten Person gehören in den Einsatz.',
@@ -39,7 +39,7 @@ export const alerts: typeof English.alerts = {
     eta: 'Am Treffpunkt in',
     exercise: 'Übung',
     exerciseHint: 'Klingt wie ein echter Alarm und ist überall als Übung gekennzeichnet.',
-    groups: { coming: 'Kommen', silent: 'Ausstehend', unavailable: 'Abgesagt' },
+    groups: { coming: 'Kommen', silent: 'Offen', unavailable: 'Abgesagt' },
     later: 'Später antworten',
     meetingPoint: 'Treffpunkt',
     new: 'Neuer Alarm',
