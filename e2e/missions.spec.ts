@@ -110,7 +110,7 @@ test('a whole mission, with a team that returns only after the closing @mission'
     await server.start();
     const drawn = async () =>
       JSON.stringify([
-        await overlayData(commander, `trail ${anna.id}`),
+        await overlayData(commander, 'handler-trails-0'),
         await overlayData(commander, 'handler-tails'),
       ]);
     await expect
@@ -197,7 +197,7 @@ test('a commander deals with a silent team, a helper, a drone file and the hando
   });
   const page = await openApp(mira, `/missions/${mission.id}`, { viewport: LAPTOP });
 
-  await expectDrawn(page, `trail ${anna.id}`);
+  await expectDrawn(page, 'handler-trails-0');
   await expect(text(page, '1 team is silent')).toBeVisible();
   await expect(rowOf(page, 'Rhine 1')).toContainText(/Last fix \d\d\smin ago · Battery 12%.*Silent for/);
   await rowOf(page, 'Rhine 1').click();

@@ -672,7 +672,6 @@ ALTER TABLE "kept_track_parts" ADD CONSTRAINT "kept_track_parts_mission_track_id
 ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "mission_events" ADD CONSTRAINT "mission_events_corrects_id_mission_events_id_fk" FOREIGN KEY ("corrects_id") REFERENCES "public"."mission_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mission_sweeps" ADD CONSTRAINT "mission_sweeps_mission_id_missions_id_fk" FOREIGN KEY ("mission_id") REFERENCES "public"."missions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "missions" ADD CONSTRAINT "missions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "missions" ADD CONSTRAINT "missions_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -768,7 +767,6 @@ CREATE INDEX "check_ins_user_id_index" ON "check_ins" USING btree ("user_id");--
 CREATE INDEX "mission_events_mission_id_index" ON "mission_events" USING btree ("mission_id");--> statement-breakpoint
 CREATE INDEX "mission_events_author_id_index" ON "mission_events" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "mission_events_subject_id_index" ON "mission_events" USING btree ("subject_id");--> statement-breakpoint
-CREATE INDEX "mission_events_corrects_id_index" ON "mission_events" USING btree ("corrects_id");--> statement-breakpoint
 CREATE INDEX "mission_sweeps_mission_id_index" ON "mission_sweeps" USING btree ("mission_id");--> statement-breakpoint
 CREATE INDEX "missions_org_id_index" ON "missions" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "missions_alert_id_index" ON "missions" USING btree ("alert_id");--> statement-breakpoint

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { definitionOf, dependantsOf, linksOf, type RecordKey } from '@bringsel/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { definitionOf, dependantsOf, linksOf, type RecordKey, type RecordReader } from '@bringsel/core';
+import { sql } from 'drizzle-orm';
 import { chunk, groupBy, union, uniq, xor } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import { epochs, feed, scopes } from '../db/schema';
@@ -18,23 +18,46 @@ export async function publishToFeed(records: RecordTransaction): Promise<string[
   return touched;
 }
 
+/** All parts of a mission ask who takes part in it. Nothing is written meanwhile, so one answer serves them all. */
+function askingOnce(records: RecordReader): RecordReader {
+  const answers = new Map<string, unknown>();
+  return {
+    get: (type, id) => records.get(type, id),
+    find(type, where) {
+      const question = JSON.stringify([type, where]);
+      if (!answers.has(question)) answers.set(question, records.find(type, where));
+      return answers.get(question) as ReturnType<typeof records.find<typeof type>>;
+    },
+  };
+}
+
 /** A change of readers spreads along links, both ways, until it changes nothing more. */
-async function entriesFor(records: RecordTransaction): Promise<Entry[]> {
-  const written = new Set(records.writes.map(({ type, id }) => type + id));
+async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
+  const records = askingOnce(transaction);
+  const written = new Set(transaction.writes.map(({ type, id }) => type + id));
   const queue = new Map<string, RecordKey>();
   const visit = (keys: RecordKey[]) => keys.forEach(({ type, id }) => queue.set(type + id, { type, id }));
-  for (const { type, id, before, after } of records.writes) {
+  for (const { type, id, before, after } of transaction.writes) {
     visit([...linksOf(type, before), ...linksOf(type, after), { type, id }]);
+  }
+
+  const listings = new Map<string, Entry[]>();
+  async function loadListings() {
+    const ids = [...queue.values()].map(({ id }) => id).filter((id) => !listings.has(id));
+    for (const id of ids) listings.set(id, []);
+    const rows = await transaction.db
+      .select()
+      .from(feed)
+      .where(sql`${feed.id} = any(${sql.param(ids)})`);
+    for (const row of rows) listings.get(row.id)!.push(row);
   }
 
   const entries: Entry[] = [];
   for (const { type, id } of queue.values()) {
     const record = await records.get(type, id);
     const grants = record ? await definitionOf(type).readers(record, records) : [];
-    const listed = await records.db
-      .select()
-      .from(feed)
-      .where(and(eq(feed.id, id), eq(feed.type, type)));
+    if (!listings.has(id)) await loadListings();
+    const listed = listings.get(id)!.filter((row) => row.type === type);
 
     let readersChanged = false;
     for (const scope of uniq([...grants, ...listed].map((item) => item.scope))) {

@@ -54,7 +54,7 @@ export const missionEventSchema = recordSchema({
   /** Where the wind came from when the dog indicated, clockwise from north. */
   windFromDeg: field.optional(z.int().min(0).max(359)),
   photoUrl: field.optional(field.photoUrl()),
-  /** The earlier entry that this one replaces. */
+  /** The earlier entry that this one replaces. Not a reference either, because no entry is deleted by itself. */
   correctsId: field.optional(field.id()),
   /** Set by the server on what arrived after the mission closed. */
   late: z.boolean().default(false),
@@ -77,7 +77,6 @@ export const missionEvent: RecordDefinition<typeof missionEventSchema> = {
     missionId: TO_MISSION,
     authorId: { to: 'user', onDelete: 'unlink' },
     subjectId: { to: 'user', onDelete: 'unlink' },
-    correctsId: { to: 'missionEvent', onDelete: 'unlink' },
   },
   indexes: [['missionId', 't']],
   readers: everyoneOnMission,

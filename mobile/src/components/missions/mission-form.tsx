@@ -64,12 +64,6 @@ export function MissionForm({ orgId, mission }: { orgId: string; mission?: Missi
     >
       {!mission && <Notice text={t('missions.addHint')} />}
       <TextField form={form} name="title" label={t('missions.title')} autoFocus={!mission} />
-      <ChoiceField
-        form={form}
-        name="searchType"
-        label={t('missions.searchType')}
-        options={searchTypeOptions(t)}
-      />
       <TextField
         form={form}
         name="missingPerson"
@@ -118,6 +112,12 @@ export function MissionForm({ orgId, mission }: { orgId: string; mission?: Missi
           />
         )}
       </Section>
+      <ChoiceField
+        form={form}
+        name="searchType"
+        label={t('missions.searchType')}
+        options={searchTypeOptions(t)}
+      />
       <ToggleField form={form} name="exercise" label={t('missions.exercise')} />
     </FormScreen>
   );

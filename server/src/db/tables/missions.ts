@@ -9,7 +9,6 @@ import {
   primaryKey,
   text,
   uuid,
-  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from '../columns';
 import { alertTable } from './alerts';
@@ -117,15 +116,10 @@ export const missionEventTable = pgTable(
     lon: doublePrecision(),
     windFromDeg: integer(),
     photoUrl: text(),
-    correctsId: uuid().references((): AnyPgColumn => missionEventTable.id),
+    correctsId: uuid(),
     late: boolean().notNull(),
   },
-  (table) => [
-    index().on(table.missionId),
-    index().on(table.authorId),
-    index().on(table.subjectId),
-    index().on(table.correctsId),
-  ],
+  (table) => [index().on(table.missionId), index().on(table.authorId), index().on(table.subjectId)],
 );
 
 export const missionTrackTable = pgTable(

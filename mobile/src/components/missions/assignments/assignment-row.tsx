@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { joinParts } from '../../../lib/format';
 import type { Team } from '../../../lib/missions/deployment';
 import { SEARCH_TYPE_ICONS } from '../../training/search-type-icons';
-import { Row } from '../../ui';
+import { Inline, Row } from '../../ui';
 import { AssignmentTag } from '../mission-tags';
 import { useDescribeTeam } from './use-describe-team';
 
@@ -16,8 +16,11 @@ export function AssignmentRow({ team }: { team: Team }) {
       icon={SEARCH_TYPE_ICONS[team.searchType]}
       title={team.name}
       subtitle={joinParts(team.callSign, describeTeam(team))}
-      trailing={<AssignmentTag status={team.status} />}
       onPress={() => router.push(assignmentHref(team))}
-    />
+    >
+      <Inline>
+        <AssignmentTag status={team.status} />
+      </Inline>
+    </Row>
   );
 }

@@ -1,8 +1,7 @@
 import { uniq } from 'es-toolkit';
-import { useCallback, useMemo, type Ref } from 'react';
+import { useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Team } from '../../../lib/missions/deployment';
-import type { Trail } from '../../../lib/missions/trail';
 import type { LogEntry } from '../../../lib/missions/use-log';
 import { useSharing } from '../../../lib/missions/use-sharing';
 import { useRecorderState } from '../../../lib/recording';
@@ -62,7 +61,7 @@ export function SituationMap({
   const own = useTrackOverlays(useOwnTrack(mission.id));
   const lines = useTrailOverlays(
     trails,
-    useCallback((trail: Trail) => !selected || isTrailOf(selected, trail), [selected]),
+    trails.filter((trail) => selected && isTrailOf(selected, trail)),
   );
   const markers = useLiveMarkers(situation, deployment, { onTeam, onEntry });
 

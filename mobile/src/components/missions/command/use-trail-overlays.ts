@@ -1,12 +1,13 @@
 import type { Segments } from '@bringsel/core';
-import { sumBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { chunk, keyBy, sumBy } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
 import type { Trail } from '../../../lib/missions/trail';
 import { useTheme, type Colors } from '../../../theme';
 import { TRACK_LOOKS, trackOverlay, type DrawnTrack, type MapOverlay } from '../../map';
 
 const LONGEST_TAIL = 120;
-const REDRAWN_AT_ONCE = 4;
+const TRAILS_PER_BUNDLE = 10;
+const ROLES = ['dog', 'handler'] as const;
 
 /** What the trail has gained since `drawn`, from the point where that ends. */
 function tailOf({ segments }: Trail, drawn: Trail): Segments {
@@ -23,14 +24,30 @@ function tailOf({ segments }: Trail, drawn: Trail): Segments {
     );
 }
 
-function redrawSome(trails: readonly Trail[], drawn: ReadonlyMap<string, Trail>) {
-  let left = REDRAWN_AT_ONCE;
-  return new Map(
-    trails.map((trail) => {
-      const before = drawn.get(trail.key) ?? trail;
-      const outdated =
-        before.fills !== trail.fills || sumBy(tailOf(trail, before), ({ length }) => length) > LONGEST_TAIL;
-      return [trail.key, outdated && left-- > 0 ? trail : before];
+/** Trails as the map last got them, several in one overlay, since each overlay adds a pass to every frame. */
+type Bundle = DrawnTrack & { trails: Trail[] };
+
+const isOutdated = ({ trails: drawn }: Bundle, trails: Trail[]) =>
+  trails.some((trail, index) => {
+    const before = drawn[index]!;
+    return (
+      before.fills !== trail.fills || sumBy(tailOf(trail, before), ({ length }) => length) > LONGEST_TAIL
+    );
+  });
+
+/** Renews one outdated bundle at a time. */
+function bundle(all: readonly Trail[], drawn: readonly Bundle[]): Bundle[] {
+  let renewed = false;
+  return ROLES.flatMap((role) =>
+    chunk(
+      all.filter((trail) => trail.role === role),
+      TRAILS_PER_BUNDLE,
+    ).map((trails, index) => {
+      const id = `${role}-trails-${index}`;
+      const before = drawn.find((one) => one.id === id && one.trails.length === trails.length);
+      if (before && (renewed || !isOutdated(before, trails))) return before;
+      renewed = true;
+      return { id, role, trails, segments: trails.flatMap(({ segments }) => segments) };
     }),
   );
 }
@@ -51,24 +68,34 @@ const trailOverlay = (track: DrawnTrack, color: Colors): MapOverlay => ({
 });
 
 /** Sending every trail to the map each second would block the screen, so only their new ends travel that often. */
-export function useTrailOverlays(trails: readonly Trail[], standsOut: (trail: Trail) => boolean) {
+export function useTrailOverlays(trails: readonly Trail[], selected: readonly Trail[]) {
   const { color } = useTheme();
-  const [shown, setShown] = useState(() => ({ trails, drawn: redrawSome(trails, new Map()) }));
-  if (shown.trails !== trails) setShown({ trails, drawn: redrawSome(trails, shown.drawn) });
+  const [drawn, setDrawn] = useState<Bundle[]>([]);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const next = bundle(trails, drawn);
+      if (next.some((one) => !drawn.includes(one))) setDrawn(next);
+    });
+    return () => clearTimeout(timer);
+  }, [trails, drawn]);
 
-  return useMemo(() => {
-    const bodies = [...shown.drawn.values()].map((trail) => ({
-      ...trail,
-      id: `trail ${trail.key}`,
-      faded: !standsOut(trail),
-    }));
-    const tails = (['dog', 'handler'] as const).map((role) => ({
+  const tails = useMemo(() => {
+    const drawnByKey = keyBy(
+      drawn.flatMap((one) => one.trails),
+      ({ key }) => key,
+    );
+    return ROLES.map((role) => ({
       id: `${role}-tails`,
       role,
-      segments: shown.trails
-        .filter((trail) => trail.role === role)
-        .flatMap((trail) => tailOf(trail, shown.drawn.get(trail.key)!)),
+      segments: trails.flatMap((trail) => {
+        const before = trail.role === role && drawnByKey[trail.key];
+        return before ? tailOf(trail, before) : [];
+      }),
     }));
-    return [...bodies, ...tails].map((track) => trailOverlay(track, color));
-  }, [shown, standsOut, color]);
+  }, [trails, drawn]);
+
+  return [
+    ...[...drawn, ...tails].map((track) => trailOverlay({ ...track, faded: selected.length > 0 }, color)),
+    ...selected.map((trail) => trailOverlay({ ...trail, id: `trail ${trail.key}` }, color)),
+  ];
 }

@@ -25,6 +25,7 @@ export function EventRow({ entry, onPress, onCorrect }: Props) {
   const { title, text, author, details } = useDescribeEvent()(entry);
   const { icon: Icon, tone } = EVENT_LOOKS[entry.kind];
   const { corrected, late, syncState, photoUrl } = entry;
+  const byline = joinParts((!entry.subjectId || entry.subjectId !== entry.authorId) && author, details);
   const struck = corrected && styles.struck;
 
   const content = (
@@ -47,9 +48,11 @@ export function EventRow({ entry, onPress, onCorrect }: Props) {
         {photoUrl && (
           <Photo photoUrl={photoUrl} label={t('missionLog.photoOf', { title })} height={size.hero} />
         )}
-        <Text variant="note" tone="muted" style={!!onCorrect && styles.besideCorner}>
-          {joinParts(author, details)}
-        </Text>
+        {!!byline && (
+          <Text variant="note" tone="muted" style={!!onCorrect && styles.besideCorner}>
+            {byline}
+          </Text>
+        )}
         {(corrected || late || syncState !== 'synced') && (
           <Inline wrap gap="xs">
             {corrected && <Tag label={t('missionLog.corrected')} />}
