@@ -465,10 +465,22 @@ CREATE TABLE "sync_feed" (
 	CONSTRAINT "sync_feed_id_type_scope_pk" PRIMARY KEY("id","type","scope")
 );
 --> statement-breakpoint
+CREATE TABLE "sync_returned_versions" (
+	"type" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	"record" jsonb NOT NULL,
+	"returned_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sync_scopes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL,
 	"epoch" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_seal_key" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"secret" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sync_tombstones" (

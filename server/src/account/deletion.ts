@@ -5,6 +5,7 @@ import { chunk } from 'es-toolkit';
 import { accountOf } from '../auth/accounts';
 import { revokeTokens } from '../auth/tokens';
 import type { App, Context } from '../context';
+import type { Database } from '../db/connect';
 import { feed, scopes, signInCodes } from '../db/schema';
 import { enqueueJob } from '../jobs';
 import { sweepUnusedPhotos } from '../media/photo-links';
@@ -16,6 +17,9 @@ const TAKE_OVER_AFTER_MS = 10 * 60_000;
 const RECORDS_PER_TURN = 25;
 
 const jobKeyOf = (userId: string) => `${ERASE_ACCOUNT} ${userId}`;
+
+export const eraseAccountLater = (db: Database, userId: string, delayMs = 0) =>
+  enqueueJob(db, ERASE_ACCOUNT, { userId }, { key: jobKeyOf(userId), delayMs });
 
 export function accountDeletion(app: App, context: Context) {
   context.jobs.define<{ userId: string }>(ERASE_ACCOUNT, ({ userId }) => eraseAccount(context, userId));
@@ -47,12 +51,7 @@ export function closeAccount({ records: service, sockets }: Context, userId: str
     for (const { id } of (await records.find('membership', { userId })).filter(isActiveAdmin)) {
       await records.update('membership', id, { roles: ['member'] });
     }
-    await enqueueJob(
-      records.db,
-      ERASE_ACCOUNT,
-      { userId },
-      { key: jobKeyOf(userId), delayMs: TAKE_OVER_AFTER_MS },
-    );
+    await eraseAccountLater(records.db, userId, TAKE_OVER_AFTER_MS);
     await sockets.send(records.db, [userId], ACCOUNT_DELETED);
     await revokeTokens({ db: records.db, sockets }, userId);
   });

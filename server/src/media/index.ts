@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { field, forbidden, invalidInput, notFound } from '@bringsel/core';
+import { field, forbidden, invalidInput, loadActor, mayWrite, notFound } from '@bringsel/core';
 import multipart from '@fastify/multipart';
 import { eq } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { countAttempt, type Limit } from '../auth/limits';
 import type { Feature } from '../context';
 import { photos } from '../db/schema';
+import type { DatabaseReader } from '../records/reader';
 import { cleanPhoto, photoPath, writePhoto } from './photo-files';
 import { linkPhotosToRecords, sweepUnusedPhotos } from './photo-links';
 
@@ -24,6 +25,14 @@ async function readUpload(request: Pick<FastifyRequest, 'file'>): Promise<Buffer
     if ((error as FastifyError).statusCode) throw error;
   }
   throw noFile;
+}
+
+/** A record that came back after a restored backup does not say who took its photo, so its writers may supply it. */
+async function mayUpload(records: DatabaseReader, userId: string, photo: typeof photos.$inferSelect) {
+  const { uploaderId, recordType, recordId } = photo;
+  if (uploaderId || !recordType) return uploaderId === userId;
+  const record = await records.get(recordType, recordId);
+  return !!record && mayWrite(await loadActor(userId, records), recordType, record, records);
 }
 
 export const media: Feature = async (app, context) => {
@@ -52,10 +61,10 @@ export const media: Feature = async (app, context) => {
         .values({ id, uploaderId: userId, stored: false, unusedSince: now() })
         .onConflictDoNothing();
       const [photo] = await db.select().from(photos).where(eq(photos.id, id));
-      if (photo?.uploaderId !== userId) throw forbidden();
+      if (!photo || !(await mayUpload(records.reader(), userId, photo))) throw forbidden();
       if (!photo.stored) {
         await writePhoto(settings, id, jpeg);
-        await db.update(photos).set({ stored: true }).where(eq(photos.id, id));
+        await db.update(photos).set({ stored: true, uploaderId: userId }).where(eq(photos.id, id));
       }
       return { url: `/media/${id}` };
     },

@@ -1,6 +1,6 @@
 import { basename } from 'node:path/posix';
 import { forbidden, RECORD_TYPES, type Stamped } from '@bringsel/core';
-import { and, eq, isNotNull, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { photos } from '../db/schema';
 import { deletePhoto } from './photo-files';
@@ -14,7 +14,7 @@ const photoIdOf = (record: Stamped | null) =>
 /** Binds each photo to the one record whose `photoUrl` names it. Naming someone else's photo is refused. */
 export function linkPhotosToRecords({ records }: Context) {
   for (const type of RECORD_TYPES) {
-    records.onWrite(type, async ({ actor, before, after }, { db, now }) => {
+    records.onStore(type, async ({ actor, before, after }, { db, now, restoring }) => {
       const [dropped, shown] = [photoIdOf(before), photoIdOf(after)];
       if (dropped === shown) return;
       if (before && dropped) {
@@ -25,6 +25,11 @@ export function linkPhotosToRecords({ records }: Context) {
       }
       if (!after || !shown) return;
 
+      // While the record was lost, anyone who had seen it could upload under its photo's id.
+      if (restoring)
+        await db
+          .delete(photos)
+          .where(and(eq(photos.id, shown), sql`${photos.recordId} is distinct from ${after.id}`));
       const link = { recordType: type, recordId: after.id, unusedSince: null };
       const linked = await db
         .insert(photos)

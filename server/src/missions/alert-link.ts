@@ -16,7 +16,7 @@ export function followAlerts({ records: service }: Context) {
   });
 
   // An answer has no link to the mission, so the feed needs a write to ask again who reads it.
-  service.onWrite('alertResponse', async ({ before, after }, records) => {
+  service.onStore('alertResponse', async ({ before, after }, records) => {
     if ((before?.answer === 'available') === (after?.answer === 'available')) return;
     const { alertId: missionId, userId } = (after ?? before)!;
     if ((await records.find('checkIn', { missionId, userId })).length > 0) return;

@@ -59,15 +59,15 @@ export class MissionAudiences {
     bus.subscribe(BUS_RESUMED, () => this.known.clear());
 
     for (const type of ['checkIn', 'positionSharing'] as const)
-      service.onWrite(type, ({ before, after }, { db }) =>
+      service.onStore(type, ({ before, after }, { db }) =>
         bus.publish(db, CHANGED, (after ?? before)!.missionId),
       );
     for (const type of ['membership', 'organization'] as const)
-      service.onWrite(type, (_write, { db }) => bus.publish(db, CHANGED, null));
-    service.onWrite('mission', ({ before, after }, { db }) =>
+      service.onStore(type, (_write, { db }) => bus.publish(db, CHANGED, null));
+    service.onStore('mission', ({ before, after }, { db }) =>
       bus.publish(db, CHANGED, (after ?? before)!.id),
     );
-    service.onWrite('missionEvent', async ({ after }, { db }) => {
+    service.onStore('missionEvent', async ({ after }, { db }) => {
       if (after && MISSION_ORDERS.some((order) => order === after.change))
         await bus.publish(db, CHANGED, after.missionId);
     });

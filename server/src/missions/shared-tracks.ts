@@ -25,7 +25,7 @@ async function packSharedPart(db: Database, shared: MissionTrack): Promise<Uint8
 }
 
 export function serveSharedTracks(app: App, { records: service, db }: Context) {
-  service.onWrite('missionTrack', async ({ actor, before, after }, records) => {
+  service.onStore('missionTrack', async ({ actor, before, after }, records) => {
     if (actor && before && !after) {
       const { missionId, assignmentId, ownerId: subjectId } = before;
       await logChange(records, actor, {

@@ -33,6 +33,11 @@ export class RecordService {
 
   /** Runs after each write of the type, in its transaction. A `Refusal` undoes the write. */
   onWrite<Type extends RecordType>(type: Type, hook: WriteHook<RecordOf<Type>>) {
+    this.onStore(type, (write, records) => records.restoring || hook(write, records));
+  }
+
+  /** Also runs for what devices hand back after a restored backup, so it must log, announce and mail nothing. */
+  onStore<Type extends RecordType>(type: Type, hook: WriteHook<RecordOf<Type>>) {
     this.hooks.set(type, [...(this.hooks.get(type) ?? []), hook as WriteHook]);
   }
 

@@ -13,6 +13,8 @@ export type WriteHook<Body = Stamped> = (write: StoredWrite<Body>, records: Reco
 /** Writes records inside one database transaction. It checks no permission: that is the caller's job. */
 export class RecordTransaction extends DatabaseReader {
   readonly writes: (StoredWrite & { type: RecordType; id: string })[] = [];
+  /** Set while versions are put back that a restored backup lost. They have had their effects already. */
+  restoring = false;
 
   constructor(
     db: Database,

@@ -1,18 +1,32 @@
 import { loadActor, type RecordType, type ScopePage, type SyncReply, type SyncRequest } from '@bringsel/core';
-import { and, arrayOverlaps, eq, gt, inArray } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, gt, inArray, sql } from 'drizzle-orm';
 import { groupBy, partition } from 'es-toolkit';
 import type { Database } from '../db/connect';
-import { epochs, feed, scopes } from '../db/schema';
+import { epochs, feed, scopes, tombstones } from '../db/schema';
 import { DatabaseReader } from '../records/reader';
 import { digest } from '../secrets';
+import type { Seal } from './seals';
 
 const ENTRIES_PER_PULL = 2_000;
 
 type Scope = typeof scopes.$inferSelect;
 type Pulled = Pick<SyncReply, 'pages' | 'endedScopes' | 'remaining'>;
 
+/** A cursor with an epoch that the server does not know comes from a commit that it has lost. */
+export async function wasRestored(db: Database, cursors: SyncRequest['cursors']) {
+  const scopeIds = Object.keys(cursors);
+  const carried = Object.values(cursors).map((cursor) => cursor.split('.')[1]);
+  const pairs = sql`select * from unnest(${sql.param(scopeIds)}::uuid[], ${sql.param(carried)}::text[])`;
+  return (await db.$count(epochs, sql`(${epochs.scope}, ${epochs.epoch}) in (${pairs})`)) < scopeIds.length;
+}
+
 /** One snapshot serves counters, feed and records, so a cursor never runs ahead of what it came with. */
-export function pullChanges(db: Database, userId: string, cursors: SyncRequest['cursors']): Promise<Pulled> {
+export function pullChanges(
+  db: Database,
+  seal: Seal,
+  userId: string,
+  cursors: SyncRequest['cursors'],
+): Promise<Pulled> {
   return db.transaction(
     async (snapshot) => {
       const reader = new DatabaseReader(snapshot);
@@ -32,7 +46,7 @@ export function pullChanges(db: Database, userId: string, cursors: SyncRequest['
       for (const scope of partition(held, ({ id }) => id === userId).flat()) {
         const keys = [...actor.keys.get(scope.id)!].sort();
         if (cursors[scope.id] === cursorAt(scope.version, scope, keys)) continue;
-        const { page, remaining } = await readPage(reader, scope, keys, cursors[scope.id], budget);
+        const { page, remaining } = await readPage(reader, seal, scope, keys, cursors[scope.id], budget);
         budget -= page.records.length + page.removed.length;
         pulled.pages.push(page);
         pulled.remaining += remaining;
@@ -48,23 +62,21 @@ const accessDigest = (keys: string[]) => digest(keys.join()).slice(0, 8);
 const cursorAt = (version: number, scope: Scope, keys: string[]) =>
   `${version}.${scope.epoch}.${accessDigest(keys)}`;
 
-async function resumePoint(db: Database, scope: Scope, keys: string[], cursor: string | undefined) {
-  if (!cursor) return { after: 0 };
-  const [version, epoch = '', access] = cursor.split('.');
-  const known = await db.$count(epochs, and(eq(epochs.scope, scope.id), eq(epochs.epoch, epoch)));
-  if (!known) return { after: 0, restart: 'restore' as const };
-  if (access !== accessDigest(keys)) return { after: 0, restart: 'access' as const };
-  return { after: Number(version) };
+function resumePoint(keys: string[], cursor: string | undefined) {
+  const [version = 0, , access] = cursor?.split('.') ?? [];
+  const restart = !!cursor && access !== accessDigest(keys);
+  return { after: restart ? 0 : Number(version), restart };
 }
 
 async function readPage(
   reader: DatabaseReader,
+  seal: Seal,
   scope: Scope,
   keys: string[],
   cursor: string | undefined,
   limit: number,
 ) {
-  const { after, restart } = await resumePoint(reader.db, scope, keys, cursor);
+  const { after, restart } = resumePoint(keys, cursor);
   const newerThan = (version: number) =>
     and(eq(feed.scope, scope.id), gt(feed.version, version), arrayOverlaps(feed.pastKeys, keys));
 
@@ -83,11 +95,25 @@ async function readPage(
     cursor: cursorAt(remaining > 0 ? reached : scope.version, scope, keys),
     restart,
     records: [],
-    removed: removed.map(({ type, id }) => ({ type, id })),
+    removed: await withSealedDeletions(reader.db, seal, removed),
   };
   for (const [type, group] of Object.entries(groupBy(readable, (entry) => entry.type))) {
     const found = await reader.find(type as RecordType, { id: { in: group.map(({ id }) => id) } });
-    page.records.push(...found.map((record) => ({ type, record })));
+    page.records.push(
+      ...found.map((record) => ({ type, record, seal: seal({ type, record, deleted: false }) })),
+    );
   }
   return { page, remaining };
+}
+
+async function withSealedDeletions(db: Database, seal: Seal, removed: ScopePage['removed']) {
+  if (removed.length === 0) return [];
+  const ids = removed.map(({ id }) => id);
+  const buried = await db.select().from(tombstones).where(inArray(tombstones.id, ids));
+  const stamps = new Map(buried.map(({ type, id, deletedAt }) => [type + id, deletedAt]));
+  return removed.map(({ type, id }) => {
+    const deletedAt = stamps.get(type + id);
+    if (deletedAt === undefined) return { type, id };
+    return { type, id, deletedAt, seal: seal({ type, record: { id, updatedAt: deletedAt }, deleted: true }) };
+  });
 }

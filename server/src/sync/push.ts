@@ -11,11 +11,11 @@ import {
   withoutLink,
 } from '@bringsel/core';
 import type { Actor, Change, ChangeResult, RecordType, Stamped } from '@bringsel/core';
-import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import { refusalForBadData } from '../db/errors';
-import { appliedChanges, tombstones } from '../db/schema';
+import { appliedChanges } from '../db/schema';
 import type { RecordTransaction } from '../records/transaction';
+import { deletionStamp } from './tombstones';
 
 /**
  * Applies each change or refuses it on its own, and says what the server holds afterwards.
@@ -82,7 +82,7 @@ async function applyChange(
   const before: Stamped | null = await records.get(type, record.id);
   // Fields that an older app does not know keep their stored value.
   const incoming = parseRecord(type, { ...before, ...record });
-  const lastStamp = before?.updatedAt ?? (await deletionStamp(records, type, record.id));
+  const lastStamp = before?.updatedAt ?? (await deletionStamp(records.db, { type, id: record.id }));
   const wins = incoming.updatedAt > lastStamp;
   // A clock that runs ahead must not make a record uneditable.
   const updatedAt = Math.max(Math.min(incoming.updatedAt, records.now), lastStamp + 1);
@@ -127,12 +127,4 @@ async function withLiveLinks(
     });
   }
   return dangling.reduce(withoutLink, after);
-}
-
-async function deletionStamp(records: RecordTransaction, type: RecordType, id: string) {
-  const [tombstone] = await records.db
-    .select()
-    .from(tombstones)
-    .where(and(eq(tombstones.id, id), eq(tombstones.type, type)));
-  return tombstone?.deletedAt ?? -1;
 }

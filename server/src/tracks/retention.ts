@@ -8,7 +8,7 @@ const KEEP_DELETED_MS = 30 * 86_400_000;
 
 /** A deleted track's points wait for its return. Meanwhile its id stays its owner's. */
 export function keepPointsOfDeletedTracks({ records }: Context) {
-  records.onWrite('track', async ({ before, after }, { db, now }) => {
+  records.onStore('track', async ({ before, after }, { db, now }) => {
     if (before && !after) {
       await db.insert(deletedTracks).values({ id: before.id, ownerId: before.ownerId, deletedAt: now });
     } else if (after && !before) {

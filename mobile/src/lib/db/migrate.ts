@@ -40,7 +40,23 @@ const syncTables: Migrations = {
        union all
        select type, id, refusal from uploads cross join records using (type, id) where done = 0;
 
-     -- Deletions made here, kept to repeat them if the server is restored from a backup.
+     -- The server's proof of each version and deletion that it sent, for when it loses them to a restored backup.
+     create table seals (
+       type text not null,
+       id text not null,
+       stamp integer not null,
+       deleted integer not null,
+       seal text not null,
+       lost integer not null,
+       primary key (type, id)) without rowid;
+     create index seals_lost on seals (deleted, stamp) where lost;
+
+     create view acknowledged as
+       select * from records where (type, id) not in (select type, id from server_versions)
+       union all
+       select * from server_versions where body is not null;
+
+     -- Deletions made here, so that Undo can stamp later.
      create table deletions (type text not null, id text not null, deleted_at integer not null, primary key (type, id));
 
      create table cursors (scope text primary key, cursor text not null);

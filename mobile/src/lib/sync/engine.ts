@@ -4,6 +4,7 @@ import { isSignedOut, type Api } from '../api/client';
 import type { LocalStore } from '../db/store';
 import { applyPull } from './apply-pull';
 import { applyResult, nextBatch } from './outbox';
+import { handBackLost, holdsLost } from './restore';
 import { RetryingJob } from './retrying-job';
 import { sendUploads, type SendUpload } from './uploads';
 
@@ -84,6 +85,7 @@ export class SyncEngine {
         this.lanes.forEach((lane) => lane.request());
         more =
           remaining > 0 ||
+          (await handBackLost(this.store, this.api, this.stopping.signal)) ||
           ((results.length > 0 || pages.length > 0) && (await nextBatch(this.store.sql)).length > 0);
       }
       this.status.setState({ lastSyncedAt: this.store.now() });
@@ -96,7 +98,8 @@ export class SyncEngine {
   /** Answers and cursors commit together, so the device never counts a change as synced that its cursor predates. */
   private async exchange(): Promise<SyncReply> {
     const { store } = this;
-    const changes = await nextBatch(store.sql);
+    // Queued changes may build on what a restored server has yet to get back.
+    const changes = (await holdsLost(store.sql)) ? [] : await nextBatch(store.sql);
     const rows = await store.sql.all<{ scope: string; cursor: string }>('select * from cursors');
     const cursors = Object.fromEntries(rows.map(({ scope, cursor }) => [scope, cursor]));
     const { signal } = this.stopping;

@@ -9,6 +9,7 @@ const NEXT_UPLOAD = `
   select seq, kind, key, type, id from uploads cross join records using (type, id)
   where done = 0 and refusal is null and kind = ?
     and (type, id) not in (select type, id from server_versions where body is null)
+    and (type, id) not in (select type, id from seals where lost)
   order by attempts, seq limit 1`;
 
 export async function sendUploads(store: LocalStore, kind: string, send: SendUpload, signal: AbortSignal) {

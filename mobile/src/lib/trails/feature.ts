@@ -3,19 +3,22 @@ import { RetryingJob } from '../sync/retrying-job';
 import { countHeldChunks } from '../tracks/chunk-store';
 import { loadSegments } from '../tracks/points';
 
-const LATEST_TRAILS = 10;
+const LATEST_TRAILS = 30;
 
-/** Other tracks' points are fetched on first view, but a trail is first seen where there may be no reception. */
+/**
+ * Other tracks' points are fetched on first view, but a trail is first seen where there may be no reception,
+ * and a network tracker's points would have no copy outside the server.
+ */
 async function fetchLatestTrails(session: AppSession) {
   const trails = await session.store.list('track', {
-    where: { ownerId: session.userId, role: 'runner', status: 'finished' },
+    where: { ownerId: session.userId, status: 'finished' },
     orderBy: 'date',
     descending: true,
     limit: LATEST_TRAILS,
   });
-  const received = trails.filter(({ receivedFrom }) => receivedFrom);
+  const writtenByServer = trails.filter(({ receivedFrom, trackerId }) => receivedFrom || trackerId);
   await Promise.all(
-    received.map(async (trail) => {
+    writtenByServer.map(async (trail) => {
       if ((await countHeldChunks(session.store, trail.id)) < trail.chunkCount)
         await loadSegments(session, trail);
     }),

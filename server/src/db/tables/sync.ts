@@ -1,4 +1,5 @@
-import { bigint, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { RecordType, Stamped } from '@bringsel/core';
+import { bigint, boolean, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { owningUser } from './users';
 
@@ -46,6 +47,19 @@ export const tombstones = pgTable(
   { type: text().notNull(), id: uuid().notNull(), deletedAt: instant().notNull() },
   (table) => [primaryKey({ columns: [table.id, table.type] })],
 );
+
+export const sealKey = pgTable('sync_seal_key', {
+  onlyRow: boolean().primaryKey().default(true),
+  secret: text().notNull(),
+});
+
+/** What devices handed back after a restored backup, and cannot be stored in full yet. */
+export const returnedVersions = pgTable('sync_returned_versions', {
+  type: text().$type<RecordType>().notNull(),
+  deleted: boolean().notNull(),
+  record: jsonb().$type<Stamped>().notNull(),
+  returnedAt: instant().notNull(),
+});
 
 export const appliedChanges = pgTable(
   'sync_applied_changes',
