@@ -14,7 +14,7 @@ import { digest } from '../secrets';
 
 const ERASE_ACCOUNT = 'erase_account';
 const TAKE_OVER_AFTER_MS = 10 * 60_000;
-const RECORDS_PER_TURN = 25;
+const RECORDS_PER_TURN = 10;
 
 const jobKeyOf = (userId: string) => `${ERASE_ACCOUNT} ${userId}`;
 

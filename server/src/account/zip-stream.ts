@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { promisify } from 'node:util';
+import { crc32, deflateRaw } from 'node:zlib';
+import { Zip, type ZipInputFile } from 'fflate';
 
-/** Text is compressed. Bytes are stored as they are. */
 export type ZipEntry = { path: string; content: string | Uint8Array };
 
-const BYTES_PER_TURN = 256 * 1024;
+const DEFLATED = 8;
 
 async function* zipParts(entries: AsyncIterable<ZipEntry>) {
   const ready: Uint8Array[] = [];
@@ -14,16 +14,17 @@ async function* zipParts(entries: AsyncIterable<ZipEntry>) {
     ready.push(part);
   });
   for await (const { path, content } of entries) {
-    const isText = typeof content === 'string';
-    const file = isText ? new ZipDeflate(path, { level: 3 }) : new ZipPassThrough(path);
-    const bytes = isText ? Buffer.from(content) : content;
+    const bytes = Buffer.from(content);
+    const file: ZipInputFile = {
+      filename: path,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATED,
+    };
     zip.add(file);
-    for (let start = 0; start === 0 || start < bytes.length; start += BYTES_PER_TURN) {
-      const end = start + BYTES_PER_TURN;
-      file.push(bytes.subarray(start, end), end >= bytes.length);
-      yield* ready.splice(0);
-      await letOthersRun();
-    }
+    // Node's zlib works on another thread, where fflate's would hold up every request.
+    file.ondata!(null, await promisify(deflateRaw)(bytes, { level: 3 }), true);
+    yield* ready.splice(0);
   }
   zip.end();
   yield* ready;
