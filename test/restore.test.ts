@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { listUnsent } from '../mobile/src/lib/sync/unsent';
 import { countHeldChunks } from '../mobile/src/lib/tracks/chunk-store';
+import { saveTrack } from '../mobile/src/lib/tracks/points';
 import { trailsFeature } from '../mobile/src/lib/trails/feature';
 import { grantPremium } from '../server/src/billing/entitlements';
 import { returnedVersions } from '../server/src/db/schema';
@@ -11,7 +12,7 @@ import { readTrackSegments } from '../server/src/tracks';
 import { pairTracker } from '../server/test/network-tracker';
 import { serverForTests } from '../server/test/server-for-tests';
 import { backUp, everythingOn, syncedDevice, syncInTurn } from './support/backup';
-import { searchTogether, trainTogether } from './support/team-day';
+import { searchTogether, trainTogether, walkNorth } from './support/team-day';
 
 vi.setConfig({ testTimeout: 180_000 });
 const server = await serverForTests();
@@ -272,6 +273,26 @@ test('a record whose seal no longer fits, as after an update of the app, comes b
   await restore();
   await syncInTurn(phone);
   await expectAllBack();
+});
+
+test('points and a photo come back when nothing else happened since the backup', async () => {
+  const anna = await server.addUser();
+  const phone = await deviceOf(anna);
+  const onlyRecords = phone.api.interceptors.request.use((request) =>
+    request.url === '/api/sync' ? request : Promise.reject(new Error('Too slow')),
+  );
+  const photoUrl = `/media/${randomUUID()}`;
+  await phone.store.save('dog', { ownerUserId: anna.id, name: 'Kira', photoUrl });
+  const track = await saveTrack(phone, { name: 'Trail', role: 'dog', source: 'gpx' }, walkNorth(Date.now()));
+  await syncInTurn(phone);
+  const restore = await backUp(server);
+  phone.api.interceptors.request.eject(onlyRecords);
+  await syncInTurn(phone);
+
+  await restore();
+  await syncInTurn(phone);
+  expect((await anna.get(photoUrl)).status).toBe(200);
+  expect((await readTrackSegments(server.context.db, track.id)).flat()).toHaveLength(track.pointCount);
 });
 
 test("a network tracker's points come back from its owner's phone, which never showed them", async () => {

@@ -5,7 +5,7 @@ import { syncInTurn } from './backup';
 
 const HOUR_MS = 3_600_000;
 const DAY = '2027-01-07';
-const walkNorth = (start) => [
+export const walkNorth = (start) => [
   lineThrough(
     [
       [0, 0],

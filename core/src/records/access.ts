@@ -24,6 +24,10 @@ export const mayWrite = async (actor: Actor, type: RecordType, record: Stamped, 
 export const changedFields = <Body extends Stamped>(before: Body, after: Body) =>
   Object.keys(after).filter((name) => name !== 'updatedAt' && !isEqual(before[name], after[name]));
 
+/** False for a record that sits on an id which is derived for another. */
+export const hasOwnId = (type: RecordType, record: Stamped) =>
+  !definitionOf(type).identity || record.id === derivedId(type, record);
+
 /** Throws a `Refusal` unless the write is permitted and keeps the type's rules. */
 export async function checkWrite(type: RecordType, write: Write<Stamped>, records: RecordReader) {
   const { actor, before, after } = write;
@@ -33,7 +37,7 @@ export async function checkWrite(type: RecordType, write: Write<Stamped>, record
   }
   const fixed = [...(definition.identity ?? []), ...(definition.fixed ?? [])];
   if (before && after && changedFields(before, after).some((name) => fixed.includes(name))) throw forbidden();
-  if (!before && after && definition.identity && after.id !== derivedId(type, after)) throw forbidden();
+  if (!before && after && !hasOwnId(type, after)) throw forbidden();
   await definition.check?.(write, records);
 }
 

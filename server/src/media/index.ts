@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { field, forbidden, invalidInput, loadActor, mayWrite, notFound } from '@bringsel/core';
+import { field, forbidden, invalidInput, loadActor, mayWrite, notFound, Refusal } from '@bringsel/core';
 import multipart from '@fastify/multipart';
 import { eq } from 'drizzle-orm';
 import type { FastifyError, FastifyRequest } from 'fastify';
@@ -9,6 +9,7 @@ import { countAttempt, type Limit } from '../auth/limits';
 import type { Feature } from '../context';
 import { photos } from '../db/schema';
 import type { DatabaseReader } from '../records/reader';
+import { noteUpload } from '../sync/feed';
 import { cleanPhoto, photoPath, writePhoto } from './photo-files';
 import { linkPhotosToRecords, sweepUnusedPhotos } from './photo-links';
 
@@ -19,10 +20,13 @@ async function readUpload(request: Pick<FastifyRequest, 'file'>): Promise<Buffer
   const noFile = invalidInput([{ path: ['file'], message: 'Send one whole file as multipart form data' }]);
   try {
     const part = await request.file();
-    if (part) return await part.toBuffer();
+    const content = await part?.toBuffer();
+    // The parser stays silent when the limit falls exactly between two of the stream's pieces.
+    if (part?.file.truncated) throw new Refusal('too_large', 'The file is too large.', { status: 413 });
+    if (content) return content;
   } catch (error) {
     // The parser reports a broken form without a status.
-    if ((error as FastifyError).statusCode) throw error;
+    if (error instanceof Refusal || (error as FastifyError).statusCode) throw error;
   }
   throw noFile;
 }
@@ -66,6 +70,7 @@ export const media: Feature = async (app, context) => {
         await writePhoto(settings, id, jpeg);
         await db.update(photos).set({ stored: true, uploaderId: userId }).where(eq(photos.id, id));
       }
+      await noteUpload(db, userId);
       return { url: `/media/${id}` };
     },
   );

@@ -79,19 +79,26 @@ async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
   return entries;
 }
 
-async function append(db: Database, scope: string, entries: Entry[]) {
+async function advance(db: Database, scope: string, steps: number) {
   const epoch = randomBytes(6).toString('base64url');
   const [counter] = await db
     .insert(scopes)
-    .values({ id: scope, version: entries.length, epoch })
+    .values({ id: scope, version: steps, epoch })
     .onConflictDoUpdate({
       target: scopes.id,
-      set: { version: sql`${scopes.version} + ${entries.length}`, epoch },
+      set: { version: sql`${scopes.version} + ${steps}`, epoch },
     })
     .returning();
   await db.insert(epochs).values({ scope, epoch });
+  return counter!.version;
+}
 
-  const firstVersion = counter!.version - entries.length + 1;
+/** A file is in no feed, but its owner's next cursor must still be unknown to a backup that lacks it. */
+export const noteUpload = (db: Database, userId: string) =>
+  db.transaction((transaction) => advance(transaction, userId, 0));
+
+async function append(db: Database, scope: string, entries: Entry[]) {
+  const firstVersion = (await advance(db, scope, entries.length)) - entries.length + 1;
   const rows = entries.map((entry, index) => ({ ...entry, version: firstVersion + index }));
   for (const batch of chunk(rows, ROWS_PER_INSERT)) {
     await db

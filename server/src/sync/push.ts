@@ -2,6 +2,7 @@ import {
   checkLinks,
   checkWrite,
   definitionOf,
+  hasOwnId,
   isRecordType,
   linksOf,
   loadActor,
@@ -88,7 +89,7 @@ async function applyChange(
   const updatedAt = Math.max(Math.min(incoming.updatedAt, records.now), lastStamp + 1);
 
   if (op === 'delete') {
-    if (!wins) return;
+    if (!wins || (!before && !hasOwnId(type, incoming))) return;
     try {
       await checkWrite(type, { actor, before: before ?? incoming, after: null }, records);
     } catch (error) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { derivedId } from '@bringsel/core';
 import { expect, test, vi } from 'vitest';
 import { serverForTests } from '../../test/server-for-tests';
 
@@ -61,6 +62,17 @@ test('an older edit loses to a deletion, and a newer one brings the record back'
   expect(await anna.pull('dog')).toEqual([]);
   await anna.put('dog', { ...dog, name: 'Fresh' });
   expect(await anna.pull('dog')).toMatchObject([{ name: 'Fresh' }]);
+});
+
+test("deleting a record under a teammate's id does not swallow what they wrote offline", async () => {
+  const [anna, rogue] = [await server.addUser(), await server.addUser()];
+  const team = await server.addOrganization([[anna], [rogue]]);
+  const day = { orgId: team.id, userId: anna.id, date: '2027-01-07', state: 'off' };
+  const id = derivedId('availability', day);
+
+  await send(rogue, 'delete', 'availability', { ...day, id, userId: rogue.id, updatedAt: Date.now() });
+  await send(anna, 'put', 'availability', { ...day, id, updatedAt: Date.now() - 60_000 });
+  expect(await anna.pull('availability')).toMatchObject([day]);
 });
 
 test('deleting a dog takes its training and keeps its tracks, also those that arrive later', async () => {

@@ -15,6 +15,7 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../context';
 import { trackTable } from '../db/schema';
+import { noteUpload } from '../sync/feed';
 import { appendChunks, otherWriter, readChunks } from './chunks';
 import { keepPointsOfDeletedTracks, purgeDeletedTracks } from './retention';
 
@@ -50,7 +51,7 @@ export const tracks: Feature = (app, context) => {
       const chunks = unpackChunks(body);
       if (chunks.length > MAX_PACK_CHUNKS) throw damagedPoints();
 
-      return db.transaction(async (transaction) => {
+      const receipt = await db.transaction(async (transaction) => {
         const [track] = (await transaction
           .select()
           .from(trackTable)
@@ -61,6 +62,8 @@ export const tracks: Feature = (app, context) => {
         if (track.trackerId && from + chunks.length > track.chunkCount) throw otherWriter();
         return { chunkCount: await appendChunks(transaction, track, from, chunks) };
       });
+      await noteUpload(db, userId);
+      return receipt;
     },
   );
 

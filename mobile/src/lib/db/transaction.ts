@@ -2,12 +2,13 @@ import {
   checkWrite,
   deletionEffects,
   idForDraft,
+  linksOf,
   loadActor,
   MAX_SYNC_BYTES,
-  mayWrite,
   notFound,
   parseRecord,
   Refusal,
+  withoutLink,
 } from '@bringsel/core';
 import type { Actor, Change, DraftOf, RecordKey, RecordOf, RecordType, Stamped } from '@bringsel/core';
 import { photoIdOf } from '../photos/photo-url';
@@ -83,9 +84,20 @@ export class LocalTransaction extends LocalReader {
 
   /** Undoes a removal, as far as the user may write what it took. */
   async restore(removal: Removal) {
-    const actor = await this.currentActor();
-    for (const { type, record } of removal) {
-      if (await mayWrite(actor, type, record, this)) await this.save(type, record as RecordOf<RecordType>);
+    for (const [index, { type, record }] of removal.entries()) {
+      const save = (version: Stamped) => this.save(type, version as RecordOf<RecordType>);
+      // Nobody writes in another's name, so a trainer's score comes back without theirs.
+      const others = linksOf(type, record).filter(
+        (link) => link.type === 'user' && link.id !== this.author.userId,
+      );
+      try {
+        await save(record).catch((error: unknown) => {
+          if (!(error instanceof Refusal) || error.code !== 'forbidden') throw error;
+          return save(others.reduce(withoutLink, record));
+        });
+      } catch (error) {
+        if (index === 0 || !(error instanceof Refusal)) throw error;
+      }
     }
   }
 

@@ -4,6 +4,7 @@ import { reportFault } from '../crash-reports';
 import { randomId } from '../ids';
 import { usePreferences } from '../preferences';
 import { queryClient, refreshLocalQueries } from '../query-client';
+import { holdsLost } from '../sync/restore';
 import { countUnsent } from '../sync/unsent';
 import type { AppSession } from './app-session';
 import { storeLogin } from './chosen-server';
@@ -48,7 +49,7 @@ export async function rememberAccount(account: Account) {
 
 export async function hasUnsentWork(session: AppSession): Promise<boolean> {
   const held = await Promise.all(deviceFeatures().map((feature) => feature.holdsUnsentWork?.(session)));
-  return held.includes(true) || (await countUnsent(session.store)).total > 0;
+  return held.includes(true) || (await countUnsent(session.store)).total > 0 || holdsLost(session.store.sql);
 }
 
 /** The account's data leaves the device too, unless some of it is unsent: that waits for the same user's return. */

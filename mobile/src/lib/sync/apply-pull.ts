@@ -9,6 +9,9 @@ const UNSCOPED = `
   not exists (select 1 from record_scopes known where known.type = records.type and known.id = records.id)
   and not exists (select 1 from server_versions known where known.type = records.type and known.id = records.id)`;
 
+const FORGET_UNSCOPED_VERSIONS =
+  'update server_versions set body = null where (type, id) not in (select type, id from record_scopes)';
+
 export async function applyPull(
   transaction: LocalTransaction,
   { pages, endedScopes, remaining, restored }: SyncReply,
@@ -35,6 +38,7 @@ export async function applyPull(
   const types = await sql.all<{ type: string }>(`select distinct type from records where ${UNSCOPED}`);
   await sql.run(`delete from seals where (type, id) in (select type, id from records where ${UNSCOPED})`);
   await sql.run(`delete from records where ${UNSCOPED}`);
+  await sql.run(FORGET_UNSCOPED_VERSIONS);
   transaction.touch('purged', ...types.map(({ type }) => type));
 }
 
@@ -97,10 +101,7 @@ async function dropRemoved(transaction: LocalTransaction, removed: ScopePage['re
   if (removed.length === 0) return;
   const listed = `(type, id) in (select type, id from (${ROWS}))`;
   await transaction.sql.run(`delete from records where ${listed} and ${UNSCOPED}`, rowsOf(removed));
-  await transaction.sql.run(
-    `update server_versions set body = null where ${listed} and (type, id) not in (select type, id from record_scopes)`,
-    rowsOf(removed),
-  );
+  await transaction.sql.run(`${FORGET_UNSCOPED_VERSIONS} and ${listed}`, rowsOf(removed));
   transaction.touch('purged', ...new Set(removed.map(({ type }) => type)));
 }
 

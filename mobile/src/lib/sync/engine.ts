@@ -36,7 +36,10 @@ export class SyncEngine {
     uploaders: Record<string, SendUpload>,
   ) {
     this.lanes = Object.entries(uploaders).map(([kind, send]) =>
-      this.job(() => sendUploads(store, kind, send, this.stopping.signal)),
+      this.job(async () => {
+        // Only a cursor from after the upload shows that a restored backup has lost it.
+        if (await sendUploads(store, kind, send, this.stopping.signal)) await this.records.runNow();
+      }),
     );
   }
 
