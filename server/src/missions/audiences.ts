@@ -3,6 +3,7 @@ import type { Mission, MissionState, RecordReader, SharingTerms } from '@bringse
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
 import { BUS_RESUMED } from '../realtime/bus';
+import { DatabaseReader } from '../records/reader';
 
 const CHANGED = 'missions.audienceChanged';
 
@@ -79,7 +80,7 @@ export class MissionAudiences {
 
   /** For an answer that makes a phone stop sharing, which must not rest on what was true a moment ago. */
   fresh(missionId: string): Promise<Audience | null> {
-    const loading = loadAudience(missionId, this.context.records.reader());
+    const loading = loadAudience(missionId, new DatabaseReader(this.context.db));
     this.known.set(missionId, loading);
     loading.catch(() => this.known.delete(missionId));
     return loading;

@@ -1,4 +1,5 @@
 import type { Feature } from '../context';
+import { connectDatabase } from '../db/connect';
 import { followAlerts } from './alert-link';
 import { MissionAudiences } from './audiences';
 import { markLateArrivals } from './late-arrivals';
@@ -11,7 +12,7 @@ import { passOnTrackerFixes } from './tracker-fixes';
 import { disownTrails } from './trail-pages';
 import { serveWatchers } from './watchers';
 
-export const missions: Feature = (app, context) => {
+export const missions: Feature = async (app, context) => {
   followAlerts(context);
   logStatusChanges(context);
   announceOrders(context);
@@ -22,10 +23,12 @@ export const missions: Feature = (app, context) => {
     ({ before, after }, { db }) => before && !after && disownTrails(db, before.id),
   );
 
-  const audiences = new MissionAudiences(context);
-  const intake = new PositionIntake(context);
+  // Connections of their own, so that positions never queue behind a rush of answers or syncs.
+  const { db, pool } = await connectDatabase(context.settings.DATABASE_URL);
+  const audiences = new MissionAudiences({ ...context, db });
+  const intake = new PositionIntake({ ...context, db });
   servePositions(app, context, audiences, intake);
   passOnTrackerFixes(context, audiences, intake);
   serveWatchers(context, audiences);
-  app.addHook('onClose', () => intake.drained());
+  app.addHook('onClose', () => intake.drained().then(() => pool.end()));
 };
