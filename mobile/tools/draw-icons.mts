@@ -19,6 +19,6 @@ const drawings = {
 for (const [name, drawing] of Object.entries(drawings)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 100 100">${drawing}</svg>`;
   await sharp(Buffer.from(svg))
-    .png({ compressionLevel: 9, adaptiveFiltering: true })
+    .png({ compressionLevel: 9, palette: true })
     .toFile(fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url)));
 }

@@ -6,6 +6,7 @@ import { corner, floatingShadow, size, space, themedStyles } from '../../theme';
 import {
   Column,
   InSheetContext,
+  PLAIN_SHEET,
   SheetBackground,
   SheetHandle,
   Touchable,
@@ -90,11 +91,7 @@ export function MapLayout({ map, top, label, maxShare = 0.5, raiseOn, children }
           animateOnMount={false}
           // Sliders and lists in the panel keep their own gestures.
           enableContentPanningGesture={false}
-          // Room for overdragging would let a browser scroll the sheet out of place to show a focused field.
-          overDragResistanceFactor={0}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
+          {...PLAIN_SHEET}
           keyboardBlurBehavior="restore"
           onChange={(index) => setLowered(index === 0)}
           backgroundComponent={SheetBackground}

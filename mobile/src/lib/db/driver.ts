@@ -1,4 +1,5 @@
-export type SqlValue = string | number | null | Uint8Array;
+/** No bytes: expo-sqlite's web build returns corrupt blobs when a query has several rows. Store base64. */
+export type SqlValue = string | number | null;
 
 export interface Sql {
   run(statement: string, ...values: SqlValue[]): Promise<unknown>;
