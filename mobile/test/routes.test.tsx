@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { addDeviceData, addressesOf } from './support/addresses';
-import { expectSoundScreen, openScreen, routeFiles, signInAs, wipePhone } from './support/phone';
-
-const ROUTES = routeFiles
-  .keys()
-  .filter((file) => !/_layout|\+not-found/.test(file))
-  .map((file) => file.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
+import { addressesOf, ROUTES } from '../../test/support/routes';
+import { listStoredMaps } from '../src/lib/maps/stored-maps';
+import { addDeviceData } from './support/device-data';
+import { expectSoundScreen, openScreen, signInAs, wipePhone } from './support/phone';
 
 async function expectToRender(address) {
   await openScreen(address);
@@ -24,7 +21,9 @@ describe.each(['handler', 'admin'])('as the %s', (role) => {
   afterAll(wipePhone);
 
   it.each(ROUTES)('%s renders', async (route) => {
-    for (const address of await addressesOf(route, session)) await expectToRender(address);
+    const { store, userId } = session;
+    const list = (kind) => (kind === 'storedMap' ? listStoredMaps(store) : store.list(kind));
+    for (const address of await addressesOf(route, userId, list)) await expectToRender(address);
   });
 });
 

@@ -19,8 +19,8 @@ const WINDOW = { x: 0, y: 0, width: 390, height: 844 };
 const FAULT_TEXTS = [en.shell.crashed, en.shell.notFound, en.common.loadFailed, en.errors.unexpected];
 const RAW_VALUE = new RegExp(`^(${Object.keys(en).join('|')})\\.\\w[\\w.]*$|{{|undefined|NaN|Invalid Date`);
 
-const sampleServer = JSON.parse(process.env.SAMPLE_SERVER);
-export const routeFiles = getMockContext(join(__dirname, '../../app'));
+export const sampleServer = JSON.parse(process.env.SAMPLE_SERVER);
+const routeFiles = getMockContext(join(__dirname, '../../app'));
 
 const loggedErrors = [];
 jest.spyOn(console, 'error').mockImplementation((...parts) => loggedErrors.push(format(...parts)));

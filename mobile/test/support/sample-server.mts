@@ -19,4 +19,4 @@ const logins = {};
 for (const [role, { email }] of Object.entries(TEST_LOGINS)) {
   logins[role] = (await server.anonymous.post('/auth/sign-in', { email, password: TEST_PASSWORD })).body;
 }
-process.send({ url: server.url, logins });
+process.send({ url: server.url, databaseUrl: server.settings.DATABASE_URL, logins });

@@ -17,6 +17,8 @@ export const sync: Feature = async (app, context) => {
     '/api/sync',
     {
       bodyLimit: MAX_SYNC_BYTES,
+      // No browser can open this as a page, and a page's headers would be most of an idle sync.
+      helmet: false,
       schema: {
         summary: 'Pushes changes, then pulls what is newer than the cursors.',
         body: syncRequestSchema,

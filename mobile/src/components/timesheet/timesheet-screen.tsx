@@ -12,7 +12,6 @@ import { useNameOf } from '../../lib/team/use-people';
 import { useFormat } from '../../lib/use-format';
 import { useTeamToday } from '../roster/use-team-today';
 import { IconButton, List, Screen, Segmented } from '../ui';
-import { RestingWhileCovered } from '../ui/resting-while-covered';
 import { exportTimesheet } from './export-timesheet';
 import { HourOffers } from './hour-offers';
 import { TimeEntryRow } from './time-entry-row';
@@ -93,39 +92,37 @@ export function TimesheetScreen({ organization }: { organization: Organization }
         )
       }
     >
-      <RestingWhileCovered>
-        <List
-          query={{
-            ...entries,
-            data: totals && entries.data,
-            error: entries.error ?? error,
-            refetch: () => Promise.all([entries.refetch(), refetch()]),
-          }}
-          header={
-            <>
-              <TimesheetSummary filter={filter} totals={totals} />
-              {!ofTeam && <HourOffers organization={organization} />}
-            </>
-          }
-          headingOf={({ date }) => headingOn(date)}
-          renderRow={(entry) => {
-            const isMine = entry.userId === userId;
-            return (
-              <TimeEntryRow
-                entry={entry}
-                memberName={ofTeam || !isMine ? nameOf(entry.userId) : undefined}
-                onPress={isMine ? setEditing : undefined}
-              />
-            );
-          }}
-          empty={{
-            icon: Clock,
-            title: t('timesheet.empty'),
-            text: t('timesheet.emptyHint'),
-            action: { label: t('timesheet.addFirst'), onPress: () => setEditing('new') },
-          }}
-        />
-      </RestingWhileCovered>
+      <List
+        query={{
+          ...entries,
+          data: totals && entries.data,
+          error: entries.error ?? error,
+          refetch: () => Promise.all([entries.refetch(), refetch()]),
+        }}
+        header={
+          <>
+            <TimesheetSummary filter={filter} totals={totals} />
+            {!ofTeam && <HourOffers organization={organization} />}
+          </>
+        }
+        headingOf={({ date }) => headingOn(date)}
+        renderRow={(entry) => {
+          const isMine = entry.userId === userId;
+          return (
+            <TimeEntryRow
+              entry={entry}
+              memberName={ofTeam || !isMine ? nameOf(entry.userId) : undefined}
+              onPress={isMine ? setEditing : undefined}
+            />
+          );
+        }}
+        empty={{
+          icon: Clock,
+          title: t('timesheet.empty'),
+          text: t('timesheet.emptyHint'),
+          action: { label: t('timesheet.addFirst'), onPress: () => setEditing('new') },
+        }}
+      />
       {editing && (
         <TimeEntrySheet
           orgId={organization.id}
