@@ -31,6 +31,19 @@ export default defineConfig(
     ignores: ['**/*.test.ts'],
     rules: forbidImports({ regex: '^(node:|react|expo)', message: 'Core runs on both sides.' }),
   },
+  {
+    // These pass the type check and every test, since only phones lack them.
+    files: ['{core/src,mobile/app,mobile/src}/**/*.{ts,tsx}'],
+    ignores: ['**/*.{test,web}.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Intl', property: 'RelativeTimeFormat', message: 'Hermes lacks it.' },
+        { property: 'throwIfAborted', message: "React Native's AbortSignal lacks it." },
+      ],
+    },
+  },
   { files: ['server/src/**'], ignores: ['**/*.test.ts'], rules: forbidImports(nothingFromDev) },
   {
     files: ['mobile/{app,src}/**/*.{ts,tsx}'],

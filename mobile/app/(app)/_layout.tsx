@@ -23,7 +23,8 @@ export default function SignedInLayout() {
     <SafeAreaView edges={['left', 'right']} style={styles.window}>
       {wide && <Sidebar />}
       <View role="main" style={styles.main}>
-        <Stack screenOptions={{ headerShown: false }} />
+        {/* iOS 26 would take any drag to the right for Back, also that of a corner on the map. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
         <RecordingOverlay />
         <MissionOverlay />
         <AlertOverlay />

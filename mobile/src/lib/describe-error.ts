@@ -7,7 +7,8 @@ export function textForCode(code: string, details: object = {}): string | null {
   return i18next.exists(key, { ...details }) ? String(i18next.t(key, { ...details })) : null;
 }
 
-const STORAGE_FULL = /disk is full|disk I\/O error|SQLITE_FULL|quota|ENOSPC|no space left/i;
+const STORAGE_FULL =
+  /disk is full|disk I\/O error|SQLITE_FULL|quota|ENOSPC|no space left|(out of|enough) space/i;
 
 export const isStorageFull = (error: unknown) => STORAGE_FULL.test(String(error));
 

@@ -3,9 +3,8 @@ import Siren from 'lucide-react-native/icons/siren';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { Reply } from '../../lib/alerts/actions';
 import { describeNews } from '../../lib/alerts/describe-alert';
 import { useAlertNews } from '../../lib/alerts/hooks';
@@ -35,7 +34,6 @@ function NewsScreen({ news }: { news: AlertNews }) {
   const [ringing, setRinging] = useState(true);
   const [answered, setAnswered] = useState(false);
   useAlarm(ringing && !answered);
-  useEffect(() => Keyboard.dismiss(), []);
 
   const [Icon, tone] = kind === 'call' ? [Siren, 'signal' as const] : [Undo2, 'accent' as const];
   const dismiss = () => store.transact((records) => dismissNews(records, news));

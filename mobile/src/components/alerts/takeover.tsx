@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { size, space, themedStyles, useTheme, WASH, type Tone } from '../../theme';
@@ -12,6 +12,7 @@ export function Takeover({ label, tone, onClose, children }: Props) {
   const { color } = useTheme();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   const cover = (
     <KeyboardAvoidingView
       behavior="padding"

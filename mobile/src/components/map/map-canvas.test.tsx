@@ -48,6 +48,17 @@ it('stacks an overlay that comes later where the list puts it', () => {
   ]);
 });
 
+it('draws a track on a fresh layer once it is no longer faded', () => {
+  const track = { id: 'kira', role: 'dog', segments: [] };
+  const line = () => screen.UNSAFE_getAllByType('MLRNLayer')[1];
+  const update = showMap([trackOverlay({ ...track, faded: true }, themes.day.color)]);
+  const faded = line();
+  update([trackOverlay({ ...track, faded: true }, themes.night.color)]);
+  expect(line() === faded).toBe(true);
+  update([trackOverlay(track, themes.night.color)]);
+  expect(line() === faded).toBe(false);
+});
+
 it('tells which overlay was pressed', () => {
   const onPress = jest.fn();
   showMap([trackTo('kira', 49.6)], onPress);

@@ -3,7 +3,7 @@ import { Camera, GeoJSONSource, Layer, Map, Marker } from '@maplibre/maplibre-re
 import type { CameraRef, LngLat, MapRef, ViewStateChangeEvent } from '@maplibre/maplibre-react-native';
 import { delay, isEqual } from 'es-toolkit';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { Platform, View, type NativeSyntheticEvent } from 'react-native';
+import { Keyboard, Platform, View, type NativeSyntheticEvent } from 'react-native';
 import { TOP_OF_BASE_MAP } from '../../lib/maps/style';
 import { toLngLat } from './geojson';
 import { layersOf, MAX_MAP_ZOOM, sourceIdOf } from './overlay-layers';
@@ -31,7 +31,14 @@ export default function MapCanvas({ ref, baseStyle, interactive, overlays, marke
   const [initial] = useState({ ...props.initialCamera, center: toLngLat(props.initialCamera.center) });
   const mapStyle = useMemo(() => JSON.stringify(baseStyle), [baseStyle]);
   const latest = useLatest(props);
-  const onPress = useCallback<CanvasProps['onPress']>((at, hit) => latest.current.onPress(at, hit), [latest]);
+  const onPress = useCallback<CanvasProps['onPress']>(
+    (at, hit) => {
+      // Unlike a scroll view, the map leaves the keyboard open, and iOS's number pads have no key to close them.
+      Keyboard.dismiss();
+      latest.current.onPress(at, hit);
+    },
+    [latest],
+  );
 
   useImperativeHandle(ref, () => ({
     moveTo: (to, duration) => camera.current?.easeTo({ ...to, center: toLngLat(to.center), duration }),
@@ -101,6 +108,10 @@ export default function MapCanvas({ ref, baseStyle, interactive, overlays, marke
 
 type OverlayProps = MapOverlay & Pick<CanvasProps, 'onPress'> & { above: string };
 
+/** A native layer keeps a property that is no longer given, so other properties make it another layer. */
+const keyOf = ({ id, paint, layout }: ReturnType<typeof layersOf>[number]) =>
+  [id, ...Object.keys({ ...paint, ...layout })].join();
+
 // The source turns its data into JSON on every render, so it renders only after a real change.
 const Overlay = memo(
   function Overlay({ id, data, layers, pressable, above, onPress }: OverlayProps) {
@@ -121,7 +132,7 @@ const Overlay = memo(
       >
         {layersOf({ id, layers }).map((layer, index, all) => (
           // Moving only the first layer would split the overlay, so all are added afresh.
-          <Layer key={`${above} ${layer.id}`} {...layer} afterId={all[index - 1]?.id ?? above} />
+          <Layer key={`${above} ${keyOf(layer)}`} {...layer} afterId={all[index - 1]?.id ?? above} />
         ))}
       </GeoJSONSource>
     );

@@ -44,6 +44,7 @@ export function Choices<Value>({
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.bleed}
       contentContainerStyle={styles.inset}

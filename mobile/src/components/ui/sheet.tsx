@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, size, space, themedStyles } from '../../theme';
 import { ConfirmHost } from './confirm';
@@ -78,7 +78,11 @@ function RisingSheet({ title, onClose, mayClose, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    // The sheet makes way only for its own fields' keyboard, and would rise behind that of the screen.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    sheet.current?.present();
+  }, []);
   useDismissKey(onClose);
 
   return (

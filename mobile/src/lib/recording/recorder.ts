@@ -201,7 +201,7 @@ export class Recorder {
     this.show(feed, { fix: newest, ...writer?.progress });
     const position = this.state.getState()[feed];
     await this.save();
-    await this.parts.onPosition(recording, feed, position);
+    void this.parts.onPosition(recording, feed, position);
   }
 
   /** A receiver that has fallen silent must not leave its last fixes unstored. */

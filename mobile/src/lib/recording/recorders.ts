@@ -23,10 +23,7 @@ export type PositionEvent = {
 const recorders = new WeakMap<AppSession, Recorder>();
 const listeners = new Set<(event: PositionEvent) => unknown>();
 
-/**
- * Hears each source's newest position while a recording runs or is paused, also in the background and at rest.
- * The background task waits for the promise that the listener returns.
- */
+/** Hears each source's newest position while a recording runs or is paused, also in the background and at rest. */
 export function onPosition(listener: (event: PositionEvent) => unknown) {
   listeners.add(listener);
   return () => void listeners.delete(listener);

@@ -11,9 +11,11 @@ export async function listMembers(records: LocalReader, orgId: string): Promise<
   const memberships = await records.find('membership', { orgId, status: 'active' });
   const byUser = new Map(memberships.map((membership) => [membership.userId, membership]));
   const users = await records.find('user', { id: { in: [...byUser.keys()] } });
+  // Hermes's `localeCompare` sets up a collator for each comparison, which is slow for a large team.
+  const alphabet = new Intl.Collator();
   return users
     .map((user) => ({ ...user, membership: byUser.get(user.id)! }))
-    .sort((one, other) => one.displayName.localeCompare(other.displayName));
+    .sort((one, other) => alphabet.compare(one.displayName, other.displayName));
 }
 
 export const useMembers = (orgId: string) =>
