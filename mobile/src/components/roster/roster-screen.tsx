@@ -1,21 +1,21 @@
 import { field, type Organization } from '@bringsel/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '../../theme';
 import { Column, Inline, readingColumn, Screen, Segmented, useScreenFrame, useWideScreen } from '../ui';
 import { RestingWhileCovered } from '../ui/resting-while-covered';
 import { DutyList } from './duty-list';
-import { monthOf } from './month-stepper';
+import { monthOf, MonthStepper } from './month-stepper';
 import { MyDays } from './my-days';
 import { TeamDay } from './team-day';
-import { TeamGrid } from './team-grid';
+import { NARROWEST_GRID, TeamGrid } from './team-grid';
 import type { RosterView } from './use-roster';
 import { useTeamToday } from './use-team-today';
 
 const VIEWS = ['mine', 'team', 'duty'] as const;
 
-/** A phone shows one view at a time. A wide screen puts the same views beside the team's grid. */
+/** Where there is room, the views stand beside the team's grid. On a small laptop the grid is the team's view. */
 export function RosterScreen({ organization }: { organization: Organization }) {
   const { t } = useTranslation();
   const wide = useWideScreen();
@@ -30,13 +30,16 @@ export function RosterScreen({ organization }: { organization: Organization }) {
     month,
     onMonthChange: (next) => router.setParams({ month: next }),
   };
+  const room = useWindowDimensions().width - size.sidebar - space.gutter;
+  const sideBySide = room - size.sidePanel >= NARROWEST_GRID;
+  const gridIsView = wide && !sideBySide;
 
   return (
-    <Screen title={t('nav.roster')} parent="/team" layout={wide ? 'fill' : 'list'}>
+    <Screen title={t('nav.roster')} parent="/team" layout={sideBySide ? 'fill' : 'list'}>
       <RestingWhileCovered>
         <Inline grow gap="none" align="stretch">
-          {wide && <TeamGrid {...shown} />}
-          <Column gap="sm" grow={!wide} style={wide && styles.panel}>
+          {sideBySide && <TeamGrid {...shown} width={room - size.sidePanel} />}
+          <Column gap="sm" grow={!sideBySide} style={sideBySide && styles.panel}>
             <View style={readingColumn}>
               <Segmented
                 options={VIEWS.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
@@ -54,7 +57,15 @@ export function RosterScreen({ organization }: { organization: Organization }) {
                 <MyDays {...shown} />
               </ScrollView>
             )}
-            {view === 'team' && <TeamDay {...shown} />}
+            {view === 'team' && gridIsView && (
+              <Column gap="sm" grow style={styles.grid}>
+                <View style={styles.stepper}>
+                  <MonthStepper month={month} onChange={shown.onMonthChange} />
+                </View>
+                <TeamGrid {...shown} width={room - space.gutter} />
+              </Column>
+            )}
+            {view === 'team' && !gridIsView && <TeamDay {...shown} />}
             {view === 'duty' && <DutyList {...shown} />}
           </Column>
         </Inline>
@@ -63,4 +74,8 @@ export function RosterScreen({ organization }: { organization: Organization }) {
   );
 }
 
-const styles = StyleSheet.create({ panel: { width: size.sidePanel } });
+const styles = StyleSheet.create({
+  panel: { width: size.sidePanel },
+  grid: { paddingRight: space.gutter },
+  stepper: { alignSelf: 'center', width: size.sidePanel, paddingLeft: space.gutter },
+});

@@ -2,29 +2,27 @@ import { daysOfMonth } from '@bringsel/core';
 import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSession } from '../../lib/session/hooks';
-import { corner, size, space, themedStyles } from '../../theme';
+import { corner, space, themedStyles } from '../../theme';
 import { Card, Column, Loaded, Text } from '../ui';
 import { DayStrip } from './day-strip';
 import type { RosterView } from './use-roster';
 import { useTeamMonth } from './use-team-month';
 
 const NAME_WIDTH = 144;
-const NARROWEST_DAY = 20;
-/** The sidebar, the side panel, the margin and a scroll bar. */
-const TAKEN_WIDTH = size.sidebar + size.sidePanel + space.gutter + space.lg;
+const SCROLL_BAR_WIDTH = space.lg;
+/** With less, the days' numbers touch. */
+export const NARROWEST_GRID = NAME_WIDTH + 31 * 18 + SCROLL_BAR_WIDTH;
 
-export function TeamGrid({ organization, month, today }: RosterView) {
+/** The whole month fits `width`, so the names never scroll away. */
+export function TeamGrid({ organization, month, today, width }: RosterView & { width: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useSession();
   const { query, stateOf, availableOn } = useTeamMonth(organization.id, month);
   const days = daysOfMonth(month);
-  const dayWidth = Math.max(
-    NARROWEST_DAY,
-    (useWindowDimensions().width - TAKEN_WIDTH - NAME_WIDTH) / days.length,
-  );
+  const dayWidth = (width - NAME_WIDTH - SCROLL_BAR_WIDTH) / days.length;
 
   const head = () => (
     <View style={[styles.row, styles.head]}>
@@ -63,28 +61,24 @@ export function TeamGrid({ organization, month, today }: RosterView) {
       <Loaded query={query}>
         {(members) => (
           <Card flush grow role="group" aria-label={t('roster.grid')}>
-            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.wide}>
-              <View style={[styles.wide, { width: NAME_WIDTH + dayWidth * days.length }]}>
-                {head()}
-                <FlashList
-                  data={members}
-                  tabIndex={0}
-                  keyExtractor={({ id }) => id}
-                  renderItem={({ item: { id, displayName } }) => (
-                    <View style={[styles.row, styles.member]}>
-                      <Text variant={id === userId ? 'label' : 'note'} numberOfLines={1} style={styles.name}>
-                        {displayName}
-                      </Text>
-                      <DayStrip
-                        states={days.map((day) => stateOf(id, day))}
-                        dayWidth={dayWidth}
-                        name={displayName}
-                      />
-                    </View>
-                  )}
-                />
-              </View>
-            </ScrollView>
+            {head()}
+            <FlashList
+              data={members}
+              tabIndex={0}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item: { id, displayName } }) => (
+                <View style={[styles.row, styles.member]}>
+                  <Text variant={id === userId ? 'label' : 'note'} numberOfLines={2} style={styles.name}>
+                    {displayName}
+                  </Text>
+                  <DayStrip
+                    states={days.map((day) => stateOf(id, day))}
+                    dayWidth={dayWidth}
+                    name={displayName}
+                  />
+                </View>
+              )}
+            />
           </Card>
         )}
       </Loaded>
@@ -94,7 +88,6 @@ export function TeamGrid({ organization, month, today }: RosterView) {
 
 const useStyles = themedStyles((color) => ({
   frame: { flex: 1, paddingLeft: space.gutter, paddingBottom: space.gutter },
-  wide: { flexGrow: 1 },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: color.divider },
   head: { paddingVertical: space.sm },
   member: { alignItems: 'center' },
