@@ -21,9 +21,9 @@ const WORDING: Record<Language, Wording> = {
   de: {
     exercise: 'Übung',
     personFound: ['Person gefunden', 'Beende die Suche, komm zum Treffpunkt zurück und melde dich ab.'],
-    recalled: ['Rückruf', 'Beende die Suche und komm zum Treffpunkt zurück.'],
+    recalled: ['Alle zurück', 'Beende die Suche und komm zum Treffpunkt zurück.'],
     stoodDown: ['Einsatzabbruch', 'Du wirst nicht mehr gebraucht. Melde dich ab, bevor du gehst.'],
-    resumed: ['Suche geht weiter', 'Der Rückruf ist aufgehoben. Setze deinen Suchauftrag fort.'],
+    resumed: ['Suche geht weiter', 'Die Suche läuft wieder. Setze deinen Suchauftrag fort.'],
     closed: [
       'Einsatz beendet',
       'Wenn du noch draußen bist, komm zurück und melde dich bei der Einsatzleitung.',

@@ -31,7 +31,7 @@ const wording: Record<Language, (facts: Facts) => { subject: string; paragraphs:
   de: ({ inviter, team, server, code }) => ({
     subject: `${inviter} lädt dich zu ${team} ein`,
     paragraphs: [
-      `${inviter} lädt dich zu ${team} in Bringsel ein, der App für Rettungshundestaffeln.`,
+      `${inviter} lädt dich ein, „${team}“ beizutreten. Die Staffel nutzt Bringsel, die App für Rettungshundeteams.`,
       `Öffne diesen Link, um beizutreten:\n${server}/invite/${code}`,
       `Oder melde dich in der Handy-App an, wähle in den Einstellungen „Organisation beitreten“ und gib diesen Code ein:\n${code}`,
       `Falls die App nach einem Server fragt: ${server}`,

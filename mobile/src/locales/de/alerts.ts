@@ -26,7 +26,7 @@ export const alerts: typeof English.alerts = {
       close:
         'Niemand wird mehr gerufen oder kann zusagen. Wer zugesagt hat, kommt weiterhin, und der Einsatz läuft weiter.',
       standDown:
-        'Alle, die erreicht wurden und nicht abgesagt haben, werden in der App und per E-Mail zurückgerufen. Der Einsatz bleibt offen, bis du ihn abschließt.',
+        'Alle, die erreicht wurden und nicht abgesagt haben, werden in der App und per E-Mail zurückgerufen. Der Einsatz bleibt offen, bis du ihn beendest.',
       delete: 'Die Rückmeldungen werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
     },
     empty: 'Noch keine Alarme',
@@ -78,7 +78,7 @@ export const alerts: typeof English.alerts = {
     thereAt: 'Ankunft {{time}} ({{minutes}}\u00a0min)',
     title: 'Titel',
     titleExample: 'Vermisster Wanderer, Dünenwald',
-    today: { available: 'Heute verfügbar', limited: 'Heute bedingt', off: 'Heute abwesend' },
+    today: { available: 'Heute verfügbar', limited: 'Heute bedingt verfügbar', off: 'Heute abwesend' },
     unavailable: 'Nicht verfügbar',
     understood: 'Verstanden',
     withDog: 'Mit {{name}}',
