@@ -54,7 +54,7 @@ function ProgramRow({ program, enrolled }: { program: Stored<'program'>; enrolle
           <Tag
             key={id}
             tone={next ? 'accent' : 'good'}
-            label={`${dog.name}: ${t('programs.reachedOf', { reachedCount, total: steps.length })}`}
+            label={joinParts(t('programs.reachedOf', { reachedCount, total: steps.length }), dog.name)}
           />
         ))}
         <SyncTag state={program.syncState} quiet />

@@ -1,13 +1,14 @@
 import type { Organization } from '@bringsel/core';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { describeDay } from '../roster/describe-period';
-import { Column, IconButton, Row, RowGroup, showToast, Text } from '../ui';
+import { Button, Column, IconButton, Row, RowGroup, showToast, Text } from '../ui';
 import { OFFER_TOPICS, offerKey, readOffers, setOfferDeclined, type Offer } from './timesheet-data';
 
 /** The others move up as these are dealt with. */
@@ -17,6 +18,7 @@ export function HourOffers({ organization }: { organization: Organization }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { store, userId } = useSession();
+  const [shownCount, setShownCount] = useState(SHOWN_OFFERS);
   const { data: offers } = useLocalQuery({
     topics: OFFER_TOPICS,
     key: ['offers', organization.id, organization.timeZone],
@@ -42,7 +44,7 @@ export function HourOffers({ organization }: { organization: Organization }) {
         {t('timesheet.offers', { total: offers.length })}
       </Text>
       <RowGroup>
-        {offers.slice(0, SHOWN_OFFERS).map((offer) => (
+        {offers.slice(0, shownCount).map((offer) => (
           <Row
             key={offerKey(offer)}
             icon={Plus}
@@ -60,6 +62,9 @@ export function HourOffers({ organization }: { organization: Organization }) {
           />
         ))}
       </RowGroup>
+      {offers.length > shownCount && (
+        <Button kind="quiet" label={t('common.seeAll')} onPress={() => setShownCount(Infinity)} />
+      )}
     </Column>
   );
 }
