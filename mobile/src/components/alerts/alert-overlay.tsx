@@ -32,11 +32,17 @@ function NewsScreen({ news }: { news: AlertNews }) {
   const { alert, kind } = news;
   const origin = useAlertOrigin(alert);
   const [ringing, setRinging] = useState(true);
+  const [accepting, setAccepting] = useState(false);
   const [answered, setAnswered] = useState(false);
   useAlarm(ringing && !answered);
 
   const [Icon, tone] = kind === 'call' ? [Siren, 'signal' as const] : [Undo2, 'accent' as const];
   const dismiss = () => store.transact((records) => dismissNews(records, news));
+
+  function startAccepting() {
+    setRinging(false);
+    setAccepting(true);
+  }
 
   function leave(answer: Reply['answer']) {
     setAnswered(true);
@@ -59,23 +65,25 @@ function NewsScreen({ news }: { news: AlertNews }) {
             onPress={() => setRinging(false)}
           />
         </Inline>
-        <Text variant="display" role="heading" aria-level={2}>
+        {/* The words make room, so that the second tap needs no scrolling on a small phone. */}
+        <Text variant={accepting ? 'heading' : 'title'} role="heading" aria-level={2}>
           {kind === 'call' ? alert.title : t(`alerts.news.${kind}Text`)}
         </Text>
-        <Text>{kind === 'call' ? alert.briefing || t('alerts.canYouCome') : alert.title}</Text>
-        <Text variant="compact" tone="muted">
-          {origin}
-        </Text>
+        {accepting ? (
+          !!alert.briefing && <Text variant="compact">{alert.briefing}</Text>
+        ) : (
+          <>
+            <Text>{kind === 'call' ? alert.briefing || t('alerts.canYouCome') : alert.title}</Text>
+            <Text variant="compact" tone="muted">
+              {origin}
+            </Text>
+          </>
+        )}
       </Column>
       {kind === 'call' ? (
         <Column gap="md">
           <LiveNotice />
-          <AnswerButtons
-            alert={alert}
-            userId={userId}
-            onTouched={() => setRinging(false)}
-            onAnswered={leave}
-          />
+          <AnswerButtons alert={alert} userId={userId} onTouched={startAccepting} onAnswered={leave} />
           <Button kind="quiet" label={t('alerts.later')} onPress={dismiss} />
         </Column>
       ) : (

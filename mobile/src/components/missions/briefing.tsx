@@ -17,12 +17,13 @@ export function Briefing({ mission }: { mission: Mission }) {
       title={t('missions.briefing')}
       action={commands && { label: t('common.edit'), onPress: () => router.push(`/missions/${id}/edit`) }}
     >
-      {!!(briefing || meetingPoint) && (
-        <Card>
-          {!!briefing && <Text selectable>{briefing}</Text>}
-          {meetingPoint && <CoordinateLine at={meetingPoint} title={t('missions.meetingPoint')} />}
-        </Card>
-      )}
+      <Card>
+        <Text variant="strong" selectable>
+          {mission.title}
+        </Text>
+        {!!briefing && <Text selectable>{briefing}</Text>}
+        {meetingPoint && <CoordinateLine at={meetingPoint} title={t('missions.meetingPoint')} />}
+      </Card>
       <Card>
         <Text variant="strong">{t('missions.missingPerson')}</Text>
         {photoUrl && <Photo photoUrl={photoUrl} label={t('missions.missingPerson')} />}

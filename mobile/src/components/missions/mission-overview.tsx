@@ -74,6 +74,11 @@ export function MissionOverview(props: MissionProps) {
           onPress={open('personnel')}
         />
       </RowGroup>
+      {commands && (
+        <Column gap="sm">
+          <CommandActions {...props} />
+        </Column>
+      )}
       <Briefing mission={mission} />
       {(commands || teams.length > 0) && (
         <Section title={t('assignments.title')}>
@@ -89,7 +94,6 @@ export function MissionOverview(props: MissionProps) {
       )}
       {commands && (
         <Section title={t('missions.command')}>
-          <CommandActions {...props} />
           <CommandSettings mission={mission} />
         </Section>
       )}

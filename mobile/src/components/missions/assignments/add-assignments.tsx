@@ -1,12 +1,13 @@
 import { patternOf, type MapPlan } from '@bringsel/core';
 import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
+import Pentagon from 'lucide-react-native/icons/pentagon';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../lib/session/hooks';
 import { PlanPickerSheet } from '../../planner/plan-picker-sheet';
-import { Button, Column, showToast, Text } from '../../ui';
+import { Button, Column, EmptyView, showToast } from '../../ui';
 import type { MissionProps } from '../mission-route';
 
 export function AddAssignments({ mission, deployment: { teams } }: MissionProps) {
@@ -41,9 +42,7 @@ export function AddAssignments({ mission, deployment: { teams } }: MissionProps)
   return (
     <Column gap="sm">
       {teams.length === 0 && (
-        <Text variant="compact" tone="muted">
-          {t('assignments.emptyHint')}
-        </Text>
+        <EmptyView icon={Pentagon} title={t('assignments.empty')} text={t('assignments.emptyHint')} />
       )}
       <Button
         kind={teams.length === 0 ? 'main' : 'plain'}

@@ -15,8 +15,8 @@ export function AssignmentFacts({ team }: { team: Team }) {
   const { name, status, searchType, areaPolygon, pattern, callSign, notes } = team;
   return (
     <Column gap="xs">
-      <Inline>
-        <Text variant="heading" grow>
+      <Inline wrap justify="space-between">
+        <Text variant="heading" style={{ maxWidth: '100%' }}>
           {name}
         </Text>
         <AssignmentTag status={status} />

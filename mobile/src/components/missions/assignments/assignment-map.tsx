@@ -1,4 +1,4 @@
-import type { Mission } from '@bringsel/core';
+import { circleOutline, type Mission } from '@bringsel/core';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,9 @@ import { MapView } from '../../map';
 import { Touchable } from '../../ui';
 import { missionSurroundings, useAssignmentOverlays } from '../mission-ground';
 
-/** A picture of the area, which opens the live map on it. */
+const AROUND_TRAIL_START_M = 200;
+
+/** A picture of the area or of the trail's start, which opens the live map on it. */
 export function AssignmentMap({ mission, team }: { mission: Mission; team: Team }) {
   const { t } = useTranslation();
   const overlays = useAssignmentOverlays(
@@ -18,12 +20,13 @@ export function AssignmentMap({ mission, team }: { mission: Mission; team: Team 
   );
   const { fit, markers } = missionSurroundings(mission, [team]);
   if (!fit) return null;
+  const trailStart = mission.lastKnownPoint && circleOutline(mission.lastKnownPoint, AROUND_TRAIL_START_M);
   return (
     <View style={styles.map}>
       <MapView
         label={team.name}
         interactive={false}
-        fit={team.areaPolygon ?? fit}
+        fit={team.areaPolygon ?? trailStart ?? fit}
         overlays={overlays}
         markers={markers}
       />

@@ -34,7 +34,7 @@ export function TeamsPanel({
   const unassigned = trails.filter((trail) => !deployment.teams.some((team) => isTrailOf(team, trail)));
   return (
     <>
-      {ordered.length === 0 && <EmptyView icon={Pentagon} title={t('assignments.empty')} />}
+      {ordered.length === 0 && !commands && <EmptyView icon={Pentagon} title={t('assignments.empty')} />}
       <PagedRows items={ordered}>
         {(one) => <TeamRow key={one.team.id} {...one} now={now} onSelect={onSelect} />}
       </PagedRows>

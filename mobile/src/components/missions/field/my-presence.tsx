@@ -56,6 +56,13 @@ export function MyPresence({ mission, me }: { mission: Mission; me: Person | und
           onPress={() => session.store.transact((records) => checkIn(records, mission.id, who))}
         />
       )}
+      {isOpen && presence === 'expected' && me?.response && (
+        <Button
+          kind="quiet"
+          label={t('alerts.changeAnswer')}
+          onPress={() => router.push(`/alerts/${mission.alertId}`)}
+        />
+      )}
       {isOpen && presence === 'present' && !isSharing && (
         <Button
           kind="quiet"

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyView, RowGroup, Section } from '../../ui';
+import { Button, Column, EmptyView, RowGroup, Section } from '../../ui';
 import type { MissionProps } from '../mission-route';
 import { useCommands } from '../use-commands';
 import { CheckInSheet } from './check-in-sheet';
@@ -20,7 +22,17 @@ export const PersonnelList = memo(function PersonnelList({ mission, deployment }
         <EmptyView icon={Users} title={t('personnel.empty')} text={t('personnel.emptyHint')} />
       )}
       {commands && (
-        <Button kind="plain" icon={UserPlus} label={t('personnel.add')} onPress={() => setAdding(true)} />
+        <Column gap="sm">
+          <Button kind="plain" icon={UserPlus} label={t('personnel.add')} onPress={() => setAdding(true)} />
+          {mission.alertId && (
+            <Button
+              kind="plain"
+              icon={Siren}
+              label={t('missions.toAlert')}
+              onPress={() => router.push(`/alerts/${mission.alertId}`)}
+            />
+          )}
+        </Column>
       )}
       {PRESENCES.map((presence) => {
         const group = people.filter((person) => person.presence === presence);
