@@ -45,7 +45,7 @@ export function ConfirmEmailCard() {
             name="code"
             label={t('auth.code')}
             hideLabel
-            placeholder="000000"
+            placeholder={t('auth.code')}
             onSubmitEditing={submit}
           />
         </Column>

@@ -23,7 +23,7 @@ export function QualificationRow({ held: { type, searchType, expiresOn, outdated
           ? t('qualifications.until', { date: format.date(expiresOn) })
           : t('qualifications.noExpiry'),
       )}
-      trailing={!outdated && <DeadlineTag of="qualification" deadline={expiresOn} />}
+      tag={!outdated && <DeadlineTag of="qualification" deadline={expiresOn} />}
       onPress={onPress}
     />
   );

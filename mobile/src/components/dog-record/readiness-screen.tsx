@@ -64,7 +64,7 @@ export function ReadinessScreen({ organization }: { organization: Organization }
               handlerName,
               !availability && organization.modules.includes('roster') && t('readiness.noAnswer'),
             )}
-            trailing={availability === 'limited' && <Tag tone="caution" label={t('readiness.limited')} />}
+            tag={availability === 'limited' && <Tag tone="caution" label={t('readiness.limited')} />}
             onPress={() => router.push(`/dogs/${dog.id}`)}
           >
             {obstacles.length > 0 && (

@@ -31,7 +31,7 @@ export function RecordRows({ dog, withTraining }: { dog: Dog; withTraining: bool
           'qualifications',
           held.map(({ type }) => type),
         )}
-        trailing={
+        tag={
           held.length > 0 && (
             <DeadlineTag of="qualification" deadline={soonest(held.map(({ expiresOn }) => expiresOn))} />
           )
@@ -43,7 +43,7 @@ export function RecordRows({ dog, withTraining }: { dog: Dog; withTraining: bool
           'vaccinations',
           given.map(({ vaccine }) => vaccine),
         )}
-        trailing={
+        tag={
           given.length > 0 && (
             <DeadlineTag of="vaccination" deadline={soonest(given.map(({ dueOn }) => dueOn))} />
           )

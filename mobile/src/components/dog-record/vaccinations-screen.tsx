@@ -37,7 +37,7 @@ export function VaccinationsScreen({ dog }: { dog: Dog }) {
             t('vaccinations.given', { date: format.date(given.givenOn) }),
             t('vaccinations.due', { date: format.date(given.dueOn) }),
           ].join('\n')}
-          trailing={!given.outdated && <DeadlineTag of="vaccination" deadline={given.dueOn} />}
+          tag={!given.outdated && <DeadlineTag of="vaccination" deadline={given.dueOn} />}
           onPress={isMine ? () => setDraft(given) : undefined}
         />
       )}

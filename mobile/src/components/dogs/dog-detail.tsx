@@ -17,6 +17,9 @@ import { DeleteDogButton } from './delete-dog-button';
 import { describeDog } from './describe-dog';
 import { DogProgress, RecentTraining } from './dog-training';
 
+/** A full kennel name in large type would push the record off the screen. */
+const LONGEST_CALL_NAME = 24;
+
 export function DogDetail({ dog }: { dog: Stored<'dog'> }) {
   const { t } = useTranslation();
   const nameOf = useNameOf();
@@ -39,7 +42,7 @@ export function DogDetail({ dog }: { dog: Stored<'dog'> }) {
       <Column gap="md">
         <Column gap="sm" align="center">
           <Avatar name={dog.name} photoUrl={dog.photoUrl} diameter={size.portrait} />
-          <Text variant="display" centered>
+          <Text variant={dog.name.length > LONGEST_CALL_NAME ? 'heading' : 'display'} centered>
             {dog.name}
           </Text>
           <Text variant="compact" tone="muted" centered>

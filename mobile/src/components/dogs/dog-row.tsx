@@ -11,7 +11,7 @@ export function DogRow({ dog }: { dog: Stored<'dog'> }) {
       title={dog.name}
       subtitle={describeDog(dog)}
       leading={<Avatar name={dog.name} photoUrl={dog.photoUrl} diameter={size.thumbnail} />}
-      trailing={<SyncTag state={dog.syncState} quiet />}
+      tag={<SyncTag state={dog.syncState} quiet />}
       onPress={() => router.push(`/dogs/${dog.id}`)}
     />
   );

@@ -46,7 +46,7 @@ export function TrainingHero() {
   return (
     <HeroCard eyebrow={eyebrow} title={t('home.ready')} text={describeLatest()}>
       <Button label={t('home.record')} onPress={() => router.navigate('/record')} />
-      <Button kind="plain" label={t('training.log')} onPress={() => logTraining(null)} />
+      <Button kind="quiet" label={t('training.log')} onPress={() => logTraining(null)} />
     </HeroCard>
   );
 }

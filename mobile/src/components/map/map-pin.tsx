@@ -31,7 +31,7 @@ export function MapPin({ icon: Icon, initials, caption, tone = 'ink', selected }
       </View>
       {!!caption && (
         <View style={styles.captionRow}>
-          <Text variant="tiny" numberOfLines={1} style={styles.caption}>
+          <Text variant="tiny" centered numberOfLines={2} style={styles.caption}>
             {caption}
           </Text>
         </View>
@@ -82,6 +82,7 @@ const useStyles = themedStyles((color) => ({
     pointerEvents: 'none',
   },
   caption: {
+    maxWidth: '100%',
     paddingHorizontal: corner.tiny,
     borderRadius: corner.tiny,
     overflow: 'hidden',

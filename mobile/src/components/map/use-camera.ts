@@ -38,9 +38,13 @@ function goalOf({ view, fit }: Options): Goal | null {
   return bounds ? { bounds } : null;
 }
 
-function usualGoal({ home }: Options): Goal {
+/** Before the user has looked anywhere, the detailed map fills the window, so that its edges stay out of sight. */
+function usualGoal({ home, frame, insets }: Options): Goal {
   const { lastView } = useMapPreferences.getState();
-  return home && isEqual(lastView, WORLD_VIEW) ? { bounds: home } : { ...lastView, bearing: 0 };
+  if (!home || !isEqual(lastView, WORLD_VIEW)) return { ...lastView, bearing: 0 };
+  const across = cameraToFit(home, frame.width, Infinity);
+  const down = cameraToFit(home, Infinity, frame.height + insets.top - insets.bottom);
+  return { ...across, zoom: Math.min(Math.max(across.zoom, down.zoom), CLOSEST_FIT_ZOOM) };
 }
 
 function cameraFor(goal: Goal, { frame, insets: covered, controls, showsCenter }: Options): MapCamera {

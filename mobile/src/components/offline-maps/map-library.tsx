@@ -102,7 +102,7 @@ function WaysToAdd() {
           icon={Download}
           title={t('offlineMaps.add')}
           subtitle={t('offlineMaps.addHint')}
-          trailing={gate.isFurther && <PremiumTag />}
+          tag={gate.isFurther && <PremiumTag />}
           onPress={async () => (await gate.ask()) && router.push('/offline-maps/new')}
         />
         <Row

@@ -26,7 +26,7 @@ export function StoredMapRow({ map }: { map: StoredMap }) {
               map.area ? format.date(map.addedAt) : t('offlineMaps.imported'),
             )
       }
-      trailing={map.status !== 'downloading' && <MapStateTag map={map} />}
+      tag={map.status !== 'downloading' && <MapStateTag map={map} />}
       action={isUnderWay(map) && <IconButton icon={X} label={cancel.label} onPress={cancel.run} />}
       onPress={() => router.push(`/offline-maps/${map.id}`)}
     >

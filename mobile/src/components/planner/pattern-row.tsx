@@ -15,7 +15,7 @@ export function PatternRow({ pattern, onOpen }: { pattern: Pattern | null; onOpe
       icon={pattern?.kind === 'grid' ? Grid : Rows}
       title={t(pattern ? 'pattern.title' : 'pattern.add')}
       subtitle={pattern && describePattern(pattern)}
-      trailing={<PremiumTag />}
+      tag={<PremiumTag />}
       onPress={async () => (await requirePremium('patternEditor')) && onOpen()}
     />
   );

@@ -88,7 +88,7 @@ export function PlanContents({ plan, hint, state, onSelect, onFit, onImport }: P
             <Row
               icon={FileDown}
               title={t('planner.export')}
-              trailing={<PremiumTag />}
+              tag={<PremiumTag />}
               onPress={() => exportGpx(plan)}
             />
           )}

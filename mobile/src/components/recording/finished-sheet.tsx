@@ -8,6 +8,7 @@ import { create } from 'zustand';
 import { useRecord, useRecords } from '../../lib/db/hooks';
 import { feelSuccess } from '../../lib/haptics';
 import { stopRecording } from '../../lib/recording';
+import { useOrganizations } from '../../lib/session/hooks';
 import { PremiumTag } from '../billing/premium-tag';
 import { AssignmentChoices } from '../missions/assignment-choices';
 import { SyncTag } from '../sync/sync-tag';
@@ -33,6 +34,7 @@ function leave(href?: string) {
 export function FinishedSheet() {
   const { t } = useTranslation();
   const { tracks } = useFinished();
+  const inTeam = useOrganizations().length > 0;
   const [main] = tracks;
   const trail = useRecord('track', main?.partnerTrackId).data;
   const trackIds = tracks.map(({ id }) => id);
@@ -54,7 +56,7 @@ export function FinishedSheet() {
           <Row
             icon={GitCompareArrows}
             title={t('recording.compare')}
-            trailing={<PremiumTag />}
+            tag={<PremiumTag />}
             onPress={() => leave(`/compare?runnerId=${trail.id}&dogId=${main.id}`)}
           />
         )}
@@ -67,7 +69,7 @@ export function FinishedSheet() {
           />
         )}
       </RowGroup>
-      <Labelled label={t('recording.belongsTo')}>
+      <Labelled label={inTeam ? t('recording.belongsTo') : t('gpx.whichTraining', { count: tracks.length })}>
         <AssignmentChoices trackIds={trackIds} onDone={leave} />
         <TrainingChoices
           trackIds={trail ? [trail.id, ...trackIds] : trackIds}

@@ -38,7 +38,7 @@ export function AccountSection() {
             icon={Mail}
             title={t('auth.email')}
             subtitle={email}
-            trailing={!emailConfirmed && <Tag tone="caution" label={t('settings.unconfirmed')} />}
+            tag={!emailConfirmed && <Tag tone="caution" label={t('settings.unconfirmed')} />}
             onPress={() => setSheet('email')}
           />
           <Row
@@ -56,7 +56,7 @@ export function AccountSection() {
             icon={Sparkles}
             title={t('billing.subscription')}
             subtitle={t(premium ? 'billing.premium' : 'billing.free')}
-            trailing={overdue && <Tag tone="caution" label={t('settings.paymentDue')} />}
+            tag={overdue && <Tag tone="caution" label={t('settings.paymentDue')} />}
             onPress={() => router.push('/settings/subscription')}
           />
         </RowGroup>

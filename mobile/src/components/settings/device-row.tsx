@@ -33,7 +33,7 @@ export function DeviceRow({ device, onSignedOut }: { device: SignedInDevice; onS
       subtitle={
         current ? since : `${since}\n${t('settings.devices.lastUsed', { day: format.day(lastUsedAt) })}`
       }
-      trailing={current && <Tag tone="good" label={t('settings.devices.current')} />}
+      tag={current && <Tag tone="good" label={t('settings.devices.current')} />}
       action={
         !current && (
           <IconButton icon={LogOut} label={t('settings.devices.signOut', { name })} onPress={signOut} />

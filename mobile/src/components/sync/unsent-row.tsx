@@ -34,7 +34,7 @@ export function UnsentRow({ item: { type, record, deleted, refusal } }: { item: 
     <Row
       title={name ? String(name) : kind}
       subtitle={joinParts(!!name && kind, deleted && t('sync.deleted'), format.dayAndTime(record.updatedAt))}
-      trailing={!refusal && <SyncTag state="local" />}
+      tag={!refusal && <SyncTag state="local" />}
     >
       {refusal && (
         <Column gap="sm">

@@ -35,14 +35,14 @@ export function PairingRows() {
           tone={isSupported ? 'accent' : 'muted'}
           title={t('trackers.kinds.bluetooth')}
           subtitle={t(isSupported ? 'trackers.bluetoothHint' : 'errors.no_bluetooth')}
-          trailing={isSupported && <PremiumTag />}
+          tag={isSupported && <PremiumTag />}
           onPress={isSupported ? () => begin('scan') : undefined}
         />
         <Row
           icon={TRACKER_ICONS.network}
           title={t('trackers.kinds.network')}
           subtitle={t('trackers.networkHint')}
-          trailing={<PremiumTag />}
+          tag={<PremiumTag />}
           onPress={() => begin({ kind: 'network', name: '' })}
         />
       </RowGroup>

@@ -69,7 +69,7 @@ export function ScanSheet({
                 key={tracker.deviceId}
                 icon={TRACKER_ICONS.bluetooth}
                 title={known?.name ?? tracker.name ?? t('trackers.unnamed')}
-                trailing={known && <Tag tone="good" label={t('trackers.paired')} />}
+                tag={known && <Tag tone="good" label={t('trackers.paired')} />}
                 onPress={known ? undefined : () => onChoose(tracker)}
               />
             );

@@ -1,6 +1,7 @@
 import type { Tracker } from '@bringsel/core';
 import Dog from 'lucide-react-native/icons/dog';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecording } from '../../lib/recording';
@@ -50,7 +51,7 @@ export function TrackerDetail({ tracker }: { tracker: Tracker }) {
       {isRecording ? (
         <Notice text={t('trackers.inUse')} />
       ) : (
-        <Button kind="danger" label={t('trackers.forget')} onPress={forget} />
+        <Button kind="danger" icon={Trash} label={t('trackers.forget')} onPress={forget} />
       )}
       {editing && <TrackerSheet tracker={tracker} onClose={() => setEditing(false)} />}
     </Screen>

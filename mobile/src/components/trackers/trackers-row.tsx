@@ -14,7 +14,7 @@ export function TrackersRow() {
       icon={SatelliteDish}
       title={t('trackers.title')}
       subtitle={joinParts(...trackers.map(({ name }) => name)) || t('trackers.none')}
-      trailing={<PremiumTag />}
+      tag={<PremiumTag />}
       onPress={() => router.push('/settings/trackers')}
     />
   );

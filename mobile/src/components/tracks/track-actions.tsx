@@ -33,7 +33,7 @@ export function TrackActions({ track, mine }: { track: Track; mine: boolean }) {
       <Row
         icon={Share}
         title={t('gpx.export')}
-        trailing={<PremiumTag />}
+        tag={<PremiumTag />}
         onPress={() => exportTracks(session, [track])}
       />
     </RowGroup>

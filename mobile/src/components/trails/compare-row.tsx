@@ -12,7 +12,7 @@ export function CompareLink(params: { runnerId?: string; dogId?: string }) {
     <Row
       icon={GitCompareArrows}
       title={t('compare.title')}
-      trailing={<PremiumTag />}
+      tag={<PremiumTag />}
       onPress={() => router.push({ pathname: '/compare', params })}
     />
   );

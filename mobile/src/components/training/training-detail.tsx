@@ -95,7 +95,7 @@ function WhoAndWhen({ training, isOwn }: PartProps) {
         leading={<Avatar name={dogName} photoUrl={dog?.photoUrl} />}
         title={joinParts(dogName, !isOwn && nameOf(training.handlerId))}
         subtitle={format.dayAndTime(training.date)}
-        trailing={<SyncTag state={training.syncState} quiet />}
+        tag={<SyncTag state={training.syncState} quiet />}
         onPress={dog ? () => router.push(`/dogs/${dog.id}`) : undefined}
       />
       {session && (

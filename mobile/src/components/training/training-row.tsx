@@ -7,7 +7,7 @@ import { useFormat } from '../../lib/use-format';
 import { useDogNameOf } from '../dogs/use-dogs';
 import { SyncTag } from '../sync/sync-tag';
 import { TrackThumbnail } from '../tracks/track-thumbnail';
-import { Column, Row } from '../ui';
+import { Row } from '../ui';
 import { ResultTag } from './result-tag';
 import { SEARCH_TYPE_ICONS } from './search-type-icons';
 
@@ -35,11 +35,11 @@ export function TrainingRow({
       leading={
         training.trackIds.length > 0 ? <LinkedThumbnail trackId={training.trackIds.at(-1)!} /> : undefined
       }
-      trailing={
-        <Column gap="xs" align="flex-end">
+      tag={
+        <>
           <ResultTag result={result} />
           <SyncTag state={training.syncState} quiet />
-        </Column>
+        </>
       }
       onPress={() => router.push(`/training/${id}`)}
     />

@@ -50,6 +50,8 @@ const useStyles = themedStyles((color) => ({
     maxWidth: size.dialog,
     maxHeight: '90%',
     borderRadius: corner.sheet,
+    borderWidth: 1,
+    borderColor: color.divider,
     backgroundColor: color.card,
     overflow: 'hidden',
     ...floatingShadow,

@@ -14,8 +14,10 @@ export function Figures({
   perRow?: number;
   large?: boolean;
 }) {
+  // A single row has no columns to keep, so a long value takes room from the short ones.
+  const singleRow = figures.length === perRow;
   return (
-    <Inline wrap align="flex-start" gap="none" style={{ rowGap: space.md }}>
+    <Inline wrap align="flex-start" gap={singleRow ? 'sm' : 'none'} style={{ rowGap: space.md }}>
       {figures.map(({ label, value, tone }) => (
         <Column
           key={label}
@@ -23,7 +25,7 @@ export function Figures({
           role="group"
           aria-label={`${label}: ${value}`}
           gap="none"
-          style={{ width: `${100 / perRow}%` }}
+          style={singleRow ? { flexGrow: 1, maxWidth: '100%' } : { width: `${100 / perRow}%` }}
         >
           <Text variant={large ? 'title' : 'heading'} tone={tone} tabular>
             {value}

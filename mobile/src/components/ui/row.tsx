@@ -19,7 +19,9 @@ export type RowProps = {
   tone?: Tone;
   /** In place of the icon: an avatar or a thumbnail. */
   leading?: ReactNode;
-  /** A tag or a value. Not a control: those go in `action`. */
+  /** Beside the title, or under it where both do not fit, so that it takes no width from the text. */
+  tag?: ReactNode;
+  /** A short value. Not a control: those go in `action`. */
   trailing?: ReactNode;
   /** A control of its own, beside the part that `onPress` covers. */
   action?: ReactNode;
@@ -38,6 +40,7 @@ export function Row({
   icon,
   tone,
   leading,
+  tag,
   trailing,
   action,
   children,
@@ -48,15 +51,25 @@ export function Row({
 }: RowProps) {
   const { color } = useTheme();
   const Mark = markFor({ role, checked, onPress, action });
+  const heading = (
+    <Text variant="strong" numberOfLines={3} style={styles.title}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
       <Column gap="hair" grow>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        {tag ? (
+          <Inline wrap gap="xs">
+            {heading}
+            {tag}
+          </Inline>
+        ) : (
+          heading
+        )}
         {!!subtitle && (
-          <Text variant="note" tone="muted" numberOfLines={3}>
+          <Text variant="note" tone="muted" numberOfLines={4}>
             {subtitle}
           </Text>
         )}
@@ -104,6 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
   },
+  title: { maxWidth: '100%', marginRight: 'auto' },
   besideAction: { flex: 1, paddingRight: space.sm },
   withAction: { paddingRight: space.sm },
 });

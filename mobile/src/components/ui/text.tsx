@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   ...textStyles,
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

@@ -72,7 +72,7 @@ export const common: typeof English.common = {
     indication: 'Anzeige',
     article: 'Gegenstand',
     scentLost: 'Spur verloren',
-    scentRegained: 'Spur wieder da',
+    scentRegained: 'Wieder auf Spur',
     find: 'Fund',
   },
   roles: { member: 'Mitglied', trainer: 'Ausbilder', commander: 'Einsatzleiter', admin: 'Admin' },

@@ -9,7 +9,7 @@ export const home: typeof English.home = {
     noTracksHint: 'Zeichne eine Suche auf oder importiere eine GPX-Datei vom Handgerät oder Halsband.',
     noTraining: 'Zeichne eine Suche auf und trage ein, wie sie lief. Empfang brauchst du nicht.',
     ready: 'Bereit fürs Training?',
-    record: 'Suche aufzeichnen',
+    record: 'Aufzeichnen',
     allTracks: 'Alle Tracks',
     welcome: 'Willkommen, {{name}}',
   },

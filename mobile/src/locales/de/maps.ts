@@ -58,7 +58,7 @@ export const maps: typeof English.maps = {
     importing: '{{name}} wird importiert',
     keep: 'Behalten',
     lower: '{{label}}: eine weniger',
-    measuring: 'Wird berechnet …',
+    measuring: 'Berechnung …',
     nothingToDownload: 'Dein Server hat keine Karte zum Herunterladen',
     nothingToDownloadHint:
       'Bitte die Person, die ihn betreibt, eine einzurichten, oder importiere eine Kartendatei.',

@@ -6,7 +6,7 @@ export const reminders: typeof English.reminders = {
     all: 'Alle Erinnerungen',
     endsBy: {
       qualifications: 'Gültig bis {{date}}. Trage die Verlängerung ein, dann endet diese Erinnerung.',
-      vaccinations: 'Eingetragen ist der {{date}}. Trage die Auffrischung ein, dann endet diese Erinnerung.',
+      vaccinations: 'Fällig am {{date}}. Trage die Auffrischung ein, dann endet diese Erinnerung.',
     },
     noneDue: 'Nichts ist fällig',
     noneDueHint: 'Sieh nach, was ansteht, oder lege etwas an.',

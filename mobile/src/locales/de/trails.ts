@@ -39,7 +39,7 @@ export const trails: typeof English.trails = {
     trailAge: 'Trailalter',
     unknown: 'Unbekannt',
     upTo: '≤ {{distance}}',
-    within: 'Bis {{distance}}',
+    within: 'Innerhalb {{distance}}',
   },
   handOver: {
     alreadySent: '{{name}} hat diesen Track schon',

@@ -6,7 +6,6 @@ export const training = {
     blankArea: 'Enter 0 hides for a blank area. Clearing it without an alert is a success.',
     blinding: 'Set-up',
     blindings: { known: 'Known', blind: 'Blind', doubleBlind: 'Double-blind' },
-    compare: 'Compare trails',
     conditions: 'Conditions and details',
     date: 'Date',
     delete: 'Delete training',

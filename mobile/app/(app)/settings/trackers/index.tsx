@@ -25,7 +25,7 @@ export default function TrackersScreen() {
                   icon={TRACKER_ICONS[kind]}
                   title={name}
                   subtitle={joinParts(t(`trackers.links.${kind}`), dogNameOf(dogId))}
-                  trailing={<SyncTag quiet state={syncState} />}
+                  tag={<SyncTag quiet state={syncState} />}
                   onPress={() => router.push(`/settings/trackers/${id}`)}
                 />
               ))}
