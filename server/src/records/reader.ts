@@ -1,4 +1,4 @@
-import type { RecordOf, RecordReader, RecordType, Stamped, Where } from '@bringsel/core';
+import type { RecordKey, RecordOf, RecordReader, RecordType, Stamped, Where } from '@bringsel/core';
 import {
   and,
   arrayContains,
@@ -10,9 +10,11 @@ import {
   isNull,
   lt,
   lte,
+  sql,
   type SQL,
 } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { PgDialect, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { groupBy, memoize } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import * as schema from '../db/schema';
 
@@ -21,6 +23,15 @@ const tables: { [Type in RecordType as `${Type}Table`]: PgTable & Record<keyof R
   schema;
 
 export const tableOf = (type: RecordType): PgTable & { id: PgColumn } => tables[`${type}Table`];
+
+/** Written once for each type. Building the column list and mapping each row cost more than most of these queries. */
+const selectionOf = memoize((type: RecordType) => {
+  const fields = Object.entries(getTableColumns(tableOf(type))).map(
+    ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+  );
+  const selection = sql`select ${sql.join(fields, sql`, `)} from ${tableOf(type)}`;
+  return sql.raw(new PgDialect({ casing: 'snake_case' }).sqlToQuery(selection).sql);
+});
 
 const operators: Record<string, (column: PgColumn, value: never) => SQL> = {
   in: (column, values: unknown[]) => inArray(column, values),
@@ -55,16 +66,27 @@ export class DatabaseReader implements RecordReader {
     return this.remembered.get(type + id) as RecordOf<Type> | null;
   }
 
+  /** Reads what `get` will be asked for, with one query for each type. */
+  async readAhead(keys: RecordKey[]) {
+    const unread = keys.filter(({ type, id }) => !this.remembered.has(type + id));
+    for (const [type, group] of Object.entries(groupBy(unread, (key) => key.type))) {
+      await this.find(type as RecordType, { id: { in: group.map(({ id }) => id) } });
+    }
+  }
+
   async find<Type extends RecordType>(type: Type, where: Where<RecordOf<Type>>): Promise<RecordOf<Type>[]> {
-    const table = tableOf(type);
-    const columns = getTableColumns(table);
+    const columns = getTableColumns(tableOf(type));
     const conditions = Object.entries(where).flatMap(([name, wanted]) =>
       conditionsOn(columns[name]!, wanted),
     );
-    const found = (await this.db
-      .select()
-      .from(table)
-      .where(and(...conditions))) as RecordOf<Type>[];
+    const { rows } = await this.db.execute<{ record: Record<string, unknown> }>(
+      sql`select to_json(found) as record from (${selectionOf(type)} where ${and(...conditions) ?? true}) found`,
+    );
+    for (const [name, column] of Object.entries(columns)) {
+      if (column.dataType !== 'custom') continue;
+      for (const { record } of rows) record[name] &&= column.mapFromDriverValue(record[name]);
+    }
+    const found = rows.map(({ record }) => record as RecordOf<Type>);
     for (const record of found) this.remembered.set(type + record.id, record);
     return found;
   }

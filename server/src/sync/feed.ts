@@ -43,7 +43,9 @@ async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
 
   const listings = new Map<string, Entry[]>();
   async function loadListings() {
-    const ids = [...queue.values()].map(({ id }) => id).filter((id) => !listings.has(id));
+    const unlisted = [...queue.values()].filter(({ id }) => !listings.has(id));
+    await transaction.readAhead(unlisted);
+    const ids = unlisted.map(({ id }) => id);
     for (const id of ids) listings.set(id, []);
     const rows = await transaction.db
       .select()
@@ -54,9 +56,9 @@ async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
 
   const entries: Entry[] = [];
   for (const { type, id } of queue.values()) {
+    if (!listings.has(id)) await loadListings();
     const record = await records.get(type, id);
     const grants = record ? await definitionOf(type).readers(record, records) : [];
-    if (!listings.has(id)) await loadListings();
     const listed = listings.get(id)!.filter((row) => row.type === type);
 
     let readersChanged = false;
