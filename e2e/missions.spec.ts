@@ -127,7 +127,7 @@ test('a whole mission, with a team that returns only after the closing @mission'
     await button(commander, 'Close mission').click();
     await expect(commander.getByRole('dialog')).toContainText(/1 person is not checked out.*Tobias Müller/);
     await button(commander, 'Close anyway').click();
-    await expect.poll(() => server.lastMailTo(tobias.email)?.subject).toBe('Mission closed: Missing walker');
+    await expect.poll(() => server.lastMailTo(tobias.email)?.subject).toBe('Mission closed: Rhine Valley K9');
   });
 
   await test.step('the review holds every point and the late clue', async () => {

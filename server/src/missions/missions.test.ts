@@ -133,16 +133,16 @@ test('"Person found" and the closing reach everyone by socket, by mail and in th
   );
   await eventually(() => {
     expect(ofTobias.received('mission.status')).toMatchObject([{ order: { reason: 'personFound' } }]);
-    expect(server.lastMailTo(mira.email)?.subject).toBe('Person found: Missing hiker');
+    expect(server.lastMailTo(mira.email)?.subject).toBe('Person found: Rhine Valley K9');
     for (const address of [tobias.email, 'pager-of-tobias@example.org'])
-      expect(server.lastMailTo(address)?.subject).toBe('Person gefunden: Missing hiker');
+      expect(server.lastMailTo(address)?.subject).toBe('Person gefunden: Rhine Valley K9');
   });
   expect(server.lastMailTo(mira.email).text).not.toContain('Walter');
   expect(await reply()).toMatchObject({ sharing: true, order: { reason: 'personFound' } });
 
   await close();
   await eventually(() =>
-    expect(server.lastMailTo(anna.email)?.subject).toBe('Mission closed: Missing hiker'),
+    expect(server.lastMailTo(anna.email)?.subject).toBe('Mission closed: Rhine Valley K9'),
   );
   expect(await reply()).toMatchObject({ sharing: false, order: { reason: 'closed' } });
   expect([server.lastMailTo(noah.email), ...ofNoah.received('mission.status')]).toEqual([undefined]);

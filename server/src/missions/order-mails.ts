@@ -45,7 +45,7 @@ export async function mailOrder(db: Database, missionId: string, order: MailedOr
   }
 }
 
-/** Mail is not private, so it carries the title and nothing about the missing person. */
+/** Mail is not private, so it leaves out even the mission's title, which can name the missing person. */
 export function defineOrderMails(context: Context) {
   const { jobs, records, mailer, settings } = context;
   jobs.define<Delivery>(MAIL_ORDER, async (delivery) => {
@@ -53,12 +53,13 @@ export function defineOrderMails(context: Context) {
     const user = await records.reader().get('user', delivery.userId);
     const to = await addressFor(context, delivery);
     if (!mission || !user || !to) return;
+    const organization = await records.reader().get('organization', mission.orgId);
     const wording = WORDING[user.language];
     const [headline, whatToDo] = wording[delivery.order];
     const subject = compact([
       mission.exercise && `[${wording.exercise}]`,
       `${headline}:`,
-      mission.title,
+      organization?.name,
     ]).join(' ');
     const link = new URL(`/missions/${mission.id}`, settings.PUBLIC_URL);
     await mailer.send({ to, subject, text: `${subject}\n${whatToDo}\n\n${link}\n` });
