@@ -72,16 +72,14 @@ test('of twenty simultaneous overlapping reservations on two servers, exactly on
 test('PostgreSQL itself lets only one of twenty overlapping rows in', async () => {
   const van = await addVan();
   const insert = (period) =>
-    server.context.db
-      .insert(reservationTable)
-      .values({
-        id: randomUUID(),
-        updatedAt: 1,
-        equipmentId: van.id,
-        userId: anna.id,
-        purpose: '',
-        ...period,
-      });
+    server.context.db.insert(reservationTable).values({
+      id: randomUUID(),
+      updatedAt: 1,
+      equipmentId: van.id,
+      userId: anna.id,
+      purpose: '',
+      ...period,
+    });
 
   await Promise.allSettled(range(20).map(() => insert(june(1, 3))));
 
