@@ -105,7 +105,7 @@ test('an admin, a trainer and a member go from the invitation mail through team 
   });
 
   await test.step('the trainer scores it and writes feedback, which is new until it is read', async () => {
-    await row(trainer, 'Rubble Kira').click();
+    await row(trainer, 'Rubble Success Kira').click();
     await button(trainer, 'Give a score').click();
     await trainer.getByRole('textbox', { name: 'Score' }).fill('85');
     await button(trainer, 'Save').click();
@@ -179,7 +179,7 @@ test('an admin, a trainer and a member go from the invitation mail through team 
     await expect(text(member, 'You are not in a team yet')).toBeVisible();
     await expect(text(trainer, 'This is no longer here')).toBeVisible();
     await openFromSidebar(member, 'Training');
-    await expect(row(member, 'Rubble Kira')).toBeVisible();
+    await expect(row(member, 'Rubble Success Kira')).toBeVisible();
   });
 });
 
