@@ -8,7 +8,7 @@ import { saveTrack } from '../mobile/src/lib/tracks/points';
 import { trailsFeature } from '../mobile/src/lib/trails/feature';
 import { grantPremium } from '../server/src/billing/entitlements';
 import { returnedVersions } from '../server/src/db/schema';
-import { readTrackSegments } from '../server/src/tracks';
+import { readTrackSegments } from '../server/src/tracks/chunks';
 import { pairTracker } from '../server/test/network-tracker';
 import { serverForTests } from '../server/test/server-for-tests';
 import { backUp, everythingOn, syncedDevice, syncInTurn } from './support/backup';

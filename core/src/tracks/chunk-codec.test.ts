@@ -6,7 +6,7 @@ import { MORNING, receiverFixes, zigzag } from '../../test/receiver';
 import { isAccurate, trackDistanceM } from '../geo';
 import { readGpx, writeGpx } from '../gpx';
 import { trackSchema } from '../records';
-import { decodeChunks, encodeChunks, MAX_CHUNK_POINTS } from './chunk-codec';
+import { decodeChunks, encodeChunks, MAX_CHUNK_POINTS, rewindChunk } from './chunk-codec';
 import { packChunks, unpackChunks } from './chunk-packs';
 import { countPoints, segmentsInWindow, trackFigures } from './figures';
 
@@ -88,6 +88,14 @@ test('a later chunk carries a segment on or starts a new one', () => {
     ...encodeChunks([[point(4)]]),
   ];
   expect(decodeChunks(chunks)).toEqual([[point(1), point(2)], [point(3)], [point(4)]]);
+});
+
+test('a rewind takes back the points from its time on, and the next chunk carries on from there', () => {
+  const at = (t) => point(t, { t });
+  const written = encodeChunks([[at(1), at(3)], [at(8)]]);
+  const rewritten = encodeChunks([[at(2), at(3), at(5), at(8)]], { continues: true });
+  expect(decodeChunks([...written, rewindChunk(3), ...rewritten])).toEqual([[1, 2, 3, 5, 8].map(at)]);
+  expect(decodeChunks([...written, rewindChunk(0)])).toEqual([]);
 });
 
 test('rounding moves no point across the 50 m rule, and impossible values become unknown', () => {

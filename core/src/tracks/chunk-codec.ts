@@ -4,6 +4,7 @@ import { Refusal } from '../refusal';
 
 // A chunk is a row of runs. A run is a header, `count * 16 + flags`, and that many points which know the same fields.
 // Each value is a zigzag varint: the step from the same field's last value in the chunk.
+// The header 0 and a time make a rewind, which takes back the track's points from that time on.
 
 export type Chunk = Uint8Array;
 
@@ -14,6 +15,7 @@ const HAS_TIME = 2;
 const HAS_ACCURACY = 4;
 const STARTS_SEGMENT = 8;
 const FLAG_RANGE = 16;
+const REWIND = 0;
 
 const STEPS_PER_DEGREE = 1e7;
 const STEPS_PER_METRE = 10;
@@ -80,12 +82,31 @@ export function encodeChunks(segments: Segments, { continues = false } = {}): Ch
   return chunks;
 }
 
+/** Lets a track's end be written anew although no chunk ever changes. */
+export function rewindChunk(since: number): Chunk {
+  const writer = new PbfWriter();
+  writer.writeVarint(REWIND);
+  writer.writeVarint(since);
+  return writer.finish().slice();
+}
+
+function rewind(segments: Segments, since: number) {
+  for (let last = segments.at(-1); last && (last.at(-1)?.t ?? -1) >= since; last = segments.at(-1)) {
+    last.pop();
+    if (last.length === 0) segments.pop();
+  }
+}
+
 function readChunk(chunk: Chunk, segments: Segments) {
   const reader = new PbfReader(chunk);
   let [lat, lon, ele, t, acc] = [0, 0, 0, 0, 0];
   let room = MAX_CHUNK_POINTS;
   do {
     const header = reader.readVarint();
+    if (header === REWIND) {
+      rewind(segments, reader.readVarint());
+      continue;
+    }
     const flags = header % FLAG_RANGE;
     const count = (header - flags) / FLAG_RANGE;
     room -= count;

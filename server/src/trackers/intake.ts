@@ -11,7 +11,8 @@ import type { App, Context } from '../context';
 import { trackerPositions, trackerSecrets, trackerTable, trackTable } from '../db/schema';
 import { digest } from '../secrets';
 import { announceFix } from './fix-listeners';
-import { LONGEST_RECORDING_MS, writeTracksSoon } from './track-writer';
+import { LONGEST_RECORDING_MS } from './track-points';
+import { writeTracksSoon } from './track-writer';
 
 const MAX_REPORT_BYTES = 32 * 1024;
 /** One a second, with room for a collar that catches up on hours without reception. */
@@ -74,7 +75,7 @@ async function take(context: Context, sender: Sender, { fix, battery, forwardedF
       .values({ ...position, receivedAt: now() })
       .onConflictDoNothing();
     if (!rowCount) return false;
-    await writeTracksSoon(transaction, tracker, now());
+    await writeTracksSoon(transaction, tracker, fix, now());
     await sockets.send(transaction, [ownerId], TRACKER_POSITION, position);
     return true;
   });

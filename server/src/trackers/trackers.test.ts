@@ -6,14 +6,17 @@ import {
   TRACKER_POSITION,
   trackDistanceM,
 } from '@bringsel/core';
-import { range } from 'es-toolkit';
+import { eq, sql } from 'drizzle-orm';
+import { chunk, range } from 'es-toolkit';
+import fc from 'fast-check';
 import { afterEach, expect, test } from 'vitest';
 import { PLANE } from '../../../core/test/receiver';
 import { apiClient } from '../../test/api-client';
 import { pairTracker, reportFix } from '../../test/network-tracker';
 import { serverForTests } from '../../test/server-for-tests';
 import { grantPremium } from '../billing/entitlements';
-import { readTrackSegments } from '../tracks/chunks';
+import { trackerPositions } from '../db/schema';
+import { readChunks, readTrackSegments } from '../tracks/chunks';
 import { forgetOldPositions } from '.';
 import { writeTracksOf } from './track-writer';
 
@@ -26,6 +29,11 @@ afterEach(() => void (server.clock.aheadMs = 0));
 const START = Date.now() - 3_600_000;
 /** A dog that runs 40 m between two reports. */
 const RUN = range(12).map((step) => ({ ...PLANE.toLatLon(step * 40, 0), t: START + step * 10_000 }));
+/** One that quarters the ground, and whose collar reports once a minute. */
+const QUARTERING = range(16).map((minute) => ({
+  ...PLANE.toLatLon(minute * 60, (minute % 2) * 80),
+  t: START + minute * 60_000,
+}));
 
 async function setUp() {
   const user = await server.addUser();
@@ -49,9 +57,14 @@ async function setUp() {
         trackerWindows: [{ from: START }],
         ...more,
       }),
+    /** Runs the tracker's waiting jobs now. */
     async settle() {
-      server.clock.aheadMs += 6_000;
-      await writeTracksOf(server.context, paired.tracker);
+      server.clock.aheadMs += 66_000;
+      const { rows } = await server.context.db.execute(sql`
+        select (graphile_worker.remove_job(key)).payload from graphile_worker.jobs
+        where key like ${`%${paired.tracker.id}%`} order by run_at`);
+      for (const round of [paired.tracker, ...rows.map(({ payload }) => payload).filter(Boolean)])
+        await writeTracksOf(server.context, round);
     },
   };
 }
@@ -146,11 +159,81 @@ test('repeats, fixes out of order, 0,0 and a jump put no false point on the trac
   await report(RUN[7], RUN[3], RUN[6], RUN[5]);
   await settle();
 
-  expect(await stepsOf(track)).toEqual([[0, 1, 2, 5, 6, 7]]);
+  expect(await stepsOf(track)).toEqual([[0, 1, 2, 3, 5, 6, 7]]);
   const distanceM = trackDistanceM(await readTrackSegments(server.context.db, track.id));
   expect(await user.pull('track')).toMatchObject([
-    { status: 'recording', pointCount: 6, distanceM: expect.closeTo(distanceM, 1) },
+    { status: 'recording', pointCount: 7, distanceM: expect.closeTo(distanceM, 1) },
   ]);
+});
+
+test('a backlog that follows the current position, newest first, closes the gap and changes no chunk', async () => {
+  const { user, record, report, settle } = await setUp();
+  const track = await record();
+  await report(...QUARTERING.slice(0, 3), ...QUARTERING.slice(14));
+  await settle();
+  expect(await stepsOf(track)).toEqual([
+    [0, 6, 12],
+    [84, 90],
+  ]);
+  const cached = await readChunks(server.context.db, track.id);
+
+  for (const packet of chunk(QUARTERING.slice(3, 14).reverse(), 4)) {
+    await report(...packet);
+    await settle();
+  }
+  expect(await stepsOf(track)).toEqual([range(0, 96, 6)]);
+  const chunks = await readChunks(server.context.db, track.id);
+  expect(chunks.slice(0, cached.length)).toEqual(cached);
+  expect(await user.pull('track')).toMatchObject([
+    { pointCount: 16, chunkCount: chunks.length, distanceM: expect.closeTo(1_500, -1) },
+  ]);
+});
+
+test('in whatever order positions arrive, before or after Stop, they make the same track', async () => {
+  const anyOrder = fc.shuffledSubarray(QUARTERING, { minLength: QUARTERING.length });
+  const property = fc.asyncProperty(anyOrder, fc.nat(3), async (positions, stopsAfter) => {
+    const { user, record, report, settle } = await setUp();
+    const track = await record();
+    for (const [round, packet] of chunk(positions, 4).entries()) {
+      await report(...packet);
+      await settle();
+      const trackerWindows = [{ from: START, to: QUARTERING.at(-1).t }];
+      if (round === stopsAfter) await user.put('track', { ...track, status: 'finished', trackerWindows });
+    }
+    expect(await stepsOf(track)).toEqual([range(0, 96, 6)]);
+    expect(await user.pull('track')).toMatchObject([
+      { pointCount: 16, distanceM: expect.closeTo(1_500, -1), shape: expect.stringMatching(/^M[^M]+$/) },
+    ]);
+  });
+  await fc.assert(property, { seed: 7, numRuns: 8 });
+});
+
+test('a pause and a Stop that the phone tells of late take back what was written meanwhile', async () => {
+  const { user, record, report, settle } = await setUp();
+  const track = await record();
+  await report(...RUN);
+  await settle();
+  const trackerWindows = [
+    { from: START, to: RUN[2].t },
+    { from: RUN[6].t, to: RUN[8].t },
+  ];
+  const stopped = await user.put('track', { ...track, status: 'finished', trackerWindows });
+  expect(await stepsOf(track)).toEqual([
+    [0, 1, 2],
+    [6, 7, 8],
+  ]);
+  expect(stopped).toMatchObject({ pointCount: 6, distanceM: expect.closeTo(160, -1) });
+});
+
+test('a backlog that comes after the other positions were forgotten costs no stored point', async () => {
+  const { tracker, record, report, settle } = await setUp();
+  const track = await record();
+  await report(...RUN.slice(0, 2), ...RUN.slice(5, 11));
+  await settle();
+  await server.context.db.delete(trackerPositions).where(eq(trackerPositions.trackerId, tracker.id));
+  await report(RUN[11], ...RUN.slice(2, 5));
+  await settle();
+  expect(await stepsOf(track)).toEqual([range(12)]);
 });
 
 test('a recording that the phone tells of only afterwards gets its points, without the pause', async () => {

@@ -5,59 +5,43 @@ import {
   MAX_TRACK_CHUNKS,
   MAX_TRACK_POINTS,
   Refusal,
-  segmentsInWindow,
   timeRangeOf,
   wholeTrackFields,
 } from '@bringsel/core';
-import type { Chunk, Segments, TimeWindow, Track, TrackFields } from '@bringsel/core';
-import { and, desc, eq, gte, lte } from 'drizzle-orm';
+import type { Chunk, Segments, Track, TrackFields } from '@bringsel/core';
+import { and, desc, eq, gte } from 'drizzle-orm';
 import type { Database } from '../db/connect';
 import { trackChunks } from '../db/schema';
 import type { RecordTransaction } from '../records/transaction';
 
-type ChunkChoice = { from?: number; limit?: number; window?: TimeWindow };
-
-/** A window picks the chunks that reach into it, so they can hold points outside it. */
 export async function readChunks(
   db: Database,
   trackId: string,
-  { from = 0, limit = MAX_TRACK_CHUNKS, window }: ChunkChoice = {},
+  { from = 0, limit = MAX_TRACK_CHUNKS } = {},
 ): Promise<Chunk[]> {
   const rows = await db
     .select({ bytes: trackChunks.bytes })
     .from(trackChunks)
-    .where(
-      and(
-        eq(trackChunks.trackId, trackId),
-        gte(trackChunks.seq, from),
-        window?.from ? gte(trackChunks.lastAt, window.from) : undefined,
-        window?.to ? lte(trackChunks.firstAt, window.to) : undefined,
-      ),
-    )
+    .where(and(eq(trackChunks.trackId, trackId), gte(trackChunks.seq, from)))
     .orderBy(trackChunks.seq)
     .limit(limit);
   return rows.map(({ bytes }) => bytes);
 }
 
-/** The points that have arrived, or those of them in a window. It checks no permission. */
-export async function readTrackSegments(
-  db: Database,
-  trackId: string,
-  window?: TimeWindow,
-): Promise<Segments> {
-  const segments = decodeChunks(await readChunks(db, trackId, { window }));
-  return window ? segmentsInWindow(segments, window) : segments;
-}
+/** The points that have arrived. It checks no permission. */
+export const readTrackSegments = async (db: Database, trackId: string) =>
+  decodeChunks(await readChunks(db, trackId));
 
 /** How much of the track has arrived. Its record can announce more. */
 export async function arrivedOf(db: Database, trackId: string) {
   const [last] = await db
-    .select({ seq: trackChunks.seq, pointsSoFar: trackChunks.pointsSoFar })
+    .select({ seq: trackChunks.seq, pointsSoFar: trackChunks.pointsSoFar, lastAt: trackChunks.lastAt })
     .from(trackChunks)
     .where(eq(trackChunks.trackId, trackId))
     .orderBy(desc(trackChunks.seq))
     .limit(1);
-  return { chunkCount: last ? last.seq + 1 : 0, pointCount: last?.pointsSoFar ?? 0 };
+  const { seq = -1, pointsSoFar = 0, lastAt = null } = last ?? {};
+  return { chunkCount: seq + 1, pointsSoFar, lastAt };
 }
 
 /**
@@ -77,13 +61,12 @@ export async function appendChunks(
     from < arrived.chunkCount ? await readChunks(db, track.id, { from, limit: chunks.length }) : [];
   if (repeated.some((stored, index) => Buffer.compare(stored, chunks[index]!) !== 0)) throw otherWriter();
 
-  let pointsSoFar = arrived.pointCount;
+  let { pointsSoFar } = arrived;
   const rows = chunks.slice(repeated.length).map((bytes, index) => {
     const segments = decodeChunks([bytes]);
-    const range = timeRangeOf(segments);
     pointsSoFar += countPoints(segments);
     const place = { trackId: track.id, ownerId: track.ownerId, seq: arrived.chunkCount + index };
-    return { ...place, bytes, pointsSoFar, firstAt: range?.from, lastAt: range?.to };
+    return { ...place, bytes, pointsSoFar, lastAt: timeRangeOf(segments)?.to };
   });
   const chunkCount = arrived.chunkCount + rows.length;
   if (pointsSoFar > MAX_TRACK_POINTS || chunkCount > MAX_TRACK_CHUNKS) {

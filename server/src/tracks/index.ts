@@ -19,8 +19,6 @@ import { noteUpload } from '../sync/feed';
 import { appendChunks, otherWriter, readChunks } from './chunks';
 import { keepPointsOfDeletedTracks, purgeDeletedTracks } from './retention';
 
-export { arrivedOf, readChunks, readTrackSegments, saveTrackWithPoints } from './chunks';
-
 const CHUNKS_PATH = '/api/tracks/:id/chunks';
 const params = z.object({ id: field.id() });
 const querystring = z.object({

@@ -1,4 +1,12 @@
-import { assertNotHidden, copyId, notFound, receivedFields, Refusal } from '@bringsel/core';
+import {
+  assertNotHidden,
+  copyId,
+  decodeChunks,
+  encodeChunks,
+  notFound,
+  receivedFields,
+  Refusal,
+} from '@bringsel/core';
 import type { sendTrackSchema, User } from '@bringsel/core';
 import { omit } from 'es-toolkit';
 import type { z } from 'zod';
@@ -29,15 +37,18 @@ export async function sendTrack(
   const id = copyId(trackId, recipientId);
   if (await records.get('track', id)) return { alreadySent: true };
 
-  const chunks = await readChunks(records.db, trackId, { limit: track.chunkCount });
-  if (track.status !== 'finished' || chunks.length < track.chunkCount) {
+  const arrived = await readChunks(records.db, trackId, { limit: track.chunkCount });
+  if (track.status !== 'finished' || arrived.length < track.chunkCount) {
     throw new Refusal('track_not_arrived', 'The track has not fully arrived yet.', { status: 409 });
   }
+  // Encoded afresh, so that the copy holds nothing that a rewind took back.
+  const chunks = encodeChunks(decodeChunks(arrived));
   const copy = await records.save('track', {
     ...omit(track, ['dogId', 'partnerTrackId', 'trackerId', 'trackerWindows', 'revealedAt']),
     ...receivedFields({ name, blind, from: sender.displayName, waypoints: track.waypoints }),
     id,
     ownerId: recipientId,
+    chunkCount: chunks.length,
   });
   await appendChunks(records.db, copy, 0, chunks);
   return { alreadySent: false };

@@ -43,6 +43,8 @@ const courseSchema = z.object({
   status: z.enum(['recording', 'finished']).default('finished'),
   startedAt: field.optional(field.instant()),
   endedAt: field.optional(field.instant()),
+  /** When it last said so. Nobody else sets this, not even by finishing the track. */
+  heardAt: field.instant().nullish(),
   durationS: z.int32().min(0).default(0),
   waypoints: z.array(waypointSchema).max(MAX_TRACK_WAYPOINTS).default([]),
   /** When a network tracker's positions belong to the track: from each start to the next pause. */
@@ -105,11 +107,13 @@ export const track: RecordDefinition<typeof trackSchema> = {
     if (after.partnerTrackId === after.id || partner?.partnerTrackId === after.id) throw forbidden();
   },
   // An edit from a device that is behind must not cut the track short, reopen it or hide it again.
+  // The recording device's last word also outweighs a Finish that was pressed elsewhere.
   reconcile(winner, loser) {
-    const missedTheEnd = winner.status === 'recording' && loser.status === 'finished';
-    const missedPoints = loser.pointCount - winner.pointCount >= (missedTheEnd ? 0 : 1);
-    if (!missedTheEnd && !missedPoints) return keepReveal(winner, loser);
-    const course = missedTheEnd && courseSchema.parse(loser);
+    const newsMs = (loser.heardAt ?? 0) - (winner.heardAt ?? 0);
+    const missedNews = newsMs ? newsMs > 0 : winner.status === 'recording' && loser.status === 'finished';
+    const missedPoints = loser.chunkCount - winner.chunkCount >= (missedNews ? 0 : 1);
+    if (!missedNews && !missedPoints) return keepReveal(winner, loser);
+    const course = missedNews && courseSchema.parse(loser);
     return keepReveal({ ...winner, ...course, ...(missedPoints && pointFiguresSchema.parse(loser)) }, loser);
   },
 };

@@ -5,6 +5,7 @@ import type { Stored } from '../../lib/db/reader';
 import { describeError } from '../../lib/describe-error';
 import { useSession } from '../../lib/session/hooks';
 import { useTrackSegments } from '../../lib/tracks';
+import { figuresSoFar } from '../../lib/tracks/unfinished';
 import { useTheme } from '../../theme';
 import { MapLayout, MapView, TrackLegend, trackOverlay, type MapHandle } from '../map';
 import { Inline, Notice, showToast } from '../ui';
@@ -12,6 +13,7 @@ import { TrackActions } from './track-actions';
 import { TrackMarks, useMarksOnMap } from './track-marks';
 import { TrackSummary } from './track-summary';
 import { TrackTrainings } from './track-trainings';
+import { SilenceNotice } from './unfinished-track';
 
 type Props = { track: Stored<'track'>; mine: boolean; children: ReactNode };
 
@@ -26,6 +28,8 @@ export function OpenTrack({ track, mine, children }: Props) {
   const segments = useMemo(() => usableSegments(data ?? []), [data]);
   const bounds = useMemo(() => boundsOf(segments), [segments]);
   const marks = useMarksOnMap(waypoints);
+  const isUnfinished = track.status === 'recording';
+  const soFar = useMemo(() => isUnfinished && data && figuresSoFar(track, data), [isUnfinished, track, data]);
 
   async function removeMark(removed: number) {
     await store.update('track', id, { waypoints: waypoints.filter((_, index) => index !== removed) });
@@ -57,7 +61,8 @@ export function OpenTrack({ track, mine, children }: Props) {
           action={{ label: t('common.retry'), onPress: () => refetch() }}
         />
       )}
-      <TrackSummary track={track} mine={mine} />
+      {isUnfinished && <SilenceNotice track={track} mine={mine} />}
+      <TrackSummary track={{ ...track, ...soFar }} mine={mine} />
       <TrackActions track={track} mine={mine} />
       <TrackMarks
         waypoints={waypoints}

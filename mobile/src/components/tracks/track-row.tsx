@@ -7,8 +7,9 @@ import { useFormat } from '../../lib/use-format';
 import { useDogNameOf } from '../dogs/use-dogs';
 import { SyncTag } from '../sync/sync-tag';
 import { BlindTag } from '../trails/blind-tag';
-import { Inline, Row, Tag, type RowProps } from '../ui';
+import { Inline, Row, type RowProps } from '../ui';
 import { TrackThumbnail } from './track-thumbnail';
+import { UnfinishedTag } from './unfinished-track';
 
 type Props = Pick<RowProps, 'onPress' | 'role' | 'checked' | 'action' | 'trailing'> & {
   track: Track & { syncState?: SyncState };
@@ -25,8 +26,9 @@ export function TrackRow({ track, underDay, ...row }: Props) {
   const recording = track.status === 'recording';
 
   const who = joinParts((role !== 'dog' || !dogName) && t(`trackRoles.${role}`), dogName);
-  const distance = format.distance(track.distanceM);
-  const duration = track.durationS > 0 && format.duration(track.durationS);
+  // Until the end, the record's figures lag behind the points.
+  const distance = !recording && format.distance(track.distanceM);
+  const duration = !recording && track.durationS > 0 && format.duration(track.durationS);
   const facts = underDay
     ? [joinParts(who, format.time(date)), joinParts(distance, duration)]
     : [joinParts(who, distance), joinParts(format.dateAndTime(date), duration)];
@@ -45,11 +47,7 @@ export function TrackRow({ track, underDay, ...row }: Props) {
       {(recording || syncState !== 'synced' || track.revealedAt !== null) && (
         <Inline wrap gap="xs">
           <BlindTag track={track} />
-          {recording ? (
-            <Tag tone="signal" label={t('tracks.recording')} />
-          ) : (
-            <SyncTag state={syncState} quiet />
-          )}
+          {recording ? <UnfinishedTag track={track} /> : <SyncTag state={syncState} quiet />}
         </Inline>
       )}
     </Row>

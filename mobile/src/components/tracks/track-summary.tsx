@@ -6,7 +6,8 @@ import { useFormat } from '../../lib/use-format';
 import { useDogNameOf } from '../dogs/use-dogs';
 import { SyncTag } from '../sync/sync-tag';
 import { BlindTag } from '../trails/blind-tag';
-import { Column, Figures, Inline, Tag, Text } from '../ui';
+import { Column, Figures, Inline, Text } from '../ui';
+import { UnfinishedTag } from './unfinished-track';
 
 export function TrackSummary({ track, mine }: { track: Stored<'track'>; mine: boolean }) {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function TrackSummary({ track, mine }: { track: Stored<'track'>; mine: bo
         )}
       </Text>
       <Inline wrap>
-        {track.status === 'recording' && <Tag tone="signal" label={t('tracks.recording')} />}
+        {track.status === 'recording' && <UnfinishedTag track={track} />}
         {mine && <SyncTag state={track.syncState} />}
         <BlindTag track={track} withTime />
       </Inline>

@@ -110,7 +110,7 @@ export class LocalTransaction extends LocalReader {
       type,
       id,
     );
-    this.touch(type, 'unsent', 'queued');
+    this.touch(type, 'unsent', 'queuedFile');
   }
 
   async keep(key: string, value: unknown) {

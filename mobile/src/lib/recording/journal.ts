@@ -2,12 +2,17 @@ import { decodeChunks, trackFigures, type Track } from '@bringsel/core';
 import { pick } from 'es-toolkit';
 import type { LocalStore } from '../db/store';
 import type { LocalTransaction } from '../db/transaction';
+import { currentSharing } from '../missions/sharing';
 import { heldChunks } from '../tracks/chunk-store';
 import { isServerWritten, type Feed, type RecordedTrack, type Recording } from './recording';
 import { isRecordBehind, revealWorkedTrail, saveTrackRecord } from './track-records';
 import { TrackWriter } from './track-writer';
 
-const SEAL_EVERY_MS = 30_000;
+/** Each chunk costs a request, which outweighs its points. A fix is safe on the device long before. */
+const SEAL_EVERY_MS = 120_000;
+const SEAL_ON_MISSION_MS = 30_000;
+/** At rest nothing is stored, but a kill should not take that time off the recording. */
+const NOTE_LIFE_EVERY_MS = 30_000;
 /** A tracker reports every second or so. A phone under trees can be silent for much longer. */
 const GAP_MS: Record<Feed, number> = { phone: 120_000, tracker: 30_000 };
 
@@ -16,6 +21,7 @@ export class Journal {
   readonly writers = new Map<Feed, TrackWriter>();
   private saved: Recording | null = null;
   private sealedAt = 0;
+  private aliveAt = 0;
 
   constructor(
     private readonly store: LocalStore,
@@ -39,11 +45,18 @@ export class Journal {
 
   async save(recording: Recording) {
     const now = this.store.now();
-    const isDue = recording.state === 'running' && Math.abs(now - this.sealedAt) >= SEAL_EVERY_MS;
+    const hasRunFor = (ms: number, since: number) =>
+      recording.state === 'running' && Math.abs(now - since) >= ms;
+    const isDue =
+      hasRunFor(SEAL_EVERY_MS, this.sealedAt) ||
+      (hasRunFor(SEAL_ON_MISSION_MS, this.sealedAt) && !!(await currentSharing(this.store)));
     if (recording !== this.saved || isDue) {
       await this.commit((transaction) => this.seal(transaction, recording));
       [this.saved, this.sealedAt] = [recording, now];
-    } else if ([...this.writers.values()].some((writer) => writer.hasUnstored)) {
+    } else if (
+      hasRunFor(NOTE_LIFE_EVERY_MS, this.aliveAt) ||
+      [...this.writers.values()].some((writer) => writer.hasUnstored)
+    ) {
       await this.commit(async (transaction) => {
         await transaction.sql.run('update recording set alive_at = ?', this.store.now());
         const whenCommitted = [];
@@ -75,6 +88,7 @@ export class Journal {
 
   private async commit(work: (transaction: LocalTransaction) => Promise<(() => void)[]>) {
     for (const committed of await this.store.transact(work)) committed();
+    this.aliveAt = this.store.now();
   }
 
   private async seal(transaction: LocalTransaction, recording: Recording) {
@@ -82,10 +96,7 @@ export class Journal {
     for (const track of recording.tracks) {
       const sealed = await this.writers.get(track.feed)?.seal(transaction);
       if (sealed) whenCommitted.push(sealed.committed);
-      if (
-        recording !== this.saved ||
-        (sealed && (await isRecordBehind(transaction, track.id, sealed.figures)))
-      ) {
+      if (recording !== this.saved || (await isRecordBehind(transaction, track.id))) {
         await saveTrackRecord(transaction, recording, track, sealed?.figures);
       }
     }

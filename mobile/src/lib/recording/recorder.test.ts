@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { countPoints, trackDistanceM } from '@bringsel/core';
 import { eq } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
+import { chunk } from 'es-toolkit';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { receiverFixes, standing, zigzag } from '../../../../core/test/receiver';
 import { trackChunks } from '../../../../server/src/db/schema';
 import { readTrackSegments } from '../../../../server/src/tracks/chunks';
@@ -11,7 +12,9 @@ import { pairTracker } from '../../../../server/test/network-tracker';
 import { serverForTests } from '../../../../server/test/server-for-tests';
 import { openRecordingDevice } from '../../../../test/support/recording-device';
 import { isStorageFull } from '../describe-error';
+import { SHARING } from '../missions/sharing';
 import { saveTrack } from '../tracks/points';
+import { finishFromAfar, hasFallenSilent } from '../tracks/unfinished';
 
 const server = await serverForTests();
 const PLAN = { role: 'dog', dogId: null, name: 'North' };
@@ -36,13 +39,79 @@ async function setUp(parts = {}) {
 const timesOf = (segments) => segments.map((segment) => segment.map(({ t }) => t));
 const shownTimes = ({ recorder }) => timesOf(recorder.state.getState().phone.segments);
 
-test('points reach the server during the recording, and a pause adds neither time nor distance', async () => {
+test.for([
+  { sharing: null, everyS: 120 },
+  { sharing: { missionId: 'search' }, everyS: 30 },
+])('points reach the server every $everyS s, and the record stays behind', async ({ sharing, everyS }) => {
+  const { phone } = await setUp();
+  await phone.store.keep(SHARING, sharing);
+  const [{ id }] = (await phone.recorder.start(PLAN)).tracks;
+  phone.sync.start();
+  await phone.sync.syncNow();
+  const post = vi.spyOn(phone.api, 'post');
+  const arrivedM = async () => trackDistanceM(await readTrackSegments(server.context.db, id));
+  for (const [index, stretch] of chunk(WALK, everyS + 2)
+    .slice(0, 3)
+    .entries()) {
+    await phone.walk(stretch);
+    await expect.poll(arrivedM, { timeout: 20_000 }).toBeGreaterThan((index + 1) * everyS * 1.25 - 30);
+  }
+  expect(post.mock.calls.map(([path]) => path)).toEqual(Array(3).fill(`/api/tracks/${id}/chunks`));
+});
+
+describe('a track whose phone has fallen silent', () => {
+  /** The phone loses reception after 300 m and walks on to a find at 500 m. */
+  async function finishOnLaptop(meanwhile = async () => {}) {
+    const { phone, user } = await setUp();
+    const laptop = await openRecordingDevice(server, user);
+    onTestFinished(() => laptop.kill());
+    const [{ id }] = (await phone.recorder.start(PLAN)).tracks;
+    await phone.walk(WALK.slice(0, 250));
+    await phone.sync.syncNow();
+    await phone.walk(WALK.slice(250, 401));
+    await phone.recorder.mark('find');
+    await meanwhile(phone);
+
+    const seen = () => laptop.sync.syncNow().then(() => laptop.store.get('track', id));
+    expect(hasFallenSilent(await seen(), phone.clock.now)).toBe(false);
+    expect(hasFallenSilent(await seen(), laptop.clock.now)).toBe(true);
+    await finishFromAfar(laptop, await seen());
+    await laptop.store.update('track', id, { name: 'Renamed' });
+    const finished = await seen();
+    expect(finished).toMatchObject({
+      status: 'finished',
+      syncState: 'synced',
+      distanceM: expect.closeTo(290, -2),
+    });
+    expect(finished.durationS).toBeGreaterThan(200);
+    expect(countPoints(await laptop.pointsOf(finished))).toBe(finished.pointCount);
+    return { phone, laptop, seen };
+  }
+  const WHOLE = { name: 'Renamed', status: 'finished', waypoints: [{ mark: 'find' }] };
+
+  test('is finished elsewhere, and made whole by a phone that had stopped it earlier', async () => {
+    const { phone, laptop, seen } = await finishOnLaptop(({ recorder }) => recorder.stop());
+    await phone.sync.syncNow();
+    expect(await seen()).toMatchObject({ ...WHOLE, durationS: 400, distanceM: expect.closeTo(500, -1) });
+    expect(trackDistanceM(await laptop.pointsOf(await seen()))).toBeCloseTo(500, -1);
+  });
+
+  test('is finished elsewhere, and goes on when the phone turns out to be still recording', async () => {
+    const { phone, laptop, seen } = await finishOnLaptop();
+    await phone.sync.syncNow();
+    expect((await seen()).status).toBe('recording');
+    await phone.walk(WALK.slice(401));
+    await phone.recorder.stop();
+    await phone.sync.syncNow();
+    expect(await seen()).toMatchObject({ ...WHOLE, durationS: 800 });
+    expect(trackDistanceM(await laptop.pointsOf(await seen()))).toBeCloseTo(1_000, -1);
+  });
+});
+
+test('a pause adds neither time nor distance', async () => {
   const { phone } = await setUp();
   const [{ id }] = (await phone.recorder.start(PLAN)).tracks;
   await phone.walk(WALK.slice(0, 201));
-  await phone.sync.syncNow();
-  expect(trackDistanceM(await readTrackSegments(server.context.db, id))).toBeGreaterThan(180);
-
   await phone.recorder.pause();
   await phone.walk(WALK.slice(201, 600));
   await phone.recorder.resume();

@@ -1,9 +1,7 @@
-import { isHiddenTrail, type PointFigures, type Track } from '@bringsel/core';
+import { isHiddenTrail, type Track } from '@bringsel/core';
 import type { LocalTransaction } from '../db/transaction';
+import { lastHeardOf, SIGN_OF_LIFE_MS } from '../tracks/unfinished';
 import { elapsedMsOf, isServerWritten, type RecordedTrack, type Recording } from './recording';
-
-/** With no reception, each update would wait in the outbox, so they become rare. */
-const OFFLINE_UPDATE_MS = 10 * 60_000;
 
 /** Edits made meanwhile stay. A track that was deleted elsewhere comes back, since its points go on. */
 export async function saveTrackRecord(
@@ -15,16 +13,18 @@ export async function saveTrackRecord(
   const { userId, now } = transaction.author;
   const { startedAt, tracker, windows, marks, tracks } = recording;
   const byServer = isServerWritten(recording, track);
+  const stored = await transaction.get('track', track.id);
   const course = {
     status: 'recording' as const,
     startedAt,
+    endedAt: null,
+    heardAt: Math.max(now(), (stored?.heardAt ?? 0) + 1),
     durationS: Math.round(elapsedMsOf(recording, now()) / 1000),
     waypoints: track.id === tracks[0].id ? marks : [],
     trackerWindows: byServer ? windows : [],
     ...news,
   };
-  if (await transaction.count('track', { id: track.id }))
-    return transaction.update('track', track.id, course);
+  if (stored) return transaction.update('track', track.id, course);
   const origin = {
     ownerId: userId,
     source: track.feed,
@@ -34,15 +34,10 @@ export async function saveTrackRecord(
   return transaction.save('track', { ...track, ...origin, ...course });
 }
 
-export async function isRecordBehind(transaction: LocalTransaction, id: string, figures: PointFigures) {
+/** A sign of life is due, or the track was deleted or finished elsewhere. */
+export async function isRecordBehind(transaction: LocalTransaction, id: string) {
   const stored = await transaction.get('track', id);
-  if (!stored) return true;
-  if (stored.chunkCount === figures.chunkCount) return false;
-  const waiting = await transaction.sql.all(
-    `select 1 from outbox where type = 'track' and id = ? limit 1`,
-    id,
-  );
-  return waiting.length === 0 || transaction.author.now() - stored.updatedAt > OFFLINE_UPDATE_MS;
+  return stored?.status !== 'recording' || transaction.author.now() - lastHeardOf(stored) >= SIGN_OF_LIFE_MS;
 }
 
 export async function revealWorkedTrail(transaction: LocalTransaction, { trailId }: Recording) {

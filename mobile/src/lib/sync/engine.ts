@@ -45,7 +45,10 @@ export class SyncEngine {
 
   /** Syncs now, and after each local write from here on. */
   start() {
-    this.store.onChange((topics) => topics.has('queued') && this.records.request());
+    this.store.onChange((topics) => {
+      if (topics.has('queued')) this.records.request();
+      else if (topics.has('queuedFile')) this.lanes.forEach((lane) => lane.request());
+    });
     void this.syncNow();
   }
 

@@ -2,7 +2,7 @@ import { decodeChunks, encodeChunks, Refusal, wholeTrackFields } from '@bringsel
 import type { Segments, Track, TrackFields } from '@bringsel/core';
 import { LocalTransaction } from '../db/transaction';
 import type { AppSession } from '../session/app-session';
-import { heldChunks, keepFetchedChunks, writeChunks } from './chunk-store';
+import { countHeldChunks, heldChunks, keepFetchedChunks, writeChunks } from './chunk-store';
 import { chunksPath, fetchChunks } from './transfer';
 
 /**
@@ -35,22 +35,29 @@ export async function saveTrack(
 export const arePointsPending = (error: unknown) =>
   error instanceof Refusal && error.code === 'points_pending';
 
+type Link = Pick<AppSession, 'api' | 'store'>;
+
+/** Keeps the chunks that the server has beyond this device's. Returns how many the device then holds. */
+export async function fetchNewChunks({ api, store }: Link, track: Pick<Track, 'id' | 'ownerId'>) {
+  const from = await countHeldChunks(store, track.id);
+  const fetched = await fetchChunks(api, chunksPath(track.id), { from });
+  if (fetched.length > 0)
+    await store.transact((transaction) => keepFetchedChunks(transaction, track, from, fetched));
+  return from + fetched.length;
+}
+
 /**
  * A track's points: from this device, or fetched once and kept.
  * A finished track comes whole or not at all. One that is being recorded comes as far as it has got.
  */
 export async function loadSegments(
-  { api, store }: Pick<AppSession, 'api' | 'store'>,
+  link: Link,
   track: Pick<Track, 'id' | 'ownerId' | 'chunkCount' | 'status'>,
 ): Promise<Segments> {
-  const held = await heldChunks(store, track.id);
-  if (held.length >= track.chunkCount) return decodeChunks(held);
-
-  const fetched = await fetchChunks(api, chunksPath(track.id), { from: held.length });
-  const segments = decodeChunks([...held, ...fetched]);
-  await store.transact((transaction) => keepFetchedChunks(transaction, track, held.length, fetched));
-  if (track.status === 'finished' && held.length + fetched.length < track.chunkCount) {
+  let held = await countHeldChunks(link.store, track.id);
+  if (held < track.chunkCount) held = await fetchNewChunks(link, track);
+  if (held < track.chunkCount && track.status === 'finished') {
     throw new Refusal('points_pending', 'The points are still on the device that recorded them.');
   }
-  return segments;
+  return decodeChunks(await heldChunks(link.store, track.id));
 }

@@ -13,6 +13,7 @@ export const tracks: typeof English.tracks = {
     emptyHint:
       'Zeichne eine Suche auf oder importiere eine GPX-Datei von einem GPS-Gerät oder aus einer anderen App.',
     filter: 'Tracks anzeigen von',
+    finish: 'Track abschließen',
     link: 'Mit Training verknüpfen',
     markRemoved: 'Markierung entfernt',
     marks: 'Markierungen',
@@ -23,15 +24,20 @@ export const tracks: typeof English.tracks = {
     points: 'Punkte',
     pointsMissing: 'Der Verlauf ist noch nicht auf diesem Gerät',
     receivedFrom: 'Von {{name}}',
-    recording: 'Aufzeichnung läuft',
     removeMark: '{{name}} entfernen',
     role: 'Rolle',
     showMore: 'Mehr anzeigen',
+    silent:
+      'Das aufzeichnende Gerät hat vielleicht keinen Empfang, pausiert oder ist aus. Hier siehst du, was angekommen ist.',
+    silentMine:
+      'Das aufzeichnende Gerät hat vielleicht keinen Empfang, pausiert oder ist aus. Du kannst den Track mit dem abschließen, was angekommen ist. Meldet sich das Gerät wieder, kommt der Rest dazu.',
+    silentSince: 'Keine Meldung seit {{when}}',
     sources: {
       phone: 'Mit dem Handy aufgezeichnet',
       tracker: 'Mit einem Tracker aufgezeichnet',
       gpx: 'Aus GPX importiert',
     },
+    unfinished: 'Nicht abgeschlossen',
     unlink: 'Verknüpfung lösen',
     unlinked: 'Aus dem Training entfernt',
     waypoint: 'Wegpunkt',

@@ -35,6 +35,7 @@ export const trackTable = pgTable(
     status: text().notNull(),
     startedAt: instant(),
     endedAt: instant(),
+    heardAt: instant(),
     start: jsonb(),
     distanceM: doublePrecision().notNull(),
     durationS: integer().notNull(),
@@ -59,9 +60,8 @@ export const trackChunks = pgTable(
     seq: integer().notNull(),
     ownerId: owningUser(),
     bytes: bytes().notNull(),
-    /** The points in this chunk and all before it. */
+    /** The points in this chunk and all before it, including those that a rewind took back. */
     pointsSoFar: integer().notNull(),
-    firstAt: instant(),
     lastAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.trackId, table.seq] }), index().on(table.ownerId)],
