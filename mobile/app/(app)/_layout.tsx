@@ -7,6 +7,7 @@ import { PaywallHost } from '../../src/components/billing/paywall-host';
 import { LostReservationWatcher } from '../../src/components/equipment/lost-reservations';
 import { MissionOverlay } from '../../src/components/missions/mission-overlay';
 import { RecordingOverlay } from '../../src/components/recording/recording-overlay';
+import { coveredScreenLayout, STACK_PRESENTATION } from '../../src/components/shell/covered-screens';
 import { Sidebar } from '../../src/components/shell/sidebar';
 import { useWideScreen } from '../../src/components/ui';
 import { useNotificationTaps } from '../../src/lib/notifications';
@@ -24,7 +25,14 @@ export default function SignedInLayout() {
       {wide && <Sidebar />}
       <View role="main" style={styles.main}>
         {/* iOS 26 would take any drag to the right for Back, also that of a corner on the map. */}
-        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+        <Stack
+          screenLayout={coveredScreenLayout}
+          screenOptions={{
+            headerShown: false,
+            fullScreenGestureEnabled: false,
+            presentation: STACK_PRESENTATION,
+          }}
+        />
         <RecordingOverlay />
         <MissionOverlay />
         <AlertOverlay />

@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { coveredScreenLayout } from '../../../src/components/shell/covered-screens';
 import { TabBar } from '../../../src/components/shell/tab-bar';
 import { TopBar } from '../../../src/components/shell/top-bar';
 import { useWideScreen } from '../../../src/components/ui';
 import { InTabsContext } from '../../../src/components/ui/screen-frame';
-import { HiddenUnlessCurrent } from '../../../src/components/shell/hidden-unless-current';
 
 export default function TabsLayout() {
   const wide = useWideScreen();
@@ -13,7 +13,7 @@ export default function TabsLayout() {
       <Tabs
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <HiddenUnlessCurrent>{children}</HiddenUnlessCurrent>}
+        screenLayout={coveredScreenLayout}
         tabBar={() => !wide && <TabBar />}
       />
     </InTabsContext>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '../../theme';
 import { Column, Inline, readingColumn, Screen, Segmented, useScreenFrame, useWideScreen } from '../ui';
-import { RestingWhileCovered } from '../ui/resting-while-covered';
 import { DutyList } from './duty-list';
 import { monthOf, MonthStepper } from './month-stepper';
 import { MyDays } from './my-days';
@@ -36,40 +35,38 @@ export function RosterScreen({ organization }: { organization: Organization }) {
 
   return (
     <Screen title={t('nav.roster')} parent="/team" layout={sideBySide ? 'fill' : 'list'}>
-      <RestingWhileCovered>
-        <Inline grow gap="none" align="stretch">
-          {sideBySide && <TeamGrid {...shown} width={room - size.sidePanel} />}
-          <Column gap="sm" grow={!sideBySide} style={sideBySide && styles.panel}>
-            <View style={readingColumn}>
-              <Segmented
-                options={VIEWS.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
-                value={view}
-                onChange={(next) => router.setParams({ view: next })}
-              />
-            </View>
-            {view === 'mine' && (
-              <ScrollView
-                contentContainerStyle={[
-                  readingColumn,
-                  { paddingTop: space.xs, paddingBottom: space.xl + bottom },
-                ]}
-              >
-                <MyDays {...shown} />
-              </ScrollView>
-            )}
-            {view === 'team' && gridIsView && (
-              <Column gap="sm" grow style={styles.grid}>
-                <View style={styles.stepper}>
-                  <MonthStepper month={month} onChange={shown.onMonthChange} />
-                </View>
-                <TeamGrid {...shown} width={room - space.gutter} />
-              </Column>
-            )}
-            {view === 'team' && !gridIsView && <TeamDay {...shown} />}
-            {view === 'duty' && <DutyList {...shown} />}
-          </Column>
-        </Inline>
-      </RestingWhileCovered>
+      <Inline grow gap="none" align="stretch">
+        {sideBySide && <TeamGrid {...shown} width={room - size.sidePanel} />}
+        <Column gap="sm" grow={!sideBySide} style={sideBySide && styles.panel}>
+          <View style={readingColumn}>
+            <Segmented
+              options={VIEWS.map((value) => ({ value, label: t(`roster.views.${value}`) }))}
+              value={view}
+              onChange={(next) => router.setParams({ view: next })}
+            />
+          </View>
+          {view === 'mine' && (
+            <ScrollView
+              contentContainerStyle={[
+                readingColumn,
+                { paddingTop: space.xs, paddingBottom: space.xl + bottom },
+              ]}
+            >
+              <MyDays {...shown} />
+            </ScrollView>
+          )}
+          {view === 'team' && gridIsView && (
+            <Column gap="sm" grow style={styles.grid}>
+              <View style={styles.stepper}>
+                <MonthStepper month={month} onChange={shown.onMonthChange} />
+              </View>
+              <TeamGrid {...shown} width={room - space.gutter} />
+            </Column>
+          )}
+          {view === 'team' && !gridIsView && <TeamDay {...shown} />}
+          {view === 'duty' && <DutyList {...shown} />}
+        </Column>
+      </Inline>
     </Screen>
   );
 }

@@ -62,9 +62,9 @@ const TEAM_DESTINATIONS: Destination[] = [
 export const teamDestinations = (modules: readonly Module[]) =>
   TEAM_DESTINATIONS.filter(({ module }) => !module || modules.includes(module));
 
-export const isDestination = (pathname: string) =>
+export const isDestination = (routeName: string) =>
   [...PERSONAL_DESTINATIONS, TEAM_OVERVIEW, ...TEAM_DESTINATIONS, SETTINGS].some(
-    ({ href }) => href === pathname,
+    ({ href }) => href === `/${routeName.replace(/\/index$/, '')}`,
   );
 
 export const isWithin = (pathname: string, { href }: Destination) => `${pathname}/`.startsWith(`${href}/`);

@@ -1,4 +1,5 @@
 import { router, usePathname } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -23,6 +24,7 @@ import {
 export function Sidebar() {
   const styles = useStyles();
   const organization = useActiveOrganization();
+  const pathname = usePathname();
   const groups = {
     personal: PERSONAL_DESTINATIONS,
     ...(organization && { team: [TEAM_OVERVIEW, ...teamDestinations(organization.modules)] }),
@@ -44,7 +46,11 @@ export function Sidebar() {
         {Object.entries(groups).map(([name, destinations]) => (
           <View key={name} style={styles.group}>
             {destinations.map((destination) => (
-              <SidebarLink key={destination.href} destination={destination} />
+              <SidebarLink
+                key={destination.href}
+                destination={destination}
+                active={isWithin(pathname, destination)}
+              />
             ))}
           </View>
         ))}
@@ -53,11 +59,12 @@ export function Sidebar() {
   );
 }
 
-function SidebarLink({ destination }: { destination: Destination }) {
+type LinkProps = { destination: Destination; active: boolean };
+
+const SidebarLink = memo(function SidebarLink({ destination, active }: LinkProps) {
   const { t } = useTranslation();
   const { color } = useTheme();
   const styles = useStyles();
-  const active = isWithin(usePathname(), destination);
   return (
     <Touchable
       role="link"
@@ -74,7 +81,7 @@ function SidebarLink({ destination }: { destination: Destination }) {
       {destination.name === 'record' && <RecordingTime />}
     </Touchable>
   );
-}
+});
 
 function RecordingTime() {
   const format = useFormat();

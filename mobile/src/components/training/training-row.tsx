@@ -1,4 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../lib/db/hooks';
 import type { Stored } from '../../lib/db/reader';
@@ -11,14 +13,10 @@ import { Row } from '../ui';
 import { ResultTag } from './result-tag';
 import { SEARCH_TYPE_ICONS } from './search-type-icons';
 
+type Props = { training: Stored<'trainingRecord'>; underDay?: boolean };
+
 /** `underDay` leaves out the date, for a list that is grouped by it. */
-export function TrainingRow({
-  training,
-  underDay,
-}: {
-  training: Stored<'trainingRecord'>;
-  underDay?: boolean;
-}) {
+export const TrainingRow = memo(function TrainingRow({ training, underDay }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const dogNameOf = useDogNameOf();
@@ -44,7 +42,7 @@ export function TrainingRow({
       onPress={() => router.push(`/training/${id}`)}
     />
   );
-}
+}, isEqual);
 
 const NOT_LOADED = { shape: '', role: 'dog', blind: null } as const;
 

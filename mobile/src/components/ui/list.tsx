@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, space, themedStyles } from '../../theme';
 import { EmptyView, type EmptyViewProps } from './empty-view';
 import { Column } from './layout';
 import { Loaded, type Loadable } from './loaded';
-import { RestingWhileCovered } from './resting-while-covered';
 import { readingColumn, useScreenFrame } from './screen-frame';
 import { Text } from './text';
 
@@ -35,56 +35,52 @@ export function List<Item extends { id: string }>({
   const styles = useStyles();
   const { bottom } = useScreenFrame();
   const items = query.data ?? [];
-  const headingAt = (index: number) => items[index] && (headingOf?.(items[index]) ?? '');
+  const headingAt = memoize((index: number) => items[index] && (headingOf?.(items[index]) ?? ''));
 
   return (
-    <RestingWhileCovered>
-      <FlashList
-        data={items}
-        // When its rows change while it is covered, FlashList can ask for one that is not there.
-        keyExtractor={(item: Item | undefined, index) => item?.id ?? String(index)}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        maintainVisibleContentPosition={NEW_ROWS_SHOW}
-        onEndReached={query.loadMore}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={
-          <Column style={[readingColumn, styles.header, !!header && styles.filledHeader]}>{header}</Column>
-        }
-        ListFooterComponent={
-          <Column style={[readingColumn, styles.footer, { marginBottom: bottom }]}>{footer}</Column>
-        }
-        ListEmptyComponent={
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      maintainVisibleContentPosition={NEW_ROWS_SHOW}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={
+        <Column style={[readingColumn, styles.header, !!header && styles.filledHeader]}>{header}</Column>
+      }
+      ListFooterComponent={
+        <Column style={[readingColumn, styles.footer, { marginBottom: bottom }]}>{footer}</Column>
+      }
+      ListEmptyComponent={
+        <View style={readingColumn}>
+          <Loaded query={query}>{() => <EmptyView {...empty} />}</Loaded>
+        </View>
+      }
+      renderItem={({ item, index }) => {
+        const heading = headingAt(index);
+        const opens = heading !== headingAt(index - 1);
+        const closes = heading !== headingAt(index + 1);
+        return (
           <View style={readingColumn}>
-            <Loaded query={query}>{() => <EmptyView {...empty} />}</Loaded>
-          </View>
-        }
-        renderItem={({ item, index }) => {
-          if (!item) return null;
-          const heading = headingAt(index);
-          const opens = heading !== headingAt(index - 1);
-          const closes = heading !== headingAt(index + 1);
-          return (
-            <View style={readingColumn}>
-              {opens && !!heading && (
-                <Text
-                  variant="label"
-                  tone="muted"
-                  role="heading"
-                  aria-level={2}
-                  style={[styles.heading, index > 0 && styles.laterHeading]}
-                >
-                  {heading}
-                </Text>
-              )}
-              <View style={[styles.row, opens && styles.opens, closes && styles.closes]}>
-                {renderRow(item)}
-              </View>
+            {opens && !!heading && (
+              <Text
+                variant="label"
+                tone="muted"
+                role="heading"
+                aria-level={2}
+                style={[styles.heading, index > 0 && styles.laterHeading]}
+              >
+                {heading}
+              </Text>
+            )}
+            <View style={[styles.row, opens && styles.opens, closes && styles.closes]}>
+              {renderRow(item)}
             </View>
-          );
-        }}
-      />
-    </RestingWhileCovered>
+          </View>
+        );
+      }}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
-import { router, usePathname, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +46,7 @@ export function Screen({
   const styles = useStyles();
   const frame = useScreenFrame();
   const wide = useWideScreen();
-  const inSidebar = isDestination(usePathname()) && wide;
+  const inSidebar = isDestination(useRoute().name) && wide;
   const isTopLevel = frame.inTabs || inSidebar;
   const width = layout === 'fill' ? styles.fullWidth : readingColumn;
   useTabTitle(title);

@@ -1,5 +1,5 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import type { DatabaseFiles } from './driver';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import type { DatabaseFiles, SqlValue } from './driver';
 
 // Only one connection ever opens the file, which lets the browser's SQLite use WAL without shared memory.
 // FULL makes each commit outlast a flat battery.
@@ -15,11 +15,31 @@ export const sqliteFiles: DatabaseFiles = {
   async open(name) {
     const database = await openDatabaseAsync(name);
     await database.execAsync(PRAGMAS);
+    // Values are always bound, so there are only as many statements as the code spells out.
+    const prepared = new Map<string, SQLiteStatement>();
+
+    async function execute<Row>(text: string, ...values: SqlValue[]) {
+      const statement = prepared.get(text) ?? (await database.prepareAsync(text));
+      prepared.set(text, statement);
+      try {
+        return await (await statement.executeAsync<Row>(values)).getAllAsync();
+      } catch (error) {
+        prepared.delete(text);
+        // This only reports the same failure again, in the browser without its cause.
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
+    }
+
     return {
       exec: (script) => database.execAsync(script),
-      run: (statement, ...values) => database.runAsync(statement, values),
-      all: (query, ...values) => database.getAllAsync(query, values),
-      close: () => database.closeAsync(),
+      run: execute,
+      all: execute,
+      async close() {
+        for (const statement of prepared.values()) await statement.finalizeAsync();
+        prepared.clear();
+        await database.closeAsync();
+      },
     };
   },
   remove: (name) => deleteDatabaseAsync(name),
