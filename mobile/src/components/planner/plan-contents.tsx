@@ -15,11 +15,10 @@ import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
 import { useFormat } from '../../lib/use-format';
 import { PremiumTag } from '../billing/premium-tag';
-import { IconButton, Inline, Row, RowGroup, Text } from '../ui';
+import { IconButton, Inline, PagedRows, Row, RowGroup, Text } from '../ui';
 import { describeCounts, describePattern, describeShape, shapeName } from './describe-shapes';
 import { shapeId } from './drawing-overlays';
 import { SHAPE_ICONS } from './editor/tool-tiles';
-import { PagedRows } from './paged-rows';
 import { POINT_LOOKS } from './point-markers';
 import { usePlanActions } from './use-plan-actions';
 

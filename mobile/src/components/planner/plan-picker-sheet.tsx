@@ -4,9 +4,8 @@ import Pentagon from 'lucide-react-native/icons/pentagon';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
 import { useFormat } from '../../lib/use-format';
-import { EmptyView, Loaded, Row, Sheet } from '../ui';
+import { EmptyView, Loaded, PagedRows, Row, Sheet } from '../ui';
 import { describePattern } from './describe-shapes';
-import { PagedRows } from './paged-rows';
 import { PlanRow } from './plan-row';
 import { usePlans } from './use-plans';
 

@@ -3,8 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../lib/use-format';
 import { LateTag } from '../missions/log/event-row';
-import { PagedRows } from '../planner/paged-rows';
-import { Avatar, EmptyView, Figures, Inline, Loaded, Row, Text } from '../ui';
+import { Avatar, EmptyView, Figures, Inline, Loaded, PagedRows, Row, Text } from '../ui';
 import type { Review } from './use-review';
 import { useReviewWords } from './use-review-words';
 

@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LogEntry } from '../../lib/missions';
 import { EventRow } from '../missions/log/event-row';
-import { PagedRows } from '../planner/paged-rows';
-import { Choices, Column, EmptyView, Loaded, Text } from '../ui';
+import { Choices, Column, EmptyView, Loaded, PagedRows, Text } from '../ui';
 import type { Review } from './use-review';
 
 const FILTERS = {

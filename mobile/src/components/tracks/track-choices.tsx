@@ -2,8 +2,7 @@ import type { Track } from '@bringsel/core';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, Loaded, type Loadable } from '../ui';
-import { GrowingRows } from './growing-rows';
+import { EmptyView, Loaded, PagedRows, type Loadable } from '../ui';
 
 type Props = {
   query: Loadable<Track[]> & { loadMore?(): unknown };
@@ -19,7 +18,9 @@ export function TrackChoices({ query, renderRow }: Props) {
         tracks.length === 0 ? (
           <EmptyView icon={Route} title={t('tracks.noneToChoose')} text={t('tracks.emptyHint')} />
         ) : (
-          <GrowingRows items={tracks} renderRow={renderRow} loadMore={query.loadMore} />
+          <PagedRows items={tracks} loadMore={query.loadMore}>
+            {renderRow}
+          </PagedRows>
         )
       }
     </Loaded>

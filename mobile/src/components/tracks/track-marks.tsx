@@ -8,8 +8,7 @@ import { useFormat } from '../../lib/use-format';
 import { useTheme } from '../../theme';
 import { featureCollection, labelLayer, MapPin, pointFeature, type MapMarker, type MapOverlay } from '../map';
 import { MARK_LOOKS } from '../trails/mark-looks';
-import { IconButton, Row, Section } from '../ui';
-import { GrowingRows } from './growing-rows';
+import { IconButton, PagedRows, Row, Section } from '../ui';
 
 /** More pins than this would slow the map, so the rest become labelled dots. */
 const MAX_PINS = 40;
@@ -66,9 +65,8 @@ export function TrackMarks({ waypoints, onShow, onRemove, noteOn }: Props) {
   if (waypoints.length === 0) return null;
   return (
     <Section title={t('tracks.marks')}>
-      <GrowingRows
-        items={waypoints}
-        renderRow={(waypoint, index) => (
+      <PagedRows items={waypoints}>
+        {(waypoint, index) => (
           <Row
             key={index}
             {...lookOf(waypoint)}
@@ -87,7 +85,7 @@ export function TrackMarks({ waypoints, onShow, onRemove, noteOn }: Props) {
             }
           />
         )}
-      />
+      </PagedRows>
     </Section>
   );
 }

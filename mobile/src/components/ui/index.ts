@@ -13,6 +13,7 @@ export * from './layout';
 export * from './list';
 export * from './loaded';
 export * from './notice';
+export * from './paged-rows';
 export * from './photo';
 export * from './progress-bar';
 export * from './row';

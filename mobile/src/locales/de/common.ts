@@ -31,6 +31,7 @@ export const common: typeof English.common = {
     retry: 'Erneut versuchen',
     save: 'Speichern',
     seeAll: 'Alle zeigen',
+    showMore: 'Mehr anzeigen',
     today: 'Heute',
     tomorrow: 'Morgen',
     undo: 'Rückgängig',

@@ -128,7 +128,6 @@ export const planner: typeof English.planner = {
     shared: 'Geteilt',
     sharedBy: 'Geteilt von {{name}}',
     showAll: 'Ganzen Plan zeigen',
-    showMore: 'Mehr anzeigen',
     sketchKeys:
       'Auf der Karte verschieben die Pfeiltasten, die Leertaste setzt eine Ecke, die Rücktaste nimmt sie zurück und Enter schließt ab.',
     startHere: 'Hier einen Plan beginnen',

@@ -26,7 +26,6 @@ export const tracks: typeof English.tracks = {
     receivedFrom: 'Von {{name}}',
     removeMark: '{{name}} entfernen',
     role: 'Rolle',
-    showMore: 'Mehr anzeigen',
     silent:
       'Das aufzeichnende Gerät hat vielleicht keinen Empfang, pausiert oder ist aus. Hier siehst du, was angekommen ist.',
     silentMine:

@@ -29,6 +29,7 @@ export const common = {
     retry: 'Retry',
     save: 'Save',
     seeAll: 'See all',
+    showMore: 'Show more',
     today: 'Today',
     tomorrow: 'Tomorrow',
     undo: 'Undo',

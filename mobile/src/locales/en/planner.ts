@@ -115,7 +115,6 @@ export const planner = {
     shared: 'Shared',
     sharedBy: 'Shared by {{name}}',
     showAll: 'Show the whole plan',
-    showMore: 'Show more',
     sketchKeys:
       'On the map, the arrow keys pan, Space adds a corner, Backspace takes it back and Enter finishes.',
     startHere: 'Start a plan here',

@@ -23,7 +23,6 @@ export const tracks = {
     receivedFrom: 'From {{name}}',
     removeMark: 'Remove {{name}}',
     role: 'Role',
-    showMore: 'Show more',
     silent: 'The recording device may be out of reception, paused or switched off. This is what has arrived.',
     silentMine:
       'The recording device may be out of reception, paused or switched off. You can finish the track with what has arrived. If the device comes back, the rest is added.',

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { TrainingChoices } from '../../training/training-choices';
-import { Button, goBack, Notice, Screen, Section } from '../../ui';
-import { GrowingRows } from '../growing-rows';
+import { Button, goBack, Notice, PagedRows, Screen, Section } from '../../ui';
 import { TrackRow } from '../track-row';
 
 export function ImportDone({ tracks }: { tracks: Track[] }) {
@@ -30,12 +29,9 @@ export function ImportDone({ tracks }: { tracks: Track[] }) {
         </Section>
       )}
       <Section title={t('nav.tracks')}>
-        <GrowingRows
-          items={tracks}
-          renderRow={(track) => (
-            <TrackRow key={track.id} track={track} onPress={() => leave(`/tracks/${track.id}`)} />
-          )}
-        />
+        <PagedRows items={tracks}>
+          {(track) => <TrackRow key={track.id} track={track} onPress={() => leave(`/tracks/${track.id}`)} />}
+        </PagedRows>
       </Section>
     </Screen>
   );
