@@ -12,8 +12,14 @@ export const BUILDS = {
   withStandIns: fileURLToPath(new URL('../../dev/dist', import.meta.url)),
 };
 
-/** The browser itself logs these when a test cuts the network or the server refuses on purpose. */
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|net::ERR_/;
+/** The browser itself logs these when a test cuts the network or the service worker, or the server refuses. */
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|net::ERR_|blocked by Playwright/;
+/** And these on a machine with no graphics card. */
+const GRAPHICS_NOISE = /software WebGL|GL Driver Message/;
+
+const isComplaint = (message) =>
+  ['error', 'warning'].includes(message.type()) &&
+  ![NETWORK_NOISE, GRAPHICS_NOISE].some((noise) => noise.test(message.text()));
 
 /** What a browser holds after the user has signed in on it. */
 export async function signedInState(server, user) {
@@ -48,7 +54,7 @@ export const test = base.extend({
       contexts.push(context);
       context.on('weberror', (error) => problems.push(error.error().stack));
       context.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) problems.push(message.text());
+        if (isComplaint(message)) problems.push(message.text());
       });
       const page = await context.newPage();
       await page.goto(path);

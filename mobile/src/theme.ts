@@ -112,6 +112,9 @@ export const size = {
 
 export const motionMs = { quick: 120, normal: 200, slow: 320 } as const;
 
+/** What a press spreads over a control whose text has this colour. */
+export const rippleOf = (textColor: string) => `${textColor}29`;
+
 export const floatingShadow = { boxShadow: '0 8px 28px rgba(13, 21, 24, 0.14)' } as const;
 
 export const textStyles = {

@@ -8,9 +8,7 @@ import type { TextBoxProps } from '../ui/text-box';
 export function CodeField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output> & TextBoxProps,
 ) {
-  return (
-    <TextField inputMode="numeric" autoComplete="one-time-code" contentStyle={styles.digits} {...props} />
-  );
+  return <TextField inputMode="numeric" autoComplete="one-time-code" style={styles.digits} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,7 @@ type Props = {
   title: string;
   onClose(): void;
   children: ReactNode;
-  /** Below the main button, such as Delete. */
+  /** Below the fields, such as Delete. */
   extra?: ReactNode;
 };
 
@@ -37,10 +37,14 @@ export function FormSheet<Values extends FieldValues, Output>({
       title={title}
       onClose={onClose}
       mayClose={Object.keys(dirtyFields).length > 0 ? confirmDiscard : undefined}
+      footer={
+        <>
+          <FormError form={form} pointsToFields />
+          <Button label={submitLabel ?? t('common.save')} large={large} onPress={submit} />
+        </>
+      }
     >
       {children}
-      <FormError form={form} />
-      <Button label={submitLabel ?? t('common.save')} large={large} onPress={submit} />
       {extra}
     </Sheet>
   );

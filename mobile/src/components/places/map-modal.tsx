@@ -2,11 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
-import { ConfirmHost, IconButton, Inline, InSheetContext, Text, ToastHost } from '../ui';
+import { IconButton, Inline, InSheetContext, Layer, Text } from '../ui';
 import { InTabsContext } from '../ui/screen-frame';
 
 type Props = { title: string; actions?: ReactNode; onClose(): unknown; children: ReactNode };
@@ -17,14 +16,8 @@ export function MapModal({ title, actions, onClose, children }: Props) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      {/* A modal is a window of its own, which the app's gestures, sheets and toasts do not reach. */}
+    <Layer label={title} onClose={onClose}>
+      {/* The app's gestures and sheets do not reach into a layer. */}
       <GestureHandlerRootView
         style={[styles.window, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
       >
@@ -42,10 +35,8 @@ export function MapModal({ title, actions, onClose, children }: Props) {
             </BottomSheetModalProvider>
           </InSheetContext>
         </InTabsContext>
-        <ConfirmHost />
-        <ToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

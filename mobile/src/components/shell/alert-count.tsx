@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from 'react-native-paper';
 import { useOpenAlertCount } from '../../lib/alerts/use-open-alert-count';
-import { corner, size, space, themedStyles } from '../../theme';
-import { Text } from '../ui';
+import { size, textStyles, themedStyles } from '../../theme';
 
 export function AlertCount() {
   const { t } = useTranslation();
@@ -10,19 +10,14 @@ export function AlertCount() {
   const count = useOpenAlertCount();
   if (count === 0) return null;
   return (
-    <View accessible role="img" aria-label={t('shell.openAlerts', { count })} style={styles.badge}>
-      <Text variant="tiny" tone="onFill" centered>
+    <View accessible role="img" aria-label={t('shell.openAlerts', { count })}>
+      <Badge allowFontScaling={false} size={size.icon} style={styles.badge}>
         {count}
-      </Text>
+      </Badge>
     </View>
   );
 }
 
 const useStyles = themedStyles((color) => ({
-  badge: {
-    minWidth: size.icon,
-    padding: space.hair,
-    borderRadius: corner.round,
-    backgroundColor: color.signal,
-  },
+  badge: { ...textStyles.tiny, lineHeight: size.icon, color: color.onFill, backgroundColor: color.signal },
 }));

@@ -4,6 +4,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
 import { queryClient } from '../../lib/query-client';
 import { useTheme } from '../../theme';
 import { ConfirmHost } from '../ui';
@@ -15,8 +16,11 @@ export function Providers({ children }: { children: ReactNode }) {
       <QueryClientProvider client={queryClient}>
         <Themed>
           <ThemedNavigation>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            <ConfirmHost />
+            {/* Layers go above the sheets and below the toasts. */}
+            <Portal.Host>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <ConfirmHost />
+            </Portal.Host>
           </ThemedNavigation>
         </Themed>
       </QueryClientProvider>

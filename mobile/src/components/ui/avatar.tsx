@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 import { usePhotoUri } from '../../lib/photos/use-photo-uri';
 import { corner, size, themedStyles } from '../../theme';
-import { Text } from './text';
+import { typefaces } from '../../typefaces';
 
 const LETTER_SHARE = 0.38;
 
@@ -18,15 +19,14 @@ type Props = { name: string; photoUrl?: string | null; diameter?: number };
 export function Avatar({ name, photoUrl, diameter = size.rowBadge }: Props) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>
-      <Text
-        variant="strong"
-        tone="accent"
-        allowFontScaling={false}
-        style={{ fontSize: diameter * LETTER_SHARE, lineHeight: diameter }}
-      >
-        {initialsOf(name)}
-      </Text>
+    <View aria-hidden style={{ width: diameter, height: diameter }}>
+      <PaperAvatar.Text
+        size={diameter}
+        label={initialsOf(name)}
+        style={styles.circle}
+        labelStyle={[styles.letters, { fontSize: diameter * LETTER_SHARE, lineHeight: diameter }]}
+        maxFontSizeMultiplier={1}
+      />
       {photoUrl && <Portrait photoUrl={photoUrl} />}
     </View>
   );
@@ -39,11 +39,7 @@ function Portrait({ photoUrl }: { photoUrl: string }) {
 }
 
 const useStyles = themedStyles((color) => ({
-  circle: {
-    borderRadius: corner.round,
-    backgroundColor: color.selection,
-    alignItems: 'center',
-    overflow: 'hidden',
-  },
-  photo: { position: 'absolute', width: '100%', height: '100%' },
+  circle: { backgroundColor: color.selection },
+  letters: { ...typefaces[600], color: color.accent },
+  photo: { position: 'absolute', width: '100%', height: '100%', borderRadius: corner.round },
 }));

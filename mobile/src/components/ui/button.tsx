@@ -1,19 +1,27 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
-import { corner, size, space, textStyles, themedStyles, useTheme, type Colors } from '../../theme';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { corner, rippleOf, size, space, themedStyles, useTheme, type Colors, type Tone } from '../../theme';
+import { Text } from './text';
 import { useAction, type Action } from './use-action';
 
+type Looks = { fill: keyof Colors | null; text: Tone | 'onFill' };
+
 const KINDS = {
-  main: { mode: 'contained', fill: 'ink', text: 'onFill' },
-  plain: { mode: 'outlined', fill: 'card', text: 'ink' },
-  quiet: { mode: 'text', fill: null, text: 'accent' },
-  danger: { mode: 'outlined', fill: 'card', text: 'danger' },
-  destroy: { mode: 'contained', fill: 'danger', text: 'onFill' },
-  accent: { mode: 'contained', fill: 'accent', text: 'onFill' },
-  good: { mode: 'contained', fill: 'good', text: 'onFill' },
-  signal: { mode: 'contained', fill: 'signal', text: 'onFill' },
-} as const satisfies Record<string, { mode: string; fill: keyof Colors | null; text: keyof Colors }>;
+  main: { fill: 'ink', text: 'onFill' },
+  plain: { fill: 'card', text: 'ink' },
+  quiet: { fill: null, text: 'accent' },
+  danger: { fill: 'card', text: 'danger' },
+  destroy: { fill: 'danger', text: 'onFill' },
+  accent: { fill: 'accent', text: 'onFill' },
+  good: { fill: 'good', text: 'onFill' },
+  signal: { fill: 'signal', text: 'onFill' },
+} satisfies Record<string, Looks>;
+
+const greyedOut = ({ fill, text }: Looks): Looks => ({
+  fill: text === 'onFill' ? 'divider' : fill,
+  text: 'muted',
+});
 
 export type ButtonProps = {
   label: string;
@@ -26,34 +34,54 @@ export type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** Paper's own button, text input and progress bar ask for native animations, which a browser warns about. */
 export function Button({ label, onPress, kind = 'main', icon: Icon, large, disabled, style }: ButtonProps) {
   const { color } = useTheme();
   const styles = useStyles();
   const { run, busy } = useAction(onPress);
-  const { mode, fill, text } = KINDS[kind];
+  const { fill, text } = disabled ? greyedOut(KINDS[kind]) : KINDS[kind];
   return (
-    <PaperButton
-      mode={mode}
-      accessibilityLabel={label}
-      buttonColor={fill ? color[fill] : undefined}
-      textColor={color[text]}
-      icon={Icon && ((icon) => <Icon size={size.icon} color={icon.color} />)}
-      loading={busy}
-      disabled={disabled}
-      onPress={run}
-      style={[styles.button, style]}
-      contentStyle={large ? styles.large : styles.regular}
-      labelStyle={[styles.label, kind === 'quiet' && styles.quietLabel]}
-    >
-      {label}
-    </PaperButton>
+    <View style={[styles.shape, fill && { backgroundColor: color[fill] }, style]}>
+      <TouchableRipple
+        role="button"
+        aria-label={label}
+        aria-busy={busy}
+        borderless
+        rippleColor={rippleOf(color[text])}
+        disabled={disabled}
+        onPress={run}
+        style={[styles.face, fill === 'card' && styles.outlined, !fill && styles.bare, large && styles.large]}
+      >
+        <>
+          {busy ? (
+            <ActivityIndicator aria-hidden color={color[text]} />
+          ) : (
+            Icon && <Icon size={size.icon} color={color[text]} />
+          )}
+          <Text variant="strong" tone={text} centered numberOfLines={2} style={styles.label}>
+            {label}
+          </Text>
+        </>
+      </TouchableRipple>
+    </View>
   );
 }
 
 const useStyles = themedStyles((color) => ({
-  button: { borderRadius: corner.control, borderColor: color.divider, maxWidth: '100%' },
-  regular: { minHeight: size.control },
+  shape: { borderRadius: corner.control, maxWidth: '100%' },
+  face: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.control,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xs,
+    borderRadius: corner.control,
+  },
+  outlined: { borderWidth: 1, borderColor: color.divider },
+  bare: { paddingHorizontal: space.md },
   large: { minHeight: size.glove },
-  label: { ...textStyles.strong, flexShrink: 1 },
-  quietLabel: { fontSize: textStyles.compact.fontSize, marginVertical: space.sm },
+  label: { flexShrink: 1, userSelect: 'none' },
 }));

@@ -1,4 +1,3 @@
-import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button } from './button';
@@ -19,10 +18,7 @@ type Question = {
 
 type OpenQuestion = Question & { resolve(yes: boolean): void };
 
-const useOpenQuestion = create<{ open: OpenQuestion | null; hostIds: string[] }>(() => ({
-  open: null,
-  hostIds: [],
-}));
+const useOpenQuestion = create<{ open: OpenQuestion | null }>(() => ({ open: null }));
 
 /** Asks before what cannot be undone. */
 export function confirm(question: Question): Promise<boolean> {
@@ -30,18 +26,10 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useOpenQuestion.setState({ open: { ...question, resolve } }));
 }
 
-/** iOS shows a modal over another only if it is rendered inside it, so the latest host asks. */
 export function ConfirmHost() {
   const { t } = useTranslation();
-  const { open, hostIds } = useOpenQuestion();
-  const id = useId();
-  useEffect(() => {
-    useOpenQuestion.setState((state) => ({ hostIds: [...state.hostIds, id] }));
-    return () =>
-      useOpenQuestion.setState((state) => ({ hostIds: state.hostIds.filter((other) => other !== id) }));
-  }, [id]);
-
-  if (!open || hostIds.at(-1) !== id) return null;
+  const { open } = useOpenQuestion();
+  if (!open) return null;
   const { title, text, confirmLabel, cancelLabel = t('common.cancel'), destructive, alternative } = open;
 
   const answer = (yes: boolean, then?: Action) => {

@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { corner, floatingShadow, size, space, themedStyles } from '../../theme';
+import { Layer, type LayerProps } from './layer';
+import { Column } from './layout';
+import { useKeyboardDismissed } from './use-keyboard-dismissed';
 
-type Props = {
-  label: string;
-  onClose(): void;
-  children: ReactNode; /** Lies above the dialog and its scrim. */
-  overlay?: ReactNode;
-};
+/** `head` and `footer` stay in view while the content scrolls. */
+export type DialogProps = LayerProps & { head?: ReactNode; footer?: ReactNode };
 
-/** React Native's modal, unlike Paper's, keeps the keyboard's focus inside and closes on Escape. */
-export function Dialog({ label, onClose, children, overlay }: Props) {
+export function Dialog({ label, onClose, head, footer, children }: DialogProps) {
   const styles = useStyles();
+  useKeyboardDismissed();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Layer label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={StyleSheet.absoluteFill}
@@ -27,13 +20,21 @@ export function Dialog({ label, onClose, children, overlay }: Props) {
           onResponderRelease={onClose}
         />
         <View style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {!!head && <View style={styles.head}>{head}</View>}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !!head && styles.underHead]}
+          >
             {children}
           </ScrollView>
+          {!!footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
         </View>
       </KeyboardAvoidingView>
-      {overlay}
-    </Modal>
+    </Layer>
   );
 }
 
@@ -56,5 +57,13 @@ const useStyles = themedStyles((color) => ({
     overflow: 'hidden',
     ...floatingShadow,
   },
+  head: { paddingTop: space.gutter, paddingHorizontal: space.section },
   content: { padding: space.section, gap: space.gutter },
+  underHead: { paddingTop: space.xs },
+  footer: {
+    paddingHorizontal: space.section,
+    paddingVertical: space.gutter,
+    borderTopWidth: 1,
+    borderColor: color.divider,
+  },
 }));

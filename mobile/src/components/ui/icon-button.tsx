@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { corner, floatingShadow, size, themedStyles, useTheme, type Tone } from '../../theme';
-import { Touchable } from './touchable';
-import type { Action } from './use-action';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+import { corner, floatingShadow, rippleOf, size, themedStyles, useTheme, type Tone } from '../../theme';
+import { useAction, type Action } from './use-action';
 
 type Props = {
   icon: LucideIcon;
@@ -14,21 +14,33 @@ type Props = {
   disabled?: boolean;
 };
 
-export function IconButton({ icon: Icon, label, tone = 'ink', kind = 'bare', selected, ...props }: Props) {
+export function IconButton({
+  icon: Icon,
+  label,
+  tone = 'ink',
+  kind = 'bare',
+  selected,
+  disabled,
+  onPress,
+}: Props) {
   const { color } = useTheme();
   const styles = useStyles();
+  const { run } = useAction(onPress);
   const iconColor = kind === 'main' ? color.onFill : color[selected ? 'accent' : tone];
   return (
-    <Touchable
-      aria-label={label}
-      role={selected === undefined ? 'button' : 'switch'}
-      aria-checked={selected}
-      filled={kind === 'main' || selected}
-      style={[styles.bare, styles[kind], selected && styles.selected]}
-      {...props}
-    >
-      <Icon size={size.icon} color={iconColor} />
-    </Touchable>
+    <PaperIconButton
+      icon={() => <Icon size={size.icon} color={iconColor} />}
+      accessibilityLabel={label}
+      aria-pressed={selected}
+      accessibilityState={{ disabled, selected }}
+      rippleColor={rippleOf(iconColor)}
+      // Paper's default reaches over the next button.
+      hitSlop={0}
+      disabled={disabled}
+      onPress={run}
+      style={[styles.bare, styles[kind], selected && styles.selected, disabled && styles.disabled]}
+      contentStyle={styles.face}
+    />
   );
 }
 
@@ -36,10 +48,11 @@ const useStyles = themedStyles((color) => ({
   bare: {
     width: size.touch,
     height: size.touch,
+    margin: 0,
     borderRadius: corner.round,
-    alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'visible',
   },
+  face: { borderRadius: corner.round },
   floating: {
     width: size.control,
     height: size.control,
@@ -50,4 +63,5 @@ const useStyles = themedStyles((color) => ({
   },
   main: { backgroundColor: color.ink },
   selected: { backgroundColor: color.selection },
+  disabled: { opacity: 0.5 },
 }));

@@ -9,6 +9,7 @@ export * from './figures';
 export * from './fold';
 export * from './icon-badge';
 export * from './icon-button';
+export * from './layer';
 export * from './layout';
 export * from './list';
 export * from './loaded';

@@ -21,4 +21,4 @@ export function Section({ title, action, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ action: { marginVertical: -space.md, marginRight: -space.sm } });
+const styles = StyleSheet.create({ action: { marginVertical: -space.md, marginRight: -space.md } });

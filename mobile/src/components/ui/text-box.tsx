@@ -1,7 +1,6 @@
-import { createContext, useContext, type ComponentProps, type ReactNode, type Ref } from 'react';
-import { View, type TextInput as NativeTextInput } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
-import { corner, size, space, themedStyles } from '../../theme';
+import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { corner, size, space, textStyles, themedStyles, useTheme } from '../../theme';
 import { Column } from './layout';
 import { SheetInput } from './sheet-input';
 import { Text } from './text';
@@ -36,31 +35,43 @@ export function Labelled({
 }
 
 export type TextBoxProps = LabelProps &
-  Omit<TextInputProps, 'label' | 'error' | 'ref' | 'theme'> & {
-    ref?: Ref<NativeTextInput>;
+  TextInputProps & {
+    ref?: Ref<TextInput>;
     hideLabel?: boolean;
     /** A unit or an icon button, inside the box at its end. */
     trailing?: ReactNode;
   };
 
 export function TextBox({ label, hint, error, hideLabel, trailing, style, ...input }: TextBoxProps) {
+  const { color, night } = useTheme();
   const styles = useStyles();
-  const inSheet = useContext(InSheetContext);
+  const [focused, setFocused] = useState(false);
+  const Input = useContext(InSheetContext) ? (SheetInput as unknown as typeof TextInput) : TextInput;
+  const edge = color[error ? 'danger' : focused ? 'accent' : 'outline'];
   return (
     <Labelled label={label} hint={hint} error={error} hideLabel={hideLabel}>
-      <View>
-        <TextInput
-          mode="outlined"
-          dense
+      <View style={[styles.box, { borderColor: edge, outlineColor: edge }, focused && styles.focused]}>
+        <Input
           aria-label={label}
-          error={!!error}
-          outlineStyle={styles.outline}
-          style={[styles.input, !input.multiline && styles.oneLine, style]}
-          contentStyle={[input.multiline && styles.manyLines, !!trailing && styles.beforeTrailing]}
-          {...(inSheet && {
-            render: (props) => <SheetInput {...(props as ComponentProps<typeof SheetInput>)} />,
-          })}
-          {...(input as ComponentProps<typeof TextInput>)}
+          aria-invalid={!!error}
+          placeholderTextColor={color.muted}
+          cursorColor={color.accent}
+          keyboardAppearance={night ? 'dark' : 'light'}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && styles.manyLines,
+            !!trailing && styles.beforeTrailing,
+            style,
+          ]}
         />
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
@@ -68,19 +79,36 @@ export function TextBox({ label, hint, error, hideLabel, trailing, style, ...inp
   );
 }
 
+const BORDER = 1;
+
 const useStyles = themedStyles((color) => ({
-  input: { backgroundColor: color.card },
-  outline: { borderRadius: corner.control },
-  oneLine: { height: size.control },
-  manyLines: { minHeight: size.control * 2, paddingTop: space.md, paddingBottom: space.md },
-  beforeTrailing: { paddingRight: size.glove },
-  trailing: {
-    position: 'absolute',
-    top: 0,
-    right: space.xs,
-    height: size.control,
-    minWidth: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
+  box: {
+    flexDirection: 'row',
+    borderWidth: BORDER,
+    borderRadius: corner.control,
+    backgroundColor: color.card,
   },
+  focused: { outlineWidth: BORDER, outlineStyle: 'solid' },
+  input: {
+    ...textStyles.body,
+    // With a line height, iOS sets a single line off centre.
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2 * BORDER,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.none,
+    borderRadius: corner.control,
+    color: color.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  manyLines: {
+    minHeight: size.control * 2,
+    paddingVertical: space.md,
+    lineHeight: textStyles.compact.lineHeight,
+    verticalAlign: 'top',
+  },
+  beforeTrailing: { paddingRight: space.none },
+  trailing: { minWidth: size.touch, marginRight: space.xs, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -13,12 +14,19 @@ const LINGERING_MS = 8_000;
 
 type Message = { text: string; failed?: boolean; undo?(): Promise<unknown> };
 
-const show = (props: Message) =>
+let showing: Message | undefined;
+
+function show(props: Message) {
+  showing = props;
   Toast.show({
     type: 'message',
     props,
     visibilityTime: props.failed || props.undo ? LINGERING_MS : PLAIN_MS,
+    onHide() {
+      if (showing === props) showing = undefined;
+    },
   });
+}
 
 export const showToast = (text: string, undo?: Message['undo']) => show({ text, undo });
 
@@ -53,6 +61,8 @@ const config: ToastConfig = { message: ({ props, isVisible }) => isVisible && <M
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // A dialog has a host of its own. When it closes, the one below takes over its toast.
+  useEffect(() => () => showing && show(showing), []);
   return (
     <Toast
       config={config}

@@ -11,7 +11,6 @@ export const common: typeof English.common = {
     copied: 'Kopiert',
     delete: 'Löschen',
     discard: 'Verwerfen',
-    dismiss: 'Ausblenden',
     dog: 'Hund',
     done: 'Fertig',
     edit: 'Bearbeiten',

@@ -9,7 +9,6 @@ export const common = {
     copied: 'Copied',
     delete: 'Delete',
     discard: 'Discard',
-    dismiss: 'Dismiss',
     dog: 'Dog',
     done: 'Done',
     edit: 'Edit',
