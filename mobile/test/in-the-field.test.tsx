@@ -54,6 +54,7 @@ describe('a signed-in phone', () => {
     await findText('Track saved');
     await settle();
     expectSoundScreen();
+    await press('Not now');
     screen.unmount();
 
     const [track] = await session.store.list('track');
