@@ -1,4 +1,4 @@
-import { isActiveAdmin, type Membership, type RecordType, type Stamped } from '@bringsel/core';
+import { isActiveAdmin, type Membership } from '@bringsel/core';
 import { accountOf } from '../auth/accounts';
 import type { Context } from '../context';
 import { enqueueJob } from '../jobs';
@@ -28,16 +28,10 @@ export function followDepartures({ records, jobs }: Context) {
 }
 
 async function stopSharing(records: RecordTransaction, { orgId, userId }: Membership) {
-  async function unlink(type: RecordType, field: string, linked: Stamped[]) {
-    // The smallest step, so that an edit which the owner made meanwhile still wins.
-    for (const record of linked)
-      await records.put(type, { ...record, [field]: null, updatedAt: record.updatedAt + 1 }, null);
-  }
-
   const sessionIds = (await records.find('session', { orgId })).map(({ id }) => id);
-  await unlink('dog', 'orgId', await records.find('dog', { ownerUserId: userId, orgId }));
-  await unlink('mapPlan', 'orgId', await records.find('mapPlan', { ownerId: userId, orgId }));
-  await unlink(
+  await records.unlinkAll('dog', 'orgId', await records.find('dog', { ownerUserId: userId, orgId }));
+  await records.unlinkAll('mapPlan', 'orgId', await records.find('mapPlan', { ownerId: userId, orgId }));
+  await records.unlinkAll(
     'trainingRecord',
     'sessionId',
     await records.find('trainingRecord', { handlerId: userId, sessionId: { in: sessionIds } }),

@@ -2,6 +2,7 @@ import type { RecordKey, RecordOf, RecordReader, RecordType, Stamped, Where } fr
 import {
   and,
   arrayContains,
+  arrayOverlaps,
   eq,
   getTableColumns,
   gt,
@@ -14,7 +15,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { PgDialect, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
-import { groupBy, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import * as schema from '../db/schema';
 
@@ -36,6 +37,7 @@ const selectionOf = memoize((type: RecordType) => {
 const operators: Record<string, (column: PgColumn, value: never) => SQL> = {
   in: (column, values: unknown[]) => inArray(column, values),
   has: (column, value) => arrayContains(column, [value]),
+  hasAny: (column, values: unknown[]) => arrayOverlaps(column, values),
   gt,
   gte,
   lt,
@@ -66,12 +68,8 @@ export class DatabaseReader implements RecordReader {
     return this.remembered.get(type + id) as RecordOf<Type> | null;
   }
 
-  /** Reads what `get` will be asked for, with one query for each type. */
-  async readAhead(keys: RecordKey[]) {
-    const unread = keys.filter(({ type, id }) => !this.remembered.has(type + id));
-    for (const [type, group] of Object.entries(groupBy(unread, (key) => key.type))) {
-      await this.find(type as RecordType, { id: { in: group.map(({ id }) => id) } });
-    }
+  remembers({ type, id }: RecordKey) {
+    return this.remembered.has(type + id);
   }
 
   async find<Type extends RecordType>(type: Type, where: Where<RecordOf<Type>>): Promise<RecordOf<Type>[]> {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { deletionEffects, idForDraft, notFound, parseRecord } from '@bringsel/core';
+import { deletionEffects, dependantsOf, idForDraft, notFound, parseRecord } from '@bringsel/core';
 import type { Actor, DraftOf, RecordOf, RecordType, Stamped } from '@bringsel/core';
-import { eq } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../db/connect';
 import { tombstones } from '../db/schema';
+import { askingTogether } from './ask-together';
 import { DatabaseReader, tableOf } from './reader';
 
 /** `actor` is null when the server itself writes, as it does for the effects of a deletion. */
@@ -42,6 +43,29 @@ export class RecordTransaction extends DatabaseReader {
     await this.erase(type, id, this.stampAfter(await this.get(type, id)), null);
   }
 
+  /** Like `remove` for each, but all that nothing links to go in one step. */
+  async removeAll(type: RecordType, ids: string[]) {
+    const together = askingTogether(this);
+    const dependants = await Promise.all(ids.map((id) => dependantsOf({ type, id }, together)));
+    for (const [index, id] of ids.entries()) if (dependants[index]!.length > 0) await this.remove(type, id);
+    const rest = await this.find(type, { id: { in: ids } });
+    const graves = rest.map((record) => ({ id: record.id, deletedAt: this.stampAfter(record) }));
+    if (graves.length > 0) await this.bury(type, graves, null);
+  }
+
+  /** Empties a link. The stamp takes the smallest step, so that an edit made meanwhile still wins. */
+  async unlinkAll(type: RecordType, field: string, linked: Stamped[]) {
+    const table = tableOf(type);
+    await this.db
+      .update(table)
+      .set({ [field]: null, updatedAt: sql`updated_at + interval '1 millisecond'` })
+      .where(sql`${table.id} = any(${sql.param(linked.map(({ id }) => id))})`);
+    for (const before of linked) {
+      const after = { ...before, [field]: null, updatedAt: before.updatedAt + 1 };
+      await this.noteWrite(type, before.id, { actor: null, before, after });
+    }
+  }
+
   /** Stores a valid record with the stamp that it carries. */
   async put(type: RecordType, after: Stamped, actor: Actor | null) {
     const before = await this.get(type, after.id);
@@ -56,9 +80,14 @@ export class RecordTransaction extends DatabaseReader {
     for (const { type: affected, before, after } of await deletionEffects({ type, id }, this)) {
       // The smallest step, so that an edit made meanwhile on another device still wins.
       if (after) await this.put(affected, { ...after, updatedAt: before.updatedAt + 1 }, null);
-      else await this.bury(affected, before.id, Math.max(deletedAt, before.updatedAt), null);
+      else
+        await this.bury(
+          affected,
+          [{ id: before.id, deletedAt: Math.max(deletedAt, before.updatedAt) }],
+          null,
+        );
     }
-    await this.bury(type, id, deletedAt, actor);
+    await this.bury(type, [{ id, deletedAt }], actor);
   }
 
   /** Runs `work` in a savepoint: if it throws, only its own writes are undone. */
@@ -77,16 +106,24 @@ export class RecordTransaction extends DatabaseReader {
     return Math.max(this.now, (stored?.updatedAt ?? 0) + 1);
   }
 
-  private async bury(type: RecordType, id: string, deletedAt: number, actor: Actor | null) {
-    const before = await this.get(type, id);
+  private async bury(type: RecordType, graves: { id: string; deletedAt: number }[], actor: Actor | null) {
+    const stored: Stamped[] = [];
+    for (const { id } of graves) {
+      const record = await this.get(type, id);
+      if (record) stored.push(record);
+    }
     await this.db
       .insert(tombstones)
-      .values({ type, id, deletedAt })
-      .onConflictDoUpdate({ target: [tombstones.id, tombstones.type], set: { deletedAt } });
-    if (!before) return;
+      .values(graves.map((grave) => ({ type, ...grave })))
+      .onConflictDoUpdate({
+        target: [tombstones.id, tombstones.type],
+        set: { deletedAt: sql`excluded.deleted_at` },
+      });
+    if (stored.length === 0) return;
     const table = tableOf(type);
-    await this.db.delete(table).where(eq(table.id, id));
-    await this.noteWrite(type, id, { actor, before, after: null });
+    const ids = stored.map(({ id }) => id);
+    await this.db.delete(table).where(inArray(table.id, ids));
+    for (const before of stored) await this.noteWrite(type, before.id, { actor, before, after: null });
   }
 
   private async noteWrite(type: RecordType, id: string, write: StoredWrite) {

@@ -1,14 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { definitionOf, dependantsOf, linksOf, type RecordKey, type RecordReader } from '@bringsel/core';
+import { definitionOf, dependantsOf, linksOf, type RecordKey } from '@bringsel/core';
 import { sql } from 'drizzle-orm';
 import { chunk, groupBy, union, uniq, xor } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import { epochs, feed, scopes } from '../db/schema';
+import { askingTogether } from '../records/ask-together';
 import type { RecordTransaction } from '../records/transaction';
 
 type Entry = Omit<typeof feed.$inferInsert, 'version'>;
 
 const ROWS_PER_INSERT = 2_000;
+const RECORDS_PER_ROUND = 200;
 
 /** Lists the transaction's writes in the feed of every scope that reads them. Returns those scopes. */
 export async function publishToFeed(records: RecordTransaction): Promise<string[]> {
@@ -18,49 +20,27 @@ export async function publishToFeed(records: RecordTransaction): Promise<string[
   return touched;
 }
 
-/** All parts of a mission ask who takes part in it. Nothing is written meanwhile, so one answer serves them all. */
-function askingOnce(records: RecordReader): RecordReader {
-  const answers = new Map<string, unknown>();
-  return {
-    get: (type, id) => records.get(type, id),
-    find(type, where) {
-      const question = JSON.stringify([type, where]);
-      if (!answers.has(question)) answers.set(question, records.find(type, where));
-      return answers.get(question) as ReturnType<typeof records.find<typeof type>>;
-    },
-  };
-}
-
 /** A change of readers spreads along links, both ways, until it changes nothing more. */
 async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
-  const records = askingOnce(transaction);
+  const records = askingTogether(transaction);
   const written = new Set(transaction.writes.map(({ type, id }) => type + id));
-  const queue = new Map<string, RecordKey>();
-  const visit = (keys: RecordKey[]) => keys.forEach(({ type, id }) => queue.set(type + id, { type, id }));
+  const seen = new Set<string>();
+  const queue: RecordKey[] = [];
+  function visit(keys: RecordKey[]) {
+    for (const { type, id } of keys) {
+      if (!seen.has(type + id)) queue.push({ type, id });
+      seen.add(type + id);
+    }
+  }
   for (const { type, id, before, after } of transaction.writes) {
     visit([...linksOf(type, before), ...linksOf(type, after), { type, id }]);
   }
 
-  const listings = new Map<string, Entry[]>();
-  async function loadListings() {
-    const unlisted = [...queue.values()].filter(({ id }) => !listings.has(id));
-    await transaction.readAhead(unlisted);
-    const ids = unlisted.map(({ id }) => id);
-    for (const id of ids) listings.set(id, []);
-    const rows = await transaction.db
-      .select()
-      .from(feed)
-      .where(sql`${feed.id} = any(${sql.param(ids)})`);
-    for (const row of rows) listings.get(row.id)!.push(row);
-  }
-
-  const entries: Entry[] = [];
-  for (const { type, id } of queue.values()) {
-    if (!listings.has(id)) await loadListings();
+  async function examine({ type, id }: RecordKey, listed: Entry[] = []) {
     const record = await records.get(type, id);
     const grants = record ? await definitionOf(type).readers(record, records) : [];
-    const listed = listings.get(id)!.filter((row) => row.type === type);
 
+    const due: Entry[] = [];
     let readersChanged = false;
     for (const scope of uniq([...grants, ...listed].map((item) => item.scope))) {
       const keys = uniq(grants.filter((grant) => grant.scope === scope).map(({ key }) => key));
@@ -68,14 +48,28 @@ async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
       const changed = xor(keys, previous?.keys ?? []).length > 0;
       readersChanged ||= changed;
       if (changed || (written.has(type + id) && keys.length > 0)) {
-        entries.push({ scope, type, id, keys, pastKeys: union(previous?.pastKeys ?? [], keys) });
+        due.push({ scope, type, id, keys, pastKeys: union(previous?.pastKeys ?? [], keys) });
       }
     }
 
-    if (record && readersChanged && listed.length > 0) {
-      const dependants = await dependantsOf({ type, id }, records);
-      visit(linksOf(type, record));
-      visit(dependants.map((dependant) => ({ type: dependant.type, id: dependant.record.id })));
+    if (!record || !readersChanged || listed.length === 0) return { due, neighbours: [] };
+    const dependants = await dependantsOf({ type, id }, records);
+    const below = dependants.map((dependant) => ({ type: dependant.type, id: dependant.record.id }));
+    return { due, neighbours: [...linksOf(type, record), ...below] };
+  }
+
+  const entries: Entry[] = [];
+  while (queue.length > 0) {
+    const round = queue.splice(0, RECORDS_PER_ROUND);
+    const rows = await transaction.db
+      .select()
+      .from(feed)
+      .where(sql`${feed.id} = any(${sql.param(round.map(({ id }) => id))})`);
+    const listings = groupBy(rows, ({ type, id }) => type + id);
+    const examined = await Promise.all(round.map((key) => examine(key, listings[key.type + key.id])));
+    for (const { due, neighbours } of examined) {
+      entries.push(...due);
+      visit(neighbours);
     }
   }
   return entries;
