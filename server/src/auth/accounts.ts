@@ -15,6 +15,9 @@ export const emailTaken = () =>
     status: 409,
   });
 
+export const addressUnconfirmed = () =>
+  new Refusal('address_unconfirmed', 'Confirm your own address first.', { status: 403 });
+
 /** The account that holds the address comes first, then those that it displaced. */
 export const accountsWithEmail = (db: Database, email: string) =>
   db

@@ -53,8 +53,24 @@ test('the mailed link shows who invites, survives sign-up and works once', async
   expect(await jonas.pull('membership')).toContainEqual(
     expect.objectContaining({ userId: body.user.id, roles: ['trainer'], status: 'active' }),
   );
+  expect((await jonas.get('/api/account')).body.emailConfirmed).toBe(true);
   expect(await admin.pull('invitation')).toEqual([]);
   expect((await accept(await server.addUser(), code)).body.code).toBe('invitation_unknown');
+});
+
+test('an invitation to another address confirms nothing, so its holder must confirm before joining', async () => {
+  const code = await (await newTeam()).invite();
+  const email = newAddress();
+  const { body } = await server.anonymous.post('/auth/sign-up', {
+    email,
+    password: 'a long walk',
+    displayName: 'Jo',
+  });
+  const jo = apiClient(server.url, body.token);
+  expect((await accept(jo, code)).body.code).toBe('address_unconfirmed');
+
+  await jo.post('/api/account/email/confirm', { email, code: server.lastCodeFor(email) });
+  expect((await accept(jo, code)).status).toBe(200);
 });
 
 test('of several people with the same code, one joins', async () => {
@@ -118,7 +134,7 @@ test('only an admin with a confirmed address invites, and only real addresses', 
   expect(replies.map((reply) => reply.body.code)).toEqual([
     'forbidden',
     'forbidden',
-    'inviter_unconfirmed',
+    'address_unconfirmed',
     'invalid_input',
     'invalid_input',
   ]);

@@ -1,7 +1,7 @@
-import { INVITATION_VALID_DAYS, inviteReplySchema, inviteRequestSchema, Refusal } from '@bringsel/core';
+import { INVITATION_VALID_DAYS, inviteReplySchema, inviteRequestSchema } from '@bringsel/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { difference, uniq } from 'es-toolkit';
-import { accountOf } from '../auth/accounts';
+import { accountOf, addressUnconfirmed } from '../auth/accounts';
 import { countAttempt, type Limit } from '../auth/limits';
 import type { App, Context } from '../context';
 import type { Database } from '../db/connect';
@@ -29,9 +29,7 @@ export function inviteRoute(app: App, context: Context) {
         const { userId, body } = request;
         const { orgId } = request.params;
         const { db } = records;
-        if (!(await accountOf(db, userId)).emailConfirmed) {
-          throw new Refusal('inviter_unconfirmed', 'Confirm your own address first.', { status: 403 });
-        }
+        if (!(await accountOf(db, userId)).emailConfirmed) throw addressUnconfirmed();
 
         const alreadyMembers = await membersAmong(db, orgId, body.emails);
         const invited = difference(uniq(body.emails), alreadyMembers);

@@ -2,7 +2,7 @@ import { invitationPreviewSchema, readInvitationCode, Refusal } from '@bringsel/
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { accountOf } from '../auth/accounts';
+import { accountOf, addressUnconfirmed, updateAccount } from '../auth/accounts';
 import { countAttempt, type Limit } from '../auth/limits';
 import type { App, Context } from '../context';
 import { invitationCodes, invitationTable } from '../db/schema';
@@ -66,12 +66,14 @@ export function joinRoutes(app: App, context: Context) {
         const { orgId, roles, email } = await invitationFor(records, code);
         const seats = await records.find('membership', { orgId, userId, status: 'active' });
         if (seats.length > 0) return { orgId };
-        await records.save('membership', { orgId, userId, roles, status: 'active' });
         const account = await accountOf(records.db, userId);
-        await revokeInvitations(records, {
-          orgId,
-          email: { in: account.emailConfirmed ? [email, account.email] : [email] },
-        });
+        // Alerts go only to confirmed addresses. A code that was mailed to the account's own proves it.
+        if (!account.emailConfirmed) {
+          if (account.email !== email || account.displaced) throw addressUnconfirmed();
+          await updateAccount(records.db, userId, { emailConfirmed: true });
+        }
+        await records.save('membership', { orgId, userId, roles, status: 'active' });
+        await revokeInvitations(records, { orgId, email: { in: [email, account.email] } });
         return { orgId };
       }),
   );

@@ -8,6 +8,7 @@ import { useTabTitle } from '../../lib/browser-tab';
 import { describeError } from '../../lib/describe-error';
 import { useSessionState } from '../../lib/session/state';
 import { size } from '../../theme';
+import { ConfirmEmailCard } from '../auth/confirm-email-card';
 import { BrandMark } from '../shell/brand-mark';
 import { CenteredPage } from '../shell/centered-page';
 import { Button, Card, Column, EmptyView, Inline, Loaded, Text } from '../ui';
@@ -55,27 +56,30 @@ function Offer({ code, invitation }: { code: string; invitation: InvitationPrevi
     router.replace({ pathname: '/welcome', params: { step, email, next: `/invite/${code}` } });
 
   return (
-    <Card gap="section">
-      <PortraitHeader
-        name={organizationName}
-        subtitle={t('invitations.invitesYou', { name: inviterName, roles: describeRoles(roles) })}
-      />
-      {account ? (
-        <Column gap="md">
-          <Button
-            label={t('invitations.join')}
-            onPress={() => enterOrganization('/api/invitations/accept', { code })}
-          />
-          <Text variant="note" tone="muted" centered>
-            {t('invitations.joinHint', { email: account.email })}
-          </Text>
-        </Column>
-      ) : (
-        <Column gap="sm">
-          <Button label={t('invitations.signUp')} onPress={() => toWelcome('signUp')} />
-          <Button kind="plain" label={t('invitations.signIn')} onPress={() => toWelcome('signIn')} />
-        </Column>
-      )}
-    </Card>
+    <>
+      <Card gap="section">
+        <PortraitHeader
+          name={organizationName}
+          subtitle={t('invitations.invitesYou', { name: inviterName, roles: describeRoles(roles) })}
+        />
+        {account ? (
+          <Column gap="md">
+            <Button
+              label={t('invitations.join')}
+              onPress={() => enterOrganization('/api/invitations/accept', { code })}
+            />
+            <Text variant="note" tone="muted" centered>
+              {t('invitations.joinHint', { email: account.email })}
+            </Text>
+          </Column>
+        ) : (
+          <Column gap="sm">
+            <Button label={t('invitations.signUp')} onPress={() => toWelcome('signUp')} />
+            <Button kind="plain" label={t('invitations.signIn')} onPress={() => toWelcome('signIn')} />
+          </Column>
+        )}
+      </Card>
+      {account && account.email !== email && <ConfirmEmailCard />}
+    </>
   );
 }

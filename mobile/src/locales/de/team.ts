@@ -138,7 +138,7 @@ export const team: typeof English.team = {
     invitation_expired: 'Die Einladung ist abgelaufen. Bitte einen Admin der Staffel, sie erneut zu senden.',
     invitation_unknown:
       'Der Code ist falsch, oder die Einladung wurde benutzt, zurückgezogen oder durch eine neuere ersetzt.',
-    inviter_unconfirmed: 'Bestätige deine eigene E-Mail-Adresse, bevor du andere einlädst.',
+    address_unconfirmed: 'Bestätige zuerst deine eigene E-Mail-Adresse.',
     no_addresses: 'Gib mindestens eine Adresse ein, etwa name@example.org.',
     not_an_invitation_code: 'Ein Code hat 12 Buchstaben und Ziffern. Du kannst auch den Link einfügen.',
     time_zone_unknown: 'Wähle eine Zeitzone aus der Liste.',

@@ -130,7 +130,7 @@ export const team = {
     admin_needed: 'An organization needs an admin. Make someone else an admin first.',
     invitation_expired: 'The invitation has expired. Ask an admin of the team to send it again.',
     invitation_unknown: 'The code is wrong, or the invitation was used, revoked or replaced by a newer one.',
-    inviter_unconfirmed: 'Confirm your own e-mail address before you invite others.',
+    address_unconfirmed: 'Confirm your own e-mail address first.',
     no_addresses: 'Enter at least one address, such as name@example.org.',
     not_an_invitation_code: 'A code has 12 letters and digits. You can also paste the link.',
     time_zone_unknown: 'Choose a time zone from the list.',
