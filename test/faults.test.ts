@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startMailCatcher } from '../dev/mail-catcher';
 import { listUnsent } from '../mobile/src/lib/sync/unsent';
-import { queueMail } from '../server/src/mail/queue';
 import { serverForTests } from '../server/test/server-for-tests';
 import { PASSWORD } from '../server/test/test-server';
 import { openDevice } from './support/device';
@@ -82,7 +81,9 @@ test('while the mail server is down people still sign up, and queued mail goes o
   });
   expect(signedUp.status).toBe(200);
   expect((await server.anonymous.post('/auth/code/request', { email })).body.code).toBe('mail_unavailable');
-  await queueMail(server.context.db, { to: email, subject: 'Alert', text: 'Can you come?' });
+  const admin = await server.addUser();
+  const team = await server.addOrganization([[admin, 'admin']]);
+  await admin.post(`/api/organizations/${team.id}/invitations`, { emails: [email], roles: [] });
   const jobs = async () =>
     (await server.context.db.execute('select last_error from graphile_worker.jobs')).rows;
   await vi.waitUntil(async () => (await jobs()).some((job) => job.last_error), { timeout: 60_000 });
@@ -90,5 +91,7 @@ test('while the mail server is down people still sign up, and queued mail goes o
   const catcher = await startMailCatcher((mail) => server.mails.push(mail), server.mailCatcher.port);
   onTestFinished(() => catcher.close());
   await vi.waitUntil(async () => (await jobs()).every((job) => !job.last_error), { timeout: 60_000 });
-  expect(server.mails.filter(({ to }) => to === email)).toMatchObject([{ subject: 'Alert' }]);
+  expect(server.mails.filter(({ to }) => to === email)).toMatchObject([
+    { subject: 'Anna Weber invites you to Rhine Valley K9' },
+  ]);
 }, 180_000);

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import getPort from 'get-port';
+import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { throwawayDatabase } from '../dev/database';
 import { connectDatabase } from '../server/src/db/connect';
+import { smtpMailer } from '../server/src/mail/smtp';
 import { parseSettings } from '../server/src/settings';
 import { apiClient } from '../server/test/api-client';
 import { serverForTests } from '../server/test/server-for-tests';
@@ -58,6 +61,33 @@ test('replies carry security headers that allow no foreign script', async () => 
   expect(headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
   expect(headers.get('x-content-type-options')).toBe('nosniff');
   expect(headers.get('referrer-policy')).toBe('no-referrer');
+});
+
+test('an oversized socket message is no error in the log', async () => {
+  const host = await startServerProcess(server);
+  const { send, closed } = await (await server.addUser()).connect(host.url);
+  send('ping', 'x'.repeat(20_000));
+  expect(await closed).toBe(1009);
+  await host.stop();
+  expect(host.log()).not.toMatch(/"level":[56]0/);
+}, 60_000);
+
+test("a mail server's refusal is reported without the address", async () => {
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) => done(new Error(`<${address}>: no such user`)),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => smtp.close());
+  const mailer = smtpMailer({
+    ...server.settings,
+    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+  });
+  await expect(mailer.send({ to: 'gone@example.org', subject: 'Hello', text: '' })).rejects.toThrow(
+    /^[^@]*550 <recipient>: no such user$/,
+  );
 });
 
 test('the log holds no token, password, code, address or position', async () => {

@@ -4,7 +4,6 @@ import { auth } from './auth';
 import { billing } from './billing';
 import type { Feature } from './context';
 import { health } from './health';
-import { mailQueue } from './mail/queue';
 import { maps } from './maps';
 import { media } from './media';
 import { missions } from './missions';
@@ -12,6 +11,7 @@ import { organizations } from './organizations';
 import { plans } from './plans';
 import { realtime } from './realtime';
 import { roster } from './roster';
+import { sessions } from './sessions';
 import { sync } from './sync';
 import { trackers } from './trackers';
 import { tracks } from './tracks';
@@ -19,7 +19,6 @@ import { trails } from './trails';
 
 export const features: Feature[] = [
   health,
-  mailQueue,
   auth,
   account,
   billing,
@@ -32,6 +31,7 @@ export const features: Feature[] = [
   maps,
   plans,
   organizations,
+  sessions,
   roster,
   alerts,
   missions,

@@ -5,7 +5,7 @@ import type pg from 'pg';
 import type { Database } from './db/connect';
 import { databaseErrorOf } from './db/errors';
 
-/** A job with the same `key` replaces the one that still waits. */
+/** A job with the same `key` replaces the one that still waits. If both payloads are lists, they are joined. */
 type JobOptions = { delayMs?: number; key?: string };
 
 /** Work that must survive a restart. A job that throws is tried again, with backoff. */
@@ -65,3 +65,9 @@ export async function enqueueJob(
       ${name}, ${JSON.stringify(payload)}::json,
       run_at => now() + ${delayMs} * interval '1 millisecond', job_key => ${key ?? null})`);
 }
+
+/** Drops every waiting job whose key names the user, such as mail that could not go out yet. */
+export const dropJobsFor = (db: Database, userId: string) =>
+  db.execute(
+    sql`select graphile_worker.remove_job(key) from graphile_worker.jobs where strpos(key, ${userId}) > 0`,
+  );

@@ -8,6 +8,7 @@ import { describe, expect, it } from 'vitest';
 import { apiClient } from '../../test/api-client';
 import { columnsHolding } from '../../test/database-walk';
 import { serverForTests } from '../../test/server-for-tests';
+import { waitingJobs } from '../../test/waiting-jobs';
 import { updateAccount } from '../auth/accounts';
 import { photoPath } from '../media/photo-files';
 import { saveTrackWithPoints } from '../tracks/chunks';
@@ -120,10 +121,18 @@ it("a free user's download holds their points and photos, no teammate's data and
 });
 
 describe('deleting an account', () => {
-  it('ends every token and socket, removes the photos and reaches the teammates', async () => {
+  it('ends every token and socket, removes the photos and waiting mail, and reaches the teammates', async () => {
     const [anna, jonas] = [await server.addUser('Annegret Unikat'), await server.addUser()];
-    const team = await server.addOrganization([[jonas, 'admin'], [anna]]);
+    const team = await server.addOrganization([[jonas, 'admin', 'trainer'], [anna]]);
     const otherTeam = await server.addOrganization([[jonas, 'admin']]);
+    const session = await jonas.put('session', {
+      orgId: team.id,
+      title: 'Rubble',
+      start: 4e12,
+      end: 4e12 + 1,
+    });
+    await jonas.put('session', { ...session, cancelled: true });
+    expect(await waitingJobs(server, 'mail_session_news')).toHaveLength(1);
     const photoId = await addDogWithPhoto(anna, { orgId: team.id });
     await addTrack(jonas, { receivedFrom: anna.displayName });
     await anna.tryDelete('track', await addTrack(anna, {}));

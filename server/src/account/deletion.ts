@@ -1,5 +1,5 @@
 import { ACCOUNT_DELETED, isActiveAdmin, organizationsLeftBehind, Refusal } from '@bringsel/core';
-import type { RecordType, User } from '@bringsel/core';
+import type { RecordType } from '@bringsel/core';
 import { eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { accountOf } from '../auth/accounts';
@@ -7,19 +7,17 @@ import { revokeTokens } from '../auth/tokens';
 import type { App, Context } from '../context';
 import type { Database } from '../db/connect';
 import { feed, scopes, signInCodes } from '../db/schema';
-import { enqueueJob } from '../jobs';
+import { dropJobsFor, enqueueJob } from '../jobs';
 import { sweepUnusedPhotos } from '../media/photo-links';
 import type { RecordTransaction } from '../records/transaction';
 import { digest } from '../secrets';
 
 const ERASE_ACCOUNT = 'erase_account';
 const TAKE_OVER_AFTER_MS = 10 * 60_000;
-const RECORDS_PER_TURN = 10;
-
-const jobKeyOf = (userId: string) => `${ERASE_ACCOUNT} ${userId}`;
+const RECORDS_PER_TURN = 50;
 
 export const eraseAccountLater = (db: Database, userId: string, delayMs = 0) =>
-  enqueueJob(db, ERASE_ACCOUNT, { userId }, { key: jobKeyOf(userId), delayMs });
+  enqueueJob(db, ERASE_ACCOUNT, { userId }, { key: `${ERASE_ACCOUNT} ${userId}`, delayMs });
 
 export function accountDeletion(app: App, context: Context) {
   context.jobs.define<{ userId: string }>(ERASE_ACCOUNT, ({ userId }) => eraseAccount(context, userId));
@@ -65,9 +63,8 @@ async function eraseAccount(context: Context, userId: string) {
   // The whole team's writes wait for each transaction, and an alert must not wait for years of training.
   async function removeInTurns(type: RecordType, many: { id: string }[]) {
     for (const some of chunk(many, RECORDS_PER_TURN)) {
-      await service.transact(userId, async (records) => {
-        for (const { id } of some) await records.remove(type, id);
-      });
+      const ids = some.map(({ id }) => id);
+      await service.transact(userId, (records) => records.removeAll(type, ids));
     }
   }
   await removeInTurns('trainingRecord', await reader.find('trainingRecord', { handlerId: userId }));
@@ -77,10 +74,8 @@ async function eraseAccount(context: Context, userId: string) {
   await removeInTurns('timeEntry', await reader.find('timeEntry', { userId }));
 
   await service.transact(userId, async (records) => {
-    const user = await records.get('user', userId);
-    if (!user) return;
+    if (!(await records.get('user', userId))) return;
     const { empty } = await organizationsLeftBehind(userId, records);
-    await unnameHandedTrails(records, user);
     await forgetAddress(records, userId);
     for (const { id } of empty) await records.remove('organization', id);
     await revokeTokens({ db: records.db, sockets }, userId);
@@ -89,17 +84,7 @@ async function eraseAccount(context: Context, userId: string) {
 
   await forgetInFeed(context, userId);
   await sweepUnusedPhotos(context);
-  await db.execute(sql`select graphile_worker.remove_job(${jobKeyOf(userId)})`);
-}
-
-/** A copy that came by QR code knows its sender only by name. */
-async function unnameHandedTrails(records: RecordTransaction, { id: userId, displayName }: User) {
-  const orgIds = (await records.find('membership', { userId })).map(({ orgId }) => orgId);
-  const teammates = await records.find('membership', { orgId: { in: orgIds } });
-  const ownerId = { in: teammates.map((teammate) => teammate.userId) };
-  for (const copy of await records.find('track', { ownerId, receivedFrom: displayName })) {
-    await records.update('track', copy.id, { receivedFrom: null });
-  }
+  await dropJobsFor(db, userId);
 }
 
 async function forgetAddress(records: RecordTransaction, userId: string) {

@@ -37,7 +37,15 @@ export async function createHttpApp(settings: Settings, log: Services['log']): P
     maxAge: 86_400,
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    errorHandler(error: NodeJS.ErrnoException, socket, request) {
+      // An oversized or malformed frame is the client's fault, and ws closes with the matching code.
+      if (error.code?.startsWith('WS_ERR_')) return;
+      request.log.error({ err: error }, 'socket failed');
+      socket.terminate();
+    },
+  });
   await app.register(swagger, {
     openapi: { info: { title: 'Bringsel API', version: manifest.version } },
     transform: jsonSchemaTransform,

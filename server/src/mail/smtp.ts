@@ -1,3 +1,4 @@
+import { escapeRegExp } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 
@@ -19,7 +20,12 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
   });
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text });
+      await transport
+        .sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text })
+        .catch(({ message }: Error) => {
+          // A refusal quotes the address, and errors end up in the log and the job table.
+          throw new Error(message.replace(new RegExp(escapeRegExp(to), 'gi'), 'recipient'));
+        });
     },
   };
 }
