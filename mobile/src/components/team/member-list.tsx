@@ -1,5 +1,5 @@
 import type { Organization } from '@bringsel/core';
-import { deburr, groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCount, useLocalQuery } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
+import { matchesSearch } from '../../lib/matches-search';
 import { useHasRole } from '../../lib/session/hooks';
 import { listMembers, type Member } from '../../lib/team/use-people';
 import { Avatar, IconButton, List, Row, RowGroup, Screen, TextBox } from '../ui';
@@ -35,7 +36,6 @@ const useListedMembers = (orgId: string) =>
 
 const summaryOf = ({ membership, dogNames }: ListedMember) =>
   joinParts(describeRoles(membership.roles), dogNames);
-const searchable = (text: string) => deburr(text).trim().toLowerCase();
 
 export function MemberList({ organization: { id: orgId } }: { organization: Organization }) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function MemberList({ organization: { id: orgId } }: { organization: Orga
   const { data: invitedCount } = useCount('invitation', { orgId });
   const [typed, setTyped] = useState('');
   const found = members?.filter((member) =>
-    searchable(`${member.displayName} ${summaryOf(member)}`).includes(searchable(typed)),
+    matchesSearch(`${member.displayName} ${summaryOf(member)}`, typed),
   );
   const offersSearch = !!typed || (members?.length ?? 0) >= SEARCH_FROM;
 

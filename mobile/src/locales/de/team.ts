@@ -3,6 +3,8 @@ import type * as English from '../en/team';
 export const team: typeof English.team = {
   team: {
     assess: '{{dog}} bewerten',
+    chooseDog: 'Hund wählen',
+    searchDogs: 'Hund oder Hundeführer suchen',
     create: 'Organisation anlegen',
     createHint: 'Richte Bringsel für deine Staffel ein und lade die anderen ein',
     createNow: 'Anlegen',

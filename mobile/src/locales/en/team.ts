@@ -1,6 +1,8 @@
 export const team = {
   team: {
     assess: 'Assess {{dog}}',
+    chooseDog: 'Choose a dog',
+    searchDogs: 'Search by dog or handler',
     create: 'Create an organization',
     createHint: 'Set Bringsel up for your team, then invite the others',
     createNow: 'Create',
