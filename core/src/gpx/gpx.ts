@@ -18,6 +18,10 @@ export type Gpx = {
   unreadablePoints: number;
 };
 
+/** A file that is not UTF-8 keeps its points, but its accented letters become the replacement character. */
+export const hasGarbledNames = ({ tracks, waypoints }: Gpx) =>
+  [...tracks, ...waypoints].some(({ name }) => name?.includes('\ufffd'));
+
 export type GpxPoint = LatLon & Partial<TrackPoint>;
 
 /** What can be written. A `Gpx` that was read fits, and so do lines of bare positions. */

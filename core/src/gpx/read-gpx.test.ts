@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { fieldDataPath, fieldDataRows, hasFieldData } from '../../test/field-data';
-import { readGpx, Refusal, trackDistanceM } from '..';
+import { hasGarbledNames, readGpx, Refusal, trackDistanceM } from '..';
 
 const file = (body) =>
   `<?xml version="1.0"?>\n<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
@@ -69,6 +69,12 @@ test.each([
   ['', null],
 ])('the time %j is %s, and the point stays', async (time, t) => {
   expect(await firstPoint(trackOf(point(`<time>${time}</time>`)))).toMatchObject({ lat: 49.5, t });
+});
+
+test('a file in Latin-1 keeps its tracks, and its lost letters are noticed', async () => {
+  const [clean, latin] = [await readGpx(MIXED), await readGpx(Buffer.from(MIXED, 'latin1'))];
+  expect(latin.tracks).toEqual(clean.tracks);
+  expect([clean, latin].map(hasGarbledNames)).toEqual([false, true]);
 });
 
 test('counts the points whose position is unreadable', async () => {

@@ -1,4 +1,4 @@
-import { addGpxToDrawing, outlineOf, type Drawing } from '@bringsel/core';
+import { addGpxToDrawing, hasGarbledNames, outlineOf, type Drawing } from '@bringsel/core';
 import i18next from 'i18next';
 import { pickGpx } from '../../lib/gpx';
 import { describeCounts } from './describe-shapes';
@@ -14,6 +14,7 @@ export async function importGpx(into: Drawing) {
     t('planner.imported', { counts }),
     tangled > 0 && t('planner.importedTangled', { count: tangled }),
     gpx.unreadablePoints > 0 && t('planner.importedUnreadable', { count: gpx.unreadablePoints }),
+    hasGarbledNames(gpx) && t('gpx.garbled'),
   ];
   return {
     name: gpx.name,

@@ -59,6 +59,8 @@ export const tracks: typeof English.tracks = {
     points_other: '{{amount}} Punkte',
     reading: 'Datei wird gelesen',
     saving: 'Tracks werden gespeichert',
+    garbled:
+      'Die Datei ist nicht als UTF-8 gespeichert, daher sind einige Buchstaben in den Namen nicht lesbar. Die Namen lassen sich danach korrigieren.',
     unreadable_one: '{{count}} Punkt hat keine gültige Position und wird ausgelassen.',
     unreadable_other: '{{count}} Punkte haben keine gültige Position und werden ausgelassen.',
     whichTraining_one: 'Zu welchem Training gehört er?',

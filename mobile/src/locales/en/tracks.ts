@@ -51,6 +51,8 @@ export const tracks = {
     points_other: '{{amount}} points',
     reading: 'Reading the file',
     saving: 'Saving the tracks',
+    garbled:
+      'The file is not saved as UTF-8, so some letters in its names cannot be read. You can correct the names afterwards.',
     unreadable_one: '{{count}} point has no valid position and is left out.',
     unreadable_other: '{{count}} points have no valid position and are left out.',
     whichTraining_one: 'Which training does it belong to?',

@@ -1,4 +1,4 @@
-import type { Track } from '@bringsel/core';
+import { hasGarbledNames, type Track } from '@bringsel/core';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,10 @@ export function ImportPreview({ file, onImported }: { file: ReadFile; onImported
   // Only the bar follows it, so the list is not drawn again at each step.
   const [progress] = useState(() => createStore<number | null>(() => null));
   const wanted = tracks.filter((track) => track.wanted);
+  const flaws = [
+    unreadablePoints > 0 && t('gpx.unreadable', { count: unreadablePoints }),
+    hasGarbledNames(file.gpx) && t('gpx.garbled'),
+  ].filter(Boolean);
 
   const change = (id: string, changes: Partial<TrackToImport>) =>
     setTracks((all) => all.map((track) => (track.id === id ? { ...track, ...changes } : track)));
@@ -48,11 +52,7 @@ export function ImportPreview({ file, onImported }: { file: ReadFile; onImported
         headingOf={() => name}
         renderRow={(track) => <ImportRow track={track} onChange={(changes) => change(track.id, changes)} />}
         empty={{ icon: Route, title: t('errors.gpx_no_track') }}
-        header={
-          unreadablePoints > 0 && (
-            <Notice tone="caution" text={t('gpx.unreadable', { count: unreadablePoints })} />
-          )
-        }
+        header={flaws.length > 0 && <Notice tone="caution" text={flaws.join(' ')} />}
         footer={
           waypoints.length > 0 && (
             <Card flush>
