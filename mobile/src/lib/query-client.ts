@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 export const queryKeys = {
   local: (topics: readonly string[], key: readonly unknown[]) => ['local', topics, ...key] as const,
@@ -7,6 +7,9 @@ export const queryKeys = {
   /** For files, permissions and other things that the device knows outside its database. */
   device: (...key: unknown[]) => ['device', ...key] as const,
 };
+
+// With the default timer, a frame with the old data would be drawn first.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -1,3 +1,4 @@
+import { useCallback, useSyncExternalStore } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { textForCode } from '../../lib/describe-error';
 import type { Form } from './use-schema-form';
@@ -11,7 +12,11 @@ export type FieldProps<Values extends FieldValues, Output> = {
 
 /** A schema's own message is an error code, which the locale files put into words. */
 export function useField<Values extends FieldValues, Output>(form: Form<Values, Output>, name: Path<Values>) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const message = fieldState.error?.message;
+  const { field } = useController({ control: form.control, name });
+  // The controller's own `fieldState` would draw every field again at each submit, and hold up the save.
+  const message = useSyncExternalStore(
+    useCallback((callback) => form.subscribe({ formState: { errors: true }, callback }), [form]),
+    () => form.getFieldState(name).error?.message,
+  );
   return { ...field, error: message && (textForCode(message) ?? message) };
 }

@@ -14,4 +14,4 @@ function Coverable({ children }: Props) {
 }
 
 const shown: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, contain: 'strict' };
-const hidden: CSSProperties = { ...shown, contentVisibility: 'hidden' };
+const hidden: CSSProperties = { ...shown, visibility: 'hidden' };

@@ -22,6 +22,8 @@ type Props<Item> = {
 };
 
 const NEW_ROWS_SHOW = { disabled: true };
+/** FlashList's default on phones. In a browser it would draw twice as far. */
+const DRAWN_AHEAD = 250;
 
 /** A long list with its skeleton, empty state and error. It goes into `<Screen layout="list">`. */
 export function List<Item extends { id: string }>({
@@ -44,6 +46,7 @@ export function List<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       maintainVisibleContentPosition={NEW_ROWS_SHOW}
+      drawDistance={DRAWN_AHEAD}
       onEndReached={query.loadMore}
       onEndReachedThreshold={2}
       ListHeaderComponent={

@@ -1,4 +1,5 @@
 import type { DraftOf, RecordOf, RecordType } from '@bringsel/core';
+import { delay } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { SqlDriver } from './driver';
 import { migrate, type Migrations } from './migrate';
@@ -7,12 +8,14 @@ import { LocalTransaction, type Author, type Removal } from './transaction';
 
 const CLOCK_OFFSET = 'clockOffsetMs';
 const CLOCK_TOLERANCE_MS = 1_000;
+const PATIENCE_WITH_SCREENS_MS = 100;
 
-type Listener = (topics: ReadonlySet<string>) => void;
+type Listener<Outcome = void> = (topics: ReadonlySet<string>) => Outcome;
 
 /** An account's database on this device. All access waits in one queue, so transactions never mix. */
 export class LocalStore extends LocalReader {
   private readonly listeners = new Set<Listener>();
+  private screensRefreshed?: Promise<void>;
   private clockOffsetMs = 0;
 
   private constructor(
@@ -64,11 +67,18 @@ export class LocalStore extends LocalReader {
   }
 
   save<Type extends RecordType>(type: Type, draft: DraftOf<Type>) {
-    return this.transact((transaction) => transaction.save(type, draft));
+    return this.edit((transaction) => transaction.save(type, draft));
   }
 
   update<Type extends RecordType>(type: Type, id: string, patch: Partial<RecordOf<Type>>) {
-    return this.transact((transaction) => transaction.update(type, id, patch));
+    return this.edit((transaction) => transaction.update(type, id, patch));
+  }
+
+  /** Also waits for the screens to read the change, so that a form never closes onto the old state. */
+  private async edit<Result>(work: (transaction: LocalTransaction) => Promise<Result>) {
+    const result = await this.transact(work);
+    await Promise.race([this.screensRefreshed, delay(PATIENCE_WITH_SCREENS_MS)]);
+    return result;
   }
 
   remove(type: RecordType, id: string) {
@@ -86,6 +96,10 @@ export class LocalStore extends LocalReader {
   onChange(listener: Listener) {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
+  }
+
+  refreshScreensWith(refresh: Listener<Promise<void>>) {
+    return this.onChange((topics) => (this.screensRefreshed = refresh(topics)));
   }
 
   close() {

@@ -93,7 +93,7 @@ async function openAccount(login: Login) {
     rememberAccount(accountSchema.parse((await api.get('/api/account')).data));
   stopsOfOpenSession = [
     () => store.close(),
-    store.onChange(refreshLocalQueries),
+    store.refreshScreensWith(refreshLocalQueries),
     followIdentity(store, login.user),
     // If this fails, the next connection tries again.
     realtime.on('ready', () => refreshAccount().catch(() => {})),
