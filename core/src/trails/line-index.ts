@@ -9,6 +9,10 @@ const NEARBY_M = 40;
 /** Beyond this, a flat map errs more than a round earth. */
 const FLAT_M = 10_000;
 
+/** A receiver at rest repeats its position, and every search nearby would try each repeat. */
+const withoutRests = (line: readonly LatLon[]) =>
+  line.filter(({ lat, lon }, index) => lat !== line[index - 1]?.lat || lon !== line[index - 1]?.lon);
+
 /** Answers how far a position lies from a set of lines. It is quickest when each is near the one before. */
 export class LineIndex {
   private readonly origin: LatLon;
@@ -24,7 +28,8 @@ export class LineIndex {
   private nearestSquared = 0;
 
   /** Needs at least one line, and none that is empty. A line of one point counts as that point. */
-  constructor(lines: readonly (readonly LatLon[])[]) {
+  constructor(walked: readonly (readonly LatLon[])[]) {
+    const lines = walked.map(withoutRests);
     const legCount = lines.reduce((count, line) => count + Math.max(1, line.length - 1), 0);
     this.origin = lines[0]![0]!;
     this.eastDegreeM = DEGREE_M * Math.cos(this.origin.lat * RADIANS_PER_DEGREE);
