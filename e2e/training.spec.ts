@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { writeGpx } from '@bringsel/core';
 import dayjs from 'dayjs';
+import { pointAt } from '../core/test/ground';
 import { button, expect, field, readyOffline, test, text } from './support/fixtures';
+import { chooseGpx } from './support/tracks';
 
 const inDays = (days) => dayjs().add(days, 'day').format('YYYY-MM-DD');
 const choice = (page, group, name) =>
@@ -135,4 +138,22 @@ test("a logbook prints the chosen period, and users' text stays text in it", asy
   for (const words of ['Logbook of Kira', notes, '90 points (Anna Weber)', 'Area exam'])
     await expect(printout).toContainText(words);
   await expect(printout).not.toContainText('Long ago');
+});
+
+test('a training that is logged from an imported track ends in the log', async ({ openApp, server }) => {
+  const { anna } = await handlerWithKira(server);
+  const page = await openApp(anna, '/tracks');
+  const gpx = writeGpx({
+    tracks: [{ name: 'Mühle', segments: [[pointAt(0, 0), pointAt(0, 90)]] }],
+    waypoints: [],
+  });
+  await chooseGpx(page, { name: 'old.gpx', mimeType: 'text/xml', buffer: Buffer.from(gpx, 'latin1') });
+  await expect(text(page, 'not saved as UTF-8')).toBeVisible();
+  await button(page, 'Import 1 track').click();
+  await button(page, 'Log a new training').click();
+  await field(page, 'Score').fill('70');
+  await button(page, 'Save').click();
+
+  await expect(page).toHaveURL('/training');
+  await expect(page.getByRole('button', { name: /Kira.*70\spoints/ })).toBeVisible();
 });

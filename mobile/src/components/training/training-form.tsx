@@ -1,4 +1,5 @@
 import { DIFFICULTIES, TRAINING_RESULTS, TRAINING_TYPES, type DraftOf } from '@bringsel/core';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../lib/session/hooks';
 import { useDogNameOf, useMyDogs } from '../dogs/use-dogs';
@@ -33,7 +34,9 @@ export function TrainingForm({ draft }: { draft: DraftOf<'trainingRecord'> }) {
         const assessor = 'score' in edited ? { assessorId: values.score === null ? null : userId } : {};
         if (draft.id) await store.update('trainingRecord', draft.id, { ...edited, ...assessor });
         else await store.save('trainingRecord', { ...values, ...assessor });
-        goBack(parent);
+        // The way back from a recording or an import shows no training.
+        if (!draft.id && draft.trackIds?.length) router.dismissTo('/training');
+        else goBack(parent);
         showToast(t('training.saved'));
       }}
     >
