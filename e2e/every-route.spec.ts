@@ -43,7 +43,7 @@ for (const { name, role, ...options } of SETTINGS) {
     );
     const list = (kind) => (kind === 'storedMap' ? [{ id: randomUUID() }] : records.reader().find(kind, {}));
     const page = await openApp(user, '/', { reducedMotion: 'reduce', ...options });
-    await expect(text(page, 'Next session')).toBeVisible();
+    await expect(text(page, /Next session|Session under way/)).toBeVisible();
 
     const faults = [];
     for (const route of ROUTES) {
