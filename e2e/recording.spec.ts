@@ -70,6 +70,21 @@ test('without location permission, Record explains, links to the settings and ma
   expect(await anna.pull('track')).toEqual([]);
 });
 
+test('before Start the screen shows the position and whether the GPS is ready, and stores neither', async ({
+  openApp,
+  server,
+}) => {
+  const anna = await server.addUser();
+  const page = await openApp(anna, '/record', locatedAt({ ...at(500, 0), acc: 65 }));
+  await expect(text(page, /^GPS weak, ±65\sm$/)).toBeVisible();
+  await walk(page, [at(0, 0)]);
+  await expect(text(page, /^GPS ready, ±5\sm$/)).toBeVisible();
+  await expect(page.getByLabel('You', { exact: true })).toBeVisible();
+  await pressStart(page);
+  await pressStop(page);
+  expect((await arrivedTrack(server, anna)).segments).toMatchObject([[{ acc: 5 }]]);
+});
+
 test('a pause leaves a gap, one press does not stop, and the track joins a training', async ({
   openApp,
   server,

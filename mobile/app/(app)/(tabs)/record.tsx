@@ -1,6 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MapLayout } from '../../../src/components/map';
+import { useRunPositionPreview } from '../../../src/components/recording/position-preview';
+import { ReceptionTag } from '../../../src/components/recording/reception-tag';
 import { RecordingMap } from '../../../src/components/recording/recording-map';
 import { RecordingNotices } from '../../../src/components/recording/recording-notices';
 import { RunningPanel } from '../../../src/components/recording/running-panel';
@@ -19,8 +21,13 @@ export default function RecordScreen() {
   const params = useLocalSearchParams<{ trailId?: string }>();
   const recording = useRecording();
   const trail = useRecord('track', recording ? recording.trailId : params.trailId).data ?? null;
+  useRunPositionPreview();
   return (
-    <Screen title={t('nav.record')} layout="fill" actions={recording && <StateTag state={recording.state} />}>
+    <Screen
+      title={t('nav.record')}
+      layout="fill"
+      actions={recording ? <StateTag state={recording.state} /> : <ReceptionTag />}
+    >
       <MapLayout
         label={t('recording.controls')}
         map={useIsFocused() && <RecordingMap recording={recording} trail={trail} />}

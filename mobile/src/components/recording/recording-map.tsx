@@ -12,6 +12,7 @@ import type { DrawnTrack, MapHandle, MapMarker } from '../map';
 import { ROLE_ICONS } from '../tracks/role-icons';
 import { useMarksOnMap } from '../tracks/track-marks';
 import { Chip, Column } from '../ui';
+import { usePositionPreview } from './position-preview';
 import { useServerWrittenTrack } from './use-server-written-track';
 
 const REFRAME_M = 15;
@@ -42,7 +43,8 @@ export function RecordingMap({ recording, trail }: { recording: Recording | null
   const map = useRef<MapHandle>(null);
   const hasRoom = useWindowDimensions().height >= LEGEND_MIN_HEIGHT;
   const [follows, setFollows] = useState(true);
-  const own = useRecorderState(({ phone }) => phone.fix);
+  const beforeStart = usePositionPreview(({ fix }) => fix);
+  const own = useRecorderState(({ phone }) => phone.fix) ?? beforeStart;
   const tracked = useRecorderState(({ tracker }) => tracker.fix);
   const marks = useMarksOnMap(recording?.marks ?? NO_MARKS);
   const laid = useTrackSegments(trail && !isHiddenTrail(trail) ? trail : null).data;
@@ -54,13 +56,14 @@ export function RecordingMap({ recording, trail }: { recording: Recording | null
 
   // Moving the map for every fix would keep it drawing, which costs battery.
   const framed = useRef<LatLon[]>([]);
+  const goal = recording ? null : trail?.start;
   useEffect(() => {
-    const wanted = follows ? compact([own, tracked]) : [];
+    const wanted = follows ? compact([own, tracked, goal]) : [];
     const hasStayed = (at: LatLon, index: number) => haversineM(at, framed.current[index]!) < REFRAME_M;
     if (wanted.length === framed.current.length && wanted.every(hasStayed)) return;
     framed.current = wanted;
     map.current?.fit(wanted);
-  }, [follows, own, tracked]);
+  }, [follows, own, tracked, goal]);
 
   const role = recording?.tracks[0].role ?? 'handler';
   const pins = compact([
@@ -75,7 +78,7 @@ export function RecordingMap({ recording, trail }: { recording: Recording | null
       fit={pins.length > 0 ? pins.map(({ at }) => at) : null}
       overlays={[...useTrackOverlays(lines), ...marks.overlays]}
       markers={[...marks.markers, ...pins]}
-      onViewChange={({ byUser }) => byUser && recording && setFollows(false)}
+      onViewChange={({ byUser }) => byUser && own && setFollows(false)}
     >
       <Column gap="sm" align="flex-start">
         {hasRoom && lines.some((line) => line.role !== role) && (

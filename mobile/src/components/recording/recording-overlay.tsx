@@ -10,6 +10,7 @@ import { feelWarning } from '../../lib/haptics';
 import { resumeRecording, useRecorderState, useRecording } from '../../lib/recording';
 import { locationAccess } from '../../lib/recording/location-access';
 import { useLocationPrompt } from '../../lib/recording/location-prompts';
+import type { SourceWarning } from '../../lib/recording/position-source';
 import { useFormat } from '../../lib/use-format';
 import { Button, Column, Sheet, showToast, Text } from '../ui';
 import { FinishedSheet, finishRecording } from './finished-sheet';
@@ -55,9 +56,9 @@ function LocationPromptSheet() {
   if (!prompt) return null;
   const { topic, answer } = prompt;
 
-  function openSettings() {
+  function openSettings(about: SourceWarning) {
     answer(false);
-    return locationAccess.openSettings();
+    return locationAccess.openSettings(about);
   }
 
   return (
@@ -68,7 +69,12 @@ function LocationPromptSheet() {
       {topic === 'background' ? (
         <Button large label={t('recording.goOn')} onPress={() => answer(true)} />
       ) : (
-        <Button large icon={Settings} label={t('recording.openSettings')} onPress={openSettings} />
+        <Button
+          large
+          icon={Settings}
+          label={t('recording.openSettings')}
+          onPress={() => openSettings(topic)}
+        />
       )}
     </Sheet>
   );

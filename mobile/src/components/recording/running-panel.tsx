@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { feelTap } from '../../lib/haptics';
 import { useSharing } from '../../lib/missions/use-sharing';
 import { resumeRecording, useRecorder, useRecorderState, type Recording } from '../../lib/recording';
+import { currentAccuracy } from '../../lib/recording/recording';
 import { useRecordingSeconds } from '../../lib/recording/use-recording-seconds';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
@@ -21,8 +22,6 @@ import { TrackerBearingRow } from './tracker-bearing-row';
 import { TrailRow } from './trail-row';
 import { useServerWrittenTrack } from './use-server-written-track';
 
-const STALE_FIX_MS = 30_000;
-
 function LiveFigures({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -33,7 +32,7 @@ function LiveFigures({ recording }: { recording: Recording }) {
     tracker.fix?.acc && recording.tracks.length === 1 ? tracker.fix : phone.fix,
   );
   const fromServer = useServerWrittenTrack(recording);
-  const acc = fix && store.now() - fix.t < STALE_FIX_MS ? fix.acc : null;
+  const acc = currentAccuracy(fix, store.now());
   return (
     <Figures
       large

@@ -1,6 +1,13 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { LocationAccess } from './location-prompts';
+import type { SourceWarning } from './position-source';
+
+/** Switches that the app's own page in the settings does not have. */
+const ANDROID_PAGES: Partial<Record<SourceWarning, string>> = {
+  locationOff: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  batterySaver: 'android.settings.BATTERY_SAVER_SETTINGS',
+};
 
 export const locationAccess: LocationAccess = {
   async isBlocked() {
@@ -15,5 +22,8 @@ export const locationAccess: LocationAccess = {
     const { granted, canAskAgain } = await Location.getBackgroundPermissionsAsync();
     if (!granted && canAskAgain && (await explain())) await Location.requestBackgroundPermissionsAsync();
   },
-  openSettings: () => Linking.openSettings(),
+  openSettings(about) {
+    const page = Platform.OS === 'android' && about && ANDROID_PAGES[about];
+    return page ? Linking.sendIntent(page) : Linking.openSettings();
+  },
 };

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { SourceWarning } from './position-source';
 
 export type LocationObstacle = 'locationDenied' | 'locationOff';
 
@@ -8,10 +9,11 @@ export interface LocationAccess {
   request(): Promise<'granted' | LocationObstacle>;
   /** Asks the system only if it would ask the user, and `explain` has resolved to true. */
   requestBackground(explain: () => Promise<boolean>): Promise<void>;
-  openSettings(): Promise<void>;
+  /** Opens the page that mends the warning, or else the app's own. */
+  openSettings(about?: SourceWarning): Promise<void>;
 }
 
-type Prompt = { topic: LocationObstacle | 'background'; answer(goOn: boolean): void };
+type Prompt = { topic: LocationObstacle | 'background' | 'batteryOptimised'; answer(goOn: boolean): void };
 
 /** What the recording overlay should explain just now. */
 export const useLocationPrompt = create<{ prompt: Prompt | null }>(() => ({ prompt: null }));

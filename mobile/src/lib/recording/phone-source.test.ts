@@ -1,12 +1,19 @@
+import * as Battery from 'expo-battery';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { locationAccess } from './location-access';
-import { fixesOf, phoneSource } from './phone-source';
+import { fixesOf, phonePreview, phoneSource } from './phone-source';
 
 // These stand in for the system, so the tests show our side of it and not that a phone answers this way.
 vi.mock('react-native', () => ({
   AppState: { currentState: 'active', addEventListener: vi.fn(() => ({ remove() {} })) },
+  Linking: { sendIntent: vi.fn() },
+  Platform: { OS: 'android' },
+}));
+vi.mock('expo-battery', () => ({
+  isBatteryOptimizationEnabledAsync: vi.fn(),
+  isLowPowerModeEnabledAsync: vi.fn(),
 }));
 vi.mock('expo-location', () => ({
   Accuracy: {},
@@ -29,10 +36,10 @@ const locationAt = (timestamp) => ({
   coords: { latitude: 49, longitude: 8, altitude: 0, accuracy: 5, speed: -1 },
 });
 
-async function listen() {
+async function listen(source = phoneSource) {
   const sink = { fixes: vi.fn(), warning: vi.fn() };
   const listening = new AbortController();
-  await phoneSource(sessionWith())(sink, listening.signal);
+  await source(sessionWith())(sink, listening.signal);
   return { sink, listening };
 }
 
@@ -51,6 +58,29 @@ test('without background permission it records on screen and warns, until the se
 
   listening.abort();
   await vi.waitFor(() => expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledOnce());
+});
+
+test('before Start it watches only with permission, and leaves the task to the recording', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await listen(phonePreview);
+  expect(Location.watchPositionAsync).not.toHaveBeenCalled();
+
+  Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
+  (await listen(phonePreview)).listening.abort();
+  await listen();
+  expect(Location.watchPositionAsync.mock.settledResults[0].value.remove).toHaveBeenCalled();
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledOnce();
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test("Android's ways of saving power get a warning, before Start too", async () => {
+  Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Battery.isBatteryOptimizationEnabledAsync.mockResolvedValue(true);
+  expect((await listen(phonePreview)).sink.warning).toHaveBeenLastCalledWith('batteryOptimised');
+  Battery.isLowPowerModeEnabledAsync.mockResolvedValue(true);
+  expect((await listen()).sink.warning).toHaveBeenLastCalledWith('batterySaver');
+  await locationAccess.openSettings('batterySaver');
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.BATTERY_SAVER_SETTINGS');
 });
 
 test('an approximate location gets a warning', async () => {

@@ -1,12 +1,12 @@
 import type { AppSession } from '../session/app-session';
-import type { PositionSource } from './position-source';
+import type { FixSink } from './position-source';
 
 /** A browser reports only changes, and can go silent for good. A new watch reports at once. */
 const REWATCH_MS = 10_000;
 
 export const phoneSource =
-  ({ store }: AppSession): PositionSource =>
-  async (sink, signal) => {
+  ({ store }: AppSession) =>
+  async (sink: FixSink, signal: AbortSignal) => {
     let watchId = 0;
     let silence: ReturnType<typeof setTimeout>;
 
@@ -41,3 +41,9 @@ export const phoneSource =
     signal.addEventListener('abort', unwatch);
     watch();
   };
+
+/** For the time before Start. Without the permission, watching would make the browser ask for it. */
+export const phonePreview = (session: AppSession) => async (sink: FixSink, signal: AbortSignal) => {
+  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  if (state === 'granted' && !signal.aborted) await phoneSource(session)(sink, signal);
+};

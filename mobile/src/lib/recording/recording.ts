@@ -34,6 +34,11 @@ export type FeedState = {
   distanceM: number;
 };
 
+const STALE_FIX_MS = 30_000;
+
+export const currentAccuracy = (fix: Fix | null, now: number) =>
+  fix && now - fix.t < STALE_FIX_MS ? fix.acc : null;
+
 export type RecordingPlan = {
   role: TrackRole;
   dogId: string | null;

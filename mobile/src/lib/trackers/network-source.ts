@@ -8,8 +8,12 @@ import { fetchTrackerStatus } from './tracker-api';
 export const networkSource =
   ({ api, realtime }: AppSession, trackerId: string): PositionSource =>
   async (sink, signal) => {
+    let newestAt = 0;
+
+    /** A backlog must not put the dog back where it was. */
     function show(position: TrackerPosition | null) {
-      if (position?.trackerId !== trackerId) return;
+      if (position?.trackerId !== trackerId || position.t <= newestAt) return;
+      newestAt = position.t;
       sink.battery(position.battery);
       void sink.fixes([position]);
     }

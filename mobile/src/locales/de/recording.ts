@@ -16,6 +16,11 @@ export const recording: typeof English.recording = {
     distance: 'Strecke',
     accuracy: 'Genauigkeit',
     noFix: 'Kein GPS',
+    reception: {
+      searching: 'GPS wird gesucht',
+      ready: 'GPS bereit, ±{{within}}',
+      weak: 'GPS schwach, ±{{within}}',
+    },
     you: 'Du',
     controls: 'Steuerung der Aufzeichnung',
     follow: 'Folgen',
@@ -51,6 +56,7 @@ export const recording: typeof English.recording = {
     leaveTrail: 'Ohne diesen Trail aufzeichnen',
     reveal: 'Trail aufdecken',
     keepOnScreen: 'Zeichnet nur im Vordergrund auf',
+    mayLeaveGaps: 'Lücken bei dunklem Bildschirm möglich',
     openSettings: 'Einstellungen öffnen',
     goOn: 'Weiter',
     prompts: {
@@ -62,6 +68,10 @@ export const recording: typeof English.recording = {
         title: 'Die Ortung ist ausgeschaltet',
         text: 'Ohne sie kann Bringsel keinen Track aufzeichnen. Schalte sie in den Einstellungen ein und starte dann erneut.',
       },
+      batteryOptimised: {
+        title: 'Lass Bringsel lückenlos aufzeichnen',
+        text: 'Um Akku zu sparen, kann Android bei ausgeschaltetem Bildschirm Positionen zurückhalten. Öffne in den Einstellungen „Akku“ und wähle „Nicht eingeschränkt“. Nimm Bringsel auf Handys von Samsung, Xiaomi oder Huawei außerdem aus den Apps im Standby und erlaube den Autostart.',
+      },
       background: {
         title: 'Auch bei ausgeschaltetem Bildschirm aufzeichnen',
         text: 'Damit das Handy in der Tasche aufzeichnet, muss Bringsel deinen Standort immer verwenden dürfen. Es tut das nur, solange eine Aufzeichnung läuft.',
@@ -70,6 +80,8 @@ export const recording: typeof English.recording = {
     warnings: {
       foregroundOnly: 'Erlaube den Standort immer, um das Handy einzustecken.',
       pageMustStayOpen: 'Der Browser zeichnet nur bei offener Seite auf',
+      batteryOptimised: 'Stell die Akkunutzung auf „Nicht eingeschränkt“.',
+      batterySaver: 'Schalte zum Aufzeichnen den Energiesparmodus aus.',
       approximate:
         'Dein Standort ist nur ungefähr und zählt nicht zur Strecke. Erlaube den genauen Standort.',
       locationDenied: 'Bringsel darf deinen Standort nicht mehr verwenden. Dein Track wächst nicht weiter.',

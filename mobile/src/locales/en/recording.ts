@@ -14,6 +14,11 @@ export const recording = {
     distance: 'Distance',
     accuracy: 'Accuracy',
     noFix: 'No GPS fix',
+    reception: {
+      searching: 'Looking for GPS',
+      ready: 'GPS ready, ±{{within}}',
+      weak: 'GPS weak, ±{{within}}',
+    },
     you: 'You',
     controls: 'Recording controls',
     follow: 'Follow',
@@ -48,6 +53,7 @@ export const recording = {
     leaveTrail: 'Record without this trail',
     reveal: 'Reveal the trail',
     keepOnScreen: 'Records only while on screen',
+    mayLeaveGaps: 'Gaps possible with the screen off',
     openSettings: 'Open settings',
     goOn: 'Continue',
     prompts: {
@@ -59,6 +65,10 @@ export const recording = {
         title: 'Location is switched off',
         text: 'Bringsel cannot record a track without it. Switch on location in the settings, then start again.',
       },
+      batteryOptimised: {
+        title: 'Let Bringsel record without a break',
+        text: 'To save battery, Android can withhold positions while the screen is off. In the settings, open Battery and choose Unrestricted. On a Samsung, Xiaomi or Huawei phone, also keep Bringsel off the list of sleeping apps and let it start by itself.',
+      },
       background: {
         title: 'Keep recording with the screen off',
         text: 'To record with the phone in your pocket, Bringsel needs your location all the time. It uses this only while a recording runs.',
@@ -67,6 +77,8 @@ export const recording = {
     warnings: {
       foregroundOnly: 'Allow location all the time to pocket the phone.',
       pageMustStayOpen: 'A browser records only while this page shows',
+      batteryOptimised: "Set Bringsel's battery use to Unrestricted.",
+      batterySaver: 'Switch off Battery Saver while you record.',
       approximate: 'Your location is only approximate, so it adds no distance. Allow precise location.',
       locationDenied: 'Bringsel may no longer use your location, so your track has stopped growing.',
       locationOff: 'Location is switched off, so your track has stopped growing.',
