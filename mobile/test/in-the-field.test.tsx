@@ -54,12 +54,12 @@ describe('a signed-in phone', () => {
     await findText('Track saved');
     await settle();
     expectSoundScreen();
-    await press('Not now');
     screen.unmount();
 
     const [track] = await session.store.list('track');
     expect(track).toMatchObject({ status: 'finished', distanceM: expect.closeTo(22, -1) });
     await openScreen(`/tracks/${track.id}`);
+    expect(screen.queryByText('Track saved')).toBeNull();
     const drawn = screen.UNSAFE_getAllByType('MLRNGeoJSONSource').map(({ props }) => props.data);
     expect(drawn.join()).toContain('[8.4,49.5]');
   });

@@ -14,7 +14,7 @@ const DRIFT_M = 30;
 const USUAL_DRIFT_M = 12;
 const SMALLEST_STEP_M = 1;
 const TOLERANCES_M = [0.5, 1, 2, 3, 5, 8];
-const TOLERANCE_WITHOUT_SPEED_M = 2;
+const TOLERANCE_WITHOUT_SPEED_M = 2.4;
 const COARSE_TOLERANCE_M = 5;
 /** How much of earlier steps' error a step makes up for. Cutting more could swallow a small circle. */
 const MAX_CUT_M = 4;
@@ -32,6 +32,8 @@ export class FixFilter {
   /** The last accurate fix that was stored. */
   private anchor: Fix | null = null;
   private last: Fix | null = null;
+  private moving = false;
+  /** Whether any of the held fixes was taken on the move. */
   private moved = false;
   /** The way since the anchor, by measured speed. */
   private travelledM = 0;
@@ -87,7 +89,8 @@ export class FixFilter {
 
     this.held.push(fix);
     const awayM = haversineM(this.anchor, fix);
-    if (isMoving(this.recent)) {
+    this.moving = isMoving(this.recent, this.moving);
+    if (this.moving) {
       if (!this.moved) this.startMove(fix);
       this.travelledM += ((fix.speed ?? 0) * (fix.t - previous.t)) / 1000;
       return awayM >= STEP_M || fix.t - this.held[0]!.t >= STEP_MS ? this.releaseMove() : [];

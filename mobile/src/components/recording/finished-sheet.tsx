@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import i18next from 'i18next';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { useRecord, useRecords } from '../../lib/db/hooks';
@@ -40,9 +41,15 @@ export function FinishedSheet() {
   const trackIds = tracks.map(({ id }) => id);
   // Their sync state still changes, and with a network tracker their figures too.
   const { data: stored } = useRecords('track', { where: { id: { in: trackIds } }, orderBy: 'role' });
+  // The next account on this device must not see it.
+  useEffect(() => leave, []);
   if (!main) return null;
   return (
-    <Sheet title={t('recording.saved', { count: tracks.length })} onClose={() => leave()}>
+    <Sheet
+      title={t('recording.saved', { count: tracks.length })}
+      onClose={() => leave()}
+      footer={<Button kind="plain" label={t('recording.decideLater')} onPress={() => leave()} />}
+    >
       {stored?.every(({ syncState }) => syncState === 'synced') && (
         <Inline>
           <SyncTag state="synced" />
@@ -77,7 +84,6 @@ export function FinishedSheet() {
           onDone={leave}
         />
       </Labelled>
-      <Button kind="plain" label={t('recording.decideLater')} onPress={() => leave()} />
     </Sheet>
   );
 }
