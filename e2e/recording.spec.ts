@@ -1,6 +1,7 @@
 import { trackDistanceM } from '@bringsel/core';
-import { PLANE } from '../core/test/receiver';
+import { PLANE, receiverFixes, zigzag } from '../core/test/receiver';
 import { readTrackSegments } from '../server/src/tracks/chunks';
+import { openRecordingDevice } from '../test/support/recording-device';
 import { button, expect, readyOffline, test, text } from './support/fixtures';
 import { expectDrawn } from './support/map';
 import { locatedAt, pressStart, pressStop, walk } from './support/walk';
@@ -151,6 +152,23 @@ test('a page that dies in mid-recording loses no stored fix @faults', async ({ o
   await context.setOffline(false);
   const { segments } = await arrivedTrack(server, anna);
   expect(segments.map((segment) => Math.round(trackDistanceM([segment])))).toEqual([200, 80]);
+});
+
+test('the track of a lost phone is finished on another device @faults', async ({ openApp, server }) => {
+  const anna = await server.addUser();
+  const fixes = receiverFixes(zigzag(320), { from: Date.now() - 3_600_000, driftM: 0 });
+  const phone = await openRecordingDevice(server, anna, { clock: { now: fixes[0].t } });
+  await phone.recorder.start({ role: 'dog', dogId: null, name: 'North' });
+  await phone.walk(fixes);
+  await phone.sync.syncNow();
+  await phone.kill();
+
+  const page = await openApp(anna, '/tracks');
+  await text(page, 'Not finished').click();
+  await expect(text(page, /^No news since/)).toBeVisible();
+  await expect.poll(() => shownMetres(page)).toBeGreaterThan(270);
+  await button(page, 'Finish the track').click();
+  expect((await arrivedTrack(server, anna)).distanceM).toBeGreaterThan(270);
 });
 
 test('when storage fills, the user is told and the recording recovers whole @faults', async ({

@@ -27,7 +27,8 @@ function movesSteadily(recent: readonly Fix[], proof: number): boolean {
   );
   const total = meanBy(steps, ({ x, y }) => x * x + y * y);
   return (
-    onward >= (EVIDENT_SPEED * proof) ** 2 && onward / total >= (steps.length < FEW_STEPS ? STEADY_OVER_FEW : STEADY * proof)
+    onward >= (EVIDENT_SPEED * proof) ** 2 &&
+    onward / total >= (steps.length < FEW_STEPS ? STEADY_OVER_FEW : STEADY * proof)
   );
 }
 

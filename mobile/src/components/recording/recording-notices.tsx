@@ -73,6 +73,15 @@ function NoticesBeforeStart() {
   );
 }
 
+const isAboutPower = (warning: SourceWarning | null) =>
+  warning === 'batteryOptimised' || warning === 'batterySaver';
+
+/** It showed before Start, so during the recording it leaves the map free. */
+export function PowerNotice() {
+  const warning = useRecorderState(({ phone }) => phone.warning);
+  return isAboutPower(warning) && <SourceNotice warning={warning} />;
+}
+
 export function RecordingNotices() {
   const { t } = useTranslation();
   const isIdle = !useRecording();
@@ -84,7 +93,7 @@ export function RecordingNotices() {
   if (isIdle) return <NoticesBeforeStart />;
   return (
     <>
-      <SourceNotice warning={phoneWarning} />
+      {!isAboutPower(phoneWarning) && <SourceNotice warning={phoneWarning} />}
       <SourceNotice warning={trackerWarning} />
     </>
   );

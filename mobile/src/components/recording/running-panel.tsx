@@ -18,6 +18,7 @@ import { useRevealTrail } from '../trails/use-reveal-trail';
 import { Button, confirm, Figures, IconButton, Inline, Row, RowGroup, showError } from '../ui';
 import { finishRecording } from './finished-sheet';
 import { MarkButtons } from './mark-buttons';
+import { PowerNotice } from './recording-notices';
 import { TrackerBearingRow } from './tracker-bearing-row';
 import { TrailRow } from './trail-row';
 import { useServerWrittenTrack } from './use-server-written-track';
@@ -93,6 +94,7 @@ export function RunningPanel({ recording, trail }: { recording: Recording; trail
         />
         <Button large icon={Square} label={t('recording.stop')} onPress={stop} style={styles.half} />
       </Inline>
+      <PowerNotice />
       {!!(trail || sharing) && (
         <RowGroup>
           {sharing && (

@@ -11,7 +11,11 @@ type Props = { selectedIds: readonly string[]; onChange(ids: string[]): unknown;
 export function TrackPickerSheet({ selectedIds, onChange, onClose }: Props) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('tracks.choose')} onClose={onClose} footer={<Button label={t('common.done')} onPress={onClose} />}>
+    <Sheet
+      title={t('tracks.choose')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
       <TrackChoices
         query={useMyTracks()}
         renderRow={(track) => (

@@ -25,7 +25,8 @@ export function TrackRow({ track, underDay, ...row }: Props) {
   const { id, role, date, syncState = 'synced' } = track;
   const recording = track.status === 'recording';
 
-  const who = joinParts((role !== 'dog' || !dogName) && t(`trackRoles.${role}`), dogName);
+  const dog = !!dogName && !track.name.includes(dogName) && dogName;
+  const who = joinParts((role !== 'dog' || !dog) && t(`trackRoles.${role}`), dog);
   // Until the end, the record's figures lag behind the points.
   const distance = !recording && format.distance(track.distanceM);
   const duration = !recording && track.durationS > 0 && format.duration(track.durationS);

@@ -1,6 +1,7 @@
+import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import type { LocationAccess } from './location-prompts';
+import { explain, type LocationAccess } from './location-prompts';
 import type { SourceWarning } from './position-source';
 
 /** Switches that the app's own page in the settings does not have. */
@@ -18,9 +19,11 @@ export const locationAccess: LocationAccess = {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'locationDenied';
     return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'locationOff';
   },
-  async requestBackground(explain) {
+  async requestBackground(mayAsk) {
     const { granted, canAskAgain } = await Location.getBackgroundPermissionsAsync();
-    if (!granted && canAskAgain && (await explain())) await Location.requestBackgroundPermissionsAsync();
+    if (granted || !canAskAgain || !(await mayAsk())) return;
+    const answer = await Location.requestBackgroundPermissionsAsync();
+    if (answer.granted && (await isBatteryOptimizationEnabledAsync())) void explain('batteryOptimised');
   },
   openSettings(about) {
     const page = Platform.OS === 'android' && about && ANDROID_PAGES[about];

@@ -7,8 +7,8 @@ export interface LocationAccess {
   /** Whether asking is of no use, because the user has refused for good. */
   isBlocked(): Promise<boolean>;
   request(): Promise<'granted' | LocationObstacle>;
-  /** Asks the system only if it would ask the user, and `explain` has resolved to true. */
-  requestBackground(explain: () => Promise<boolean>): Promise<void>;
+  /** Asks the system only if it would ask the user, and `mayAsk` has resolved to true. */
+  requestBackground(mayAsk: () => Promise<boolean>): Promise<void>;
   /** Opens the page that mends the warning, or else the app's own. */
   openSettings(about?: SourceWarning): Promise<void>;
 }

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { AppState, Linking } from 'react-native';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { locationAccess } from './location-access';
+import { useLocationPrompt } from './location-prompts';
 import { fixesOf, phonePreview, phoneSource } from './phone-source';
 
 // These stand in for the system, so the tests show our side of it and not that a phone answers this way.
@@ -20,7 +21,7 @@ vi.mock('expo-location', () => ({
   ActivityType: {},
   getForegroundPermissionsAsync: vi.fn(async () => ({ granted: true })),
   getBackgroundPermissionsAsync: vi.fn(async () => ({ granted: false, canAskAgain: true })),
-  requestBackgroundPermissionsAsync: vi.fn(),
+  requestBackgroundPermissionsAsync: vi.fn(async () => ({ granted: true })),
   hasServicesEnabledAsync: async () => true,
   hasStartedLocationUpdatesAsync: async () => true,
   startLocationUpdatesAsync: vi.fn(),
@@ -77,6 +78,9 @@ test("Android's ways of saving power get a warning, before Start too", async () 
   Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
   Battery.isBatteryOptimizationEnabledAsync.mockResolvedValue(true);
   expect((await listen(phonePreview)).sink.warning).toHaveBeenLastCalledWith('batteryOptimised');
+  Location.getBackgroundPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: true });
+  await locationAccess.requestBackground(async () => true);
+  expect(useLocationPrompt.getState().prompt.topic).toBe('batteryOptimised');
   Battery.isLowPowerModeEnabledAsync.mockResolvedValue(true);
   expect((await listen()).sink.warning).toHaveBeenLastCalledWith('batterySaver');
   await locationAccess.openSettings('batterySaver');

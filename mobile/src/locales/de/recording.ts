@@ -19,7 +19,7 @@ export const recording: typeof English.recording = {
     reception: {
       searching: 'GPS wird gesucht',
       ready: 'GPS bereit, ±{{within}}',
-      weak: 'GPS schwach, ±{{within}}',
+      weak: 'Ungenau, ±{{within}}',
     },
     you: 'Du',
     controls: 'Steuerung der Aufzeichnung',

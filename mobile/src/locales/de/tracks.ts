@@ -29,7 +29,7 @@ export const tracks: typeof English.tracks = {
     silent:
       'Das aufzeichnende Gerät hat vielleicht keinen Empfang, pausiert oder ist aus. Hier siehst du, was angekommen ist.',
     silentMine:
-      'Das aufzeichnende Gerät hat vielleicht keinen Empfang, pausiert oder ist aus. Du kannst den Track mit dem abschließen, was angekommen ist. Meldet sich das Gerät wieder, kommt der Rest dazu.',
+      'Du kannst den Track hier abschließen. Meldet sich das aufzeichnende Gerät wieder, kommt der Rest dazu.',
     silentSince: 'Keine Meldung seit {{when}}',
     sources: {
       phone: 'Mit dem Handy aufgezeichnet',

@@ -25,7 +25,7 @@ export const tracks = {
     role: 'Role',
     silent: 'The recording device may be out of reception, paused or switched off. This is what has arrived.',
     silentMine:
-      'The recording device may be out of reception, paused or switched off. You can finish the track with what has arrived. If the device comes back, the rest is added.',
+      'You can finish the track with what has arrived. If the recording device comes back, the rest is added.',
     silentSince: 'No news since {{when}}',
     sources: { phone: 'Recorded by phone', tracker: 'Recorded by tracker', gpx: 'Imported from GPX' },
     unfinished: 'Not finished',
