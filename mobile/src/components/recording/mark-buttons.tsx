@@ -28,7 +28,8 @@ export function MarkButtons({ role }: { role: TrackRole }) {
   async function mark(kind: MarkKind) {
     const takeBack = await recorder.mark(kind);
     feelSuccess();
-    showToast(t('recording.marked', { mark: t(`marks.${kind}`) }), takeBack);
+    // At the foot, Undo would lie over Stop, which is the next press after a find.
+    showToast(t('recording.marked', { mark: t(`marks.${kind}`) }), takeBack, 'top');
   }
 
   return (

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { reportFault } from '../../lib/crash-reports';
-import { useRecording } from '../../lib/recording';
+import { recorderOf, useRecording } from '../../lib/recording';
 import { phonePreview } from '../../lib/recording/phone-source';
 import type { FeedState } from '../../lib/recording/recording';
 import { useSession } from '../../lib/session/hooks';
@@ -31,7 +31,10 @@ export function useRunPositionPreview() {
       { fixes: async (fixes) => show({ fix: fixes.at(-1) }), warning: (warning) => show({ warning }) },
       running.signal,
     ).catch(reportFault);
+    // At once, since a browser gives the recording's watch no first position while this one runs.
+    const unsubscribe = recorderOf(session).state.subscribe(({ recording }) => recording && running.abort());
     return () => {
+      unsubscribe();
       running.abort();
       usePositionPreview.setState(NOTHING);
     };

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
 import { reportFault } from '../../lib/crash-reports';
 import { describeError } from '../../lib/describe-error';
 import { corner, floatingShadow, size, space, themedStyles, useTheme } from '../../theme';
@@ -12,7 +12,7 @@ import { Text } from './text';
 const PLAIN_MS = 3_000;
 const LINGERING_MS = 8_000;
 
-type Message = { text: string; failed?: boolean; undo?(): Promise<unknown> };
+type Message = { text: string; failed?: boolean; undo?(): Promise<unknown>; position?: ToastPosition };
 
 let showing: Message | undefined;
 
@@ -21,6 +21,7 @@ function show(props: Message) {
   Toast.show({
     type: 'message',
     props,
+    position: props.position,
     visibilityTime: props.failed || props.undo ? LINGERING_MS : PLAIN_MS,
     onHide() {
       if (showing === props) showing = undefined;
@@ -28,7 +29,8 @@ function show(props: Message) {
   });
 }
 
-export const showToast = (text: string, undo?: Message['undo']) => show({ text, undo });
+export const showToast = (text: string, undo?: Message['undo'], position?: ToastPosition) =>
+  show({ text, undo, position });
 
 export function showError(error: unknown) {
   reportFault(error);
@@ -60,7 +62,7 @@ function MessageToast({ text, failed, undo }: Message) {
 const config: ToastConfig = { message: ({ props, isVisible }) => isVisible && <MessageToast {...props} /> };
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   // A dialog has a host of its own. When it closes, the one below takes over its toast.
   useEffect(() => () => showing && show(showing), []);
   return (
@@ -68,6 +70,7 @@ export function ToastHost() {
       config={config}
       type="message"
       position="bottom"
+      topOffset={top + space.sm}
       bottomOffset={bottom + size.tabBar + space.section}
     />
   );

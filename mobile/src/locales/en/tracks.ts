@@ -17,7 +17,7 @@ export const tracks = {
     noTimes: 'No times',
     noneMatch: 'No tracks match this filter',
     noneToChoose: 'No tracks to choose from',
-    pace: 'Pace',
+    pace: 'Speed',
     points: 'Points',
     pointsMissing: 'The line is not on this device yet',
     receivedFrom: 'From {{name}}',
