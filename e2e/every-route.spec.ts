@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { seedSampleTeam } from '../dev/seed';
+import { issueToken } from '../server/src/auth/tokens';
+import { apiClient } from '../server/test/api-client';
 import { addressesOf, ROUTES } from '../test/support/routes';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
 
@@ -41,7 +43,8 @@ for (const { name, role, ...options } of SETTINGS) {
     await records.transact(user.id, (writes) =>
       writes.save('tracker', { ownerId: user.id, name: 'Harness', kind: 'network' }),
     );
-    const list = (kind) => (kind === 'storedMap' ? [{ id: randomUUID() }] : records.reader().find(kind, {}));
+    const { pull } = apiClient(server.url, await issueToken(server.context, user.id));
+    const list = (kind) => (kind === 'storedMap' ? [{ id: randomUUID() }] : pull(kind));
     const page = await openApp(user, '/', { reducedMotion: 'reduce', ...options });
     await expect(text(page, /Next session|Session under way/)).toBeVisible();
 
