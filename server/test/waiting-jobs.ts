@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { vi } from 'vitest';
 
-export const waitingJobs = async ({ context }, task) =>
-  (await context.db.execute(sql`select * from graphile_worker.jobs where task_identifier = ${task}`)).rows;
+export const waitingJobs = async ({ context }, task = '%') =>
+  (await context.db.execute(sql`select * from graphile_worker.jobs where task_identifier like ${task}`)).rows;
 
 /** Runs the task's jobs without their delay, and returns once each is done or has failed. */
 export async function runJobsNow(server, task) {
