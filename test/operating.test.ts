@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { request } from 'node:http';
+import { delay } from 'es-toolkit';
 import getPort from 'get-port';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -51,6 +53,29 @@ test('on SIGTERM a server finishes the push in hand, closes its sockets and exit
   expect(await pushing).toMatchObject({ name: 'Kira' });
   expect(await stopping).toBe(0);
   expect(await user.pull('dog')).toMatchObject([{ name: 'Kira' }]);
+}, 60_000);
+
+test('on SIGTERM a server also finishes a push whose client has hung up', async () => {
+  const host = await startServerProcess(server);
+  const user = await server.addUser();
+  const { closed } = await user.connect(host.url);
+  const record = { id: randomUUID(), updatedAt: 1, ownerUserId: user.id, name: 'Kira' };
+
+  const hold = await holdPushes(server);
+  const push = request(`${host.url}/api/sync`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' },
+  }).end(JSON.stringify({ changes: [{ changeId: randomUUID(), type: 'dog', op: 'put', record }] }));
+  await hold.untilOneWaits();
+  await once(push.destroy(), 'error');
+  const stopping = host.stop();
+  await closed;
+  await delay(1_000);
+  await hold.release();
+
+  expect(await stopping).toBe(0);
+  expect(host.log()).not.toContain('request failed');
+  expect(await user.pull('dog')).toHaveLength(1);
 }, 60_000);
 
 test('replies carry security headers that allow no foreign script', async () => {

@@ -3,7 +3,7 @@ import type { App, Context, Services } from './context';
 import { connectDatabase } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { features } from './features';
-import { closeGracefully } from './http/close';
+import { gracefulCloser } from './http/close';
 import { createHttpApp } from './http/create-app';
 import { serveWebApp } from './http/web-app';
 import { Jobs } from './jobs';
@@ -18,6 +18,7 @@ export type Server = Awaited<ReturnType<typeof buildServer>>;
 export async function buildServer(settings: Settings, services: Services) {
   const { mailer, stores, now } = services;
   const app = await createHttpApp(settings, services.log);
+  const closeApp = gracefulCloser(app);
   const { log } = app;
   const { db, pool } = await connectDatabase(settings.DATABASE_URL);
   await migrateDatabase(pool);
@@ -45,7 +46,7 @@ export async function buildServer(settings: Settings, services: Services) {
         throw new StartupProblem(`Cannot listen (${error.message}). Set HOST and PORT to a free address.`);
       }),
     async close() {
-      await closeGracefully(app);
+      await closeApp();
       await jobs.stop();
       await bus.stop();
       await pool.end();
