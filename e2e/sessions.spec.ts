@@ -99,4 +99,12 @@ test('a solo handler keeps a program, and rearranging it keeps what was reached'
     .poll(() => sam.pull('program'))
     .toMatchObject([{ milestones: [{ title: 'Tunnel' }, { title: 'Ladder' }] }]);
   await expect(row(page, 'Kira 1 of 2 · Next: Ladder')).toBeVisible();
+
+  await button(page, 'Edit program').click();
+  await button(page, 'Milestone 1: remove').click();
+  await expect(text(page, 'One dog has reached this milestone')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await field(page, 'Milestone 1').clear();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Name this milestone, or remove it')).toBeVisible();
 });

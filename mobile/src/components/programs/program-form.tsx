@@ -11,18 +11,28 @@ import { z } from 'zod';
 import { randomId } from '../../lib/ids';
 import { useHasRole, useSession } from '../../lib/session/hooks';
 import { ChoiceField, FormScreen, TextField, useSchemaForm, type Form } from '../forms';
-import { Button, Column, goBack, IconButton, Inline, Section, Text } from '../ui';
+import { Button, Column, confirm, goBack, IconButton, Inline, Section, Text } from '../ui';
 import { useTrainingTeam } from './queries';
 
 const milestoneSchema = programSchema.shape.milestones.unwrap().element;
 
-/** Lines that were left blank are dropped, as long as one is filled. */
-const formSchema = programSchema.pick({ name: true, notes: true, orgId: true }).extend({
-  milestones: z
-    .array(milestoneSchema.extend({ title: field.text(milestoneSchema.shape.title.maxLength!) }))
-    .transform((lines) => lines.filter(({ title }) => title))
-    .refine((filled) => filled.length > 0, { path: [0, 'title'], error: 'milestone_needed' }),
-});
+const lineSchema = milestoneSchema.extend({ title: field.text(milestoneSchema.shape.title.maxLength!) });
+
+/** New lines that were left blank are dropped. A stored one is not, since dogs may have reached it. */
+const formSchemaFor = (stored: Program['milestones'] = []) =>
+  programSchema.pick({ name: true, notes: true, orgId: true }).extend({
+    milestones: z
+      .array(
+        lineSchema.refine(({ id, title }) => !!title || !stored.some((milestone) => milestone.id === id), {
+          path: ['title'],
+          error: 'milestone_unnamed',
+        }),
+      )
+      .transform((lines) => lines.filter(({ title }) => title))
+      .refine((filled) => filled.length > 0, { path: [0, 'title'], error: 'milestone_needed' }),
+  });
+
+type FormSchema = ReturnType<typeof formSchemaFor>;
 
 const blankMilestone = () => ({ id: randomId(), title: '' });
 
@@ -34,7 +44,7 @@ export function ProgramForm({ program }: { program?: Program }) {
   const [initial] = useState(
     () => program ?? { name: '', orgId: isTrainer ? team?.id : null, milestones: [blankMilestone()] },
   );
-  const form = useSchemaForm(formSchema, initial);
+  const form = useSchemaForm(formSchemaFor(program?.milestones), initial);
   const parent = program ? `/programs/${program.id}` : '/programs';
 
   return (
@@ -76,12 +86,24 @@ export function ProgramForm({ program }: { program?: Program }) {
   );
 }
 
-function MilestoneFields({ form }: { form: Form<z.input<typeof formSchema>, z.output<typeof formSchema>> }) {
+function MilestoneFields({ form }: { form: Form<z.input<FormSchema>, z.output<FormSchema>> }) {
   const { t } = useTranslation();
+  const { store } = useSession();
   const { fields, insert, move, remove } = useFieldArray({ control: form.control, name: 'milestones' });
   const hasRoom = fields.length < MAX_MILESTONES;
   const addAt = (index: number) =>
     hasRoom && insert(index, blankMilestone(), { focusName: `milestones.${index}.title` });
+
+  async function removeAt(index: number) {
+    const { id: milestoneId, title } = form.getValues(`milestones.${index}`);
+    const count = await store.count('reachedMilestone', { milestoneId });
+    const question = {
+      title: t('programs.removeReachedTitle', { title }),
+      text: t('programs.removeReachedText', { count }),
+      confirmLabel: t('common.remove'),
+    };
+    if (count === 0 || (await confirm({ ...question, destructive: true }))) remove(index);
+  }
 
   return (
     <Section title={t('programs.milestones')}>
@@ -113,7 +135,7 @@ function MilestoneFields({ form }: { form: Form<z.input<typeof formSchema>, z.ou
                   tone="muted"
                   label={t('programs.removeLine', { label })}
                   disabled={fields.length === 1}
-                  onPress={() => remove(index)}
+                  onPress={() => removeAt(index)}
                 />
               </Inline>
               <TextField

@@ -38,6 +38,10 @@ export const programs: typeof English.programs = {
     reachedOf: '{{reachedCount}} von {{total}}',
     reachedOn: 'Erreicht am {{date}}',
     removeLine: '{{label}}: entfernen',
+    removeReachedText_one: 'Ein Hund hat diesen Meilenstein erreicht. Das geht beim Speichern verloren.',
+    removeReachedText_other:
+      '{{count}} Hunde haben diesen Meilenstein erreicht. Das geht beim Speichern verloren.',
+    removeReachedTitle: '„{{title}}“ entfernen?',
     tapToMark: 'Hake einen Meilenstein ab, sobald er erreicht ist. Öffne ihn danach, um das Datum zu ändern.',
     trainersMark: 'Ein Ausbilder hakt jeden Meilenstein ab, sobald er erreicht ist.',
     unmark: 'Noch nicht erreicht',
@@ -63,6 +67,7 @@ export const programs: typeof English.programs = {
   },
   errors: {
     dog_not_shared: 'Teile den Hund zuerst mit der Organisation des Programms.',
+    milestone_unnamed: 'Benenne diesen Meilenstein oder entferne ihn.',
     milestone_needed: 'Nenne mindestens einen Meilenstein.',
   },
 };

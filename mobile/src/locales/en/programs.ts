@@ -34,6 +34,9 @@ export const programs = {
     reachedOf: '{{reachedCount}} of {{total}}',
     reachedOn: 'Reached on {{date}}',
     removeLine: '{{label}}: remove',
+    removeReachedText_one: 'One dog has reached this milestone. That is lost when you save.',
+    removeReachedText_other: '{{count}} dogs have reached this milestone. That is lost when you save.',
+    removeReachedTitle: 'Remove “{{title}}”?',
     tapToMark: 'Tick a milestone once it is reached. Open it afterwards to change the date.',
     trainersMark: 'A trainer marks each milestone once it is reached.',
     unmark: 'Not reached yet',
@@ -59,6 +62,7 @@ export const programs = {
   },
   errors: {
     dog_not_shared: 'Share the dog with the program’s organization first.',
+    milestone_unnamed: 'Name this milestone, or remove it.',
     milestone_needed: 'Name at least one milestone.',
   },
 };
