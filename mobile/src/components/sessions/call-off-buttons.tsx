@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../lib/session/hooks';
 import { Button, Column, confirm, goBack, showToast } from '../ui';
 
-export function CallOffButtons({ session: { id, cancelled } }: { session: Session }) {
+export function CallOffButtons({ session: { id, cancelled, end } }: { session: Session }) {
   const { t } = useTranslation();
   const { store } = useSession();
   const setCancelled = (value: boolean) => store.update('session', id, { cancelled: value });
+  const withMailNote = (news: string) => (end > store.now() ? t('sessions.mailsFollow', { news }) : news);
 
   async function toggle() {
     await setCancelled(!cancelled);
-    showToast(t(cancelled ? 'sessions.isOnAgain' : 'sessions.isCancelled'), () => setCancelled(cancelled));
+    const news = t(cancelled ? 'sessions.isOnAgain' : 'sessions.isCancelled');
+    showToast(withMailNote(news), () => setCancelled(cancelled));
   }
 
   async function askAndDelete() {
     const question = {
       title: t('sessions.deleteTitle'),
-      text: t('sessions.deleteText'),
+      text: cancelled ? t('sessions.deleteText') : withMailNote(t('sessions.deleteText')),
       confirmLabel: t('common.delete'),
     };
     if (!(await confirm({ ...question, destructive: true }))) return;

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { dayOf } from '../../lib/format';
 import { useSession } from '../../lib/session/hooks';
+import { useNow } from '../../lib/use-now';
 import {
   ChoiceField,
   editedValues,
@@ -25,7 +26,7 @@ import {
 import { PlaceField } from '../places/place-field';
 import { PlanField } from '../planner/plan-field';
 import { cityOfTimeZone, deviceTimeZone, deviceWallClock } from '../team/time-zones';
-import { goBack } from '../ui';
+import { goBack, Notice } from '../ui';
 import { ParticipantsField } from './participants-field';
 import { useTimeZoneOf } from './use-session-time';
 
@@ -70,6 +71,7 @@ function useSteadyLength(form: Form<Values, z.output<typeof formSchema>>) {
 export function SessionForm({ orgId, session }: { orgId: string; session?: Session }) {
   const { t } = useTranslation();
   const { store } = useSession();
+  const now = useNow();
   const timeZone = useTimeZoneOf(orgId);
   const [initial] = useState(() => initialValues(session, timeZone));
   const form = useSchemaForm(formSchema, initial);
@@ -143,6 +145,7 @@ export function SessionForm({ orgId, session }: { orgId: string; session?: Sessi
         placeholder={t('sessions.notesExample')}
         multiline
       />
+      {session && !session.cancelled && session.end > now && <Notice text={t('sessions.mailsChange')} />}
       {!session && (
         <ChoiceField
           form={form}

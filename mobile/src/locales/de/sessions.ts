@@ -25,6 +25,8 @@ export const sessions: typeof English.sessions = {
     inZone: '{{span}} (Ortszeit {{city}})',
     isCancelled: 'Diese Übung fällt aus.',
     isOnAgain: 'Diese Übung findet doch statt.',
+    mailsChange: 'Änderst du Beginn oder Treffpunkt, bekommen die Teilnehmer eine E-Mail.',
+    mailsFollow: '{{news}} Die Teilnehmer bekommen eine E-Mail.',
     logTraining: 'Training eintragen',
     meetingPoint: 'Treffpunkt',
     next: 'Nächste Übung',

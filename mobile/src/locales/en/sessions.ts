@@ -23,6 +23,8 @@ export const sessions = {
     inZone: '{{span}} ({{city}} time)',
     isCancelled: 'This session is called off.',
     isOnAgain: 'This session takes place after all.',
+    mailsChange: 'If you change the start or the meeting point, the participants get a mail.',
+    mailsFollow: '{{news}} The participants get a mail.',
     logTraining: 'Log training',
     meetingPoint: 'Meeting point',
     next: 'Next session',
