@@ -221,6 +221,19 @@ test('someone in two organizations switches, leaves one and deletes the other', 
   expect(await lena.pull('organization')).toMatchObject([{ name: 'Rhine Valley K9' }]);
 });
 
+test('a German user finds and reads time zones by their German names', async ({ openApp, server }) => {
+  const greta = await server.addUser();
+  await greta.put('user', { id: greta.id, language: 'de' });
+  const page = await openApp(greta, '/team/new', {
+    locale: 'de-AT',
+    timezoneId: 'Europe/Vienna',
+  });
+  await text(page, 'Wien, Europa').click();
+  await field(page, 'Stadt suchen').fill('warschau');
+  await choice(page, 'Warschau, Europa').click();
+  await expect(row(page, 'Zeitzone')).toContainText('Warschau, Europa');
+});
+
 test('a mistyped address is named, and an expired link says what to do', async ({ openApp, server }) => {
   const lena = await server.addUser('Lena Brandt');
   await server.addOrganization([[lena, 'admin']]);

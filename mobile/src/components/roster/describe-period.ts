@@ -1,6 +1,7 @@
 import { clocksOfPeriod, dayOnClock, timeOnClock, type Period } from '@bringsel/core';
 import dayjs from 'dayjs';
 import i18next from 'i18next';
+import { cityOfTimeZone } from '../team/time-zones';
 
 const DAY_AND_MONTH: Record<string, string> = { en: 'ddd, MMM D', 'en-gb': 'ddd D MMM', de: 'ddd D. MMM' };
 
@@ -29,7 +30,5 @@ export function describeForeignClock(timeZone: string) {
   const now = Date.now();
   const agrees =
     clocksOfPeriod({ from: now, to: now }, timeZone).start === dayjs(now).format('YYYY-MM-DDTHH:mm');
-  return agrees
-    ? undefined
-    : i18next.t('roster.teamClock', { place: timeZone.split('/').at(-1)!.replaceAll('_', ' ') });
+  return agrees ? undefined : i18next.t('roster.teamClock', { place: cityOfTimeZone(timeZone) });
 }

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { deburr, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { matchesSearch } from '../../lib/matches-search';
 import { queryKeys } from '../../lib/query-client';
 import { useSession } from '../../lib/session/hooks';
 import { Loaded, Row, RowGroup, Sheet, Text, TextBox } from '../ui';
@@ -42,7 +43,6 @@ function TimeZoneSearch({ timeZone, onChange }: Props) {
   const { t } = useTranslation();
   const { api } = useSession();
   const [typed, setTyped] = useState('');
-  const wanted = deburr(nameOfTimeZone(typed)).trim().toLowerCase();
   const allZones = useQuery({
     queryKey: queryKeys.server('timeZones'),
     queryFn: async () => (await api.get<string[]>('/api/time-zones')).data,
@@ -75,9 +75,11 @@ function TimeZoneSearch({ timeZone, onChange }: Props) {
         onChangeText={setTyped}
         autoCorrect={false}
       />
-      {wanted ? (
+      {typed.trim() ? (
         <Loaded query={allZones}>
-          {(zones) => rowsFor(zones.filter((zone) => nameOfTimeZone(zone).toLowerCase().includes(wanted)))}
+          {(zones) =>
+            rowsFor(zones.filter((zone) => matchesSearch(`${nameOfTimeZone(zone)} ${zone}`, typed)))
+          }
         </Loaded>
       ) : (
         rowsFor(uniq([timeZone, deviceTimeZone()]))

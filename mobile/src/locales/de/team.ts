@@ -37,7 +37,7 @@ export const team: typeof English.team = {
     modules: 'Module',
     modulesHint: 'Ein ausgeschaltetes Modul ist für alle verborgen. Gelöscht wird nichts.',
     nameHint: 'So nennt sich deine Staffel. Der Name steht in Einladungen und Alarmen.',
-    noTimeZone: 'So heißt keine Zeitzone. Versuche eine große Stadt in der Nähe, auf Englisch.',
+    noTimeZone: 'So heißt keine Zeitzone. Versuche die Hauptstadt oder die größte Stadt deines Landes.',
     noTraining: 'Noch kein Training',
     noTrainingHint: 'Hier erscheint, was Hundeführer für ihre geteilten Hunde eintragen.',
     nothingShared:

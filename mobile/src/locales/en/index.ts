@@ -18,6 +18,7 @@ import { roster } from './roster';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { team } from './team';
+import { timeZones } from './time-zones';
 import { timesheet } from './timesheet';
 import { trackers } from './trackers';
 import { tracks } from './tracks';
@@ -42,6 +43,7 @@ export const en = combine(
   billing,
   settings,
   team,
+  timeZones,
   sessions,
   programs,
   roster,

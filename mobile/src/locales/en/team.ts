@@ -30,7 +30,7 @@ export const team = {
     modules: 'Modules',
     modulesHint: 'A module that is off is hidden from everyone. Nothing in it is deleted.',
     nameHint: 'What your team calls itself. It appears in invitations and alerts.',
-    noTimeZone: 'No time zone has this name. Try a large city nearby, in English.',
+    noTimeZone: 'No time zone has this name. Try your country’s capital or largest city.',
     noTraining: 'No training yet',
     noTrainingHint: 'What handlers log for the dogs that they share with the team appears here.',
     nothingShared:
