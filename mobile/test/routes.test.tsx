@@ -11,6 +11,9 @@ async function expectToRender(address) {
   screen.unmount();
 }
 
+// Mocks remember their arguments, and through them every screen that was rendered.
+afterEach(() => jest.clearAllMocks());
+
 // The handler has months of training, and the admin has every role.
 describe.each(['handler', 'admin'])('as the %s', (role) => {
   let session;
