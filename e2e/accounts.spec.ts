@@ -71,6 +71,29 @@ test('a second tab offers "Use here" and takes over what the first one saved', a
   await expect(button(first, 'Use here')).toBeVisible();
 });
 
+test('a new device does not claim that there are no dogs while they are on their way', async ({
+  openApp,
+  server,
+}) => {
+  const anna = await server.addUser();
+  await anna.put('dog', { ownerUserId: anna.id, name: 'Kira' });
+  const page = await openApp(null);
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  await page.context().route('**/api/sync', (route) => answered.then(() => route.continue()));
+  await signIn(page, anna);
+
+  for (const tab of ['Home', 'Dogs']) {
+    await page.getByRole('link', { name: tab }).click();
+    // Long enough for the empty database to have answered.
+    await page.waitForTimeout(2_000);
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+    await expect(text(page, 'No dogs yet')).toBeHidden();
+  }
+  answer();
+  await expect(text(page, 'Kira')).toBeVisible();
+});
+
 async function signOut(page, warning) {
   await page.goto('/settings');
   await button(page, 'Sign out').click();

@@ -3,6 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../lib/db/hooks';
 import { useSession } from '../../lib/session/hooks';
+import { useOnceArrived } from '../sync/use-once-arrived';
 import { TrackRow } from '../tracks/track-row';
 import { Loaded, Row, RowGroup, Section } from '../ui';
 
@@ -10,12 +11,14 @@ const LATEST_COUNT = 3;
 
 export function LatestTracks() {
   const { t } = useTranslation();
-  const query = useRecords('track', {
-    where: { ownerId: useSession().userId },
-    orderBy: 'date',
-    descending: true,
-    limit: LATEST_COUNT,
-  });
+  const query = useOnceArrived(
+    useRecords('track', {
+      where: { ownerId: useSession().userId },
+      orderBy: 'date',
+      descending: true,
+      limit: LATEST_COUNT,
+    }),
+  );
   const openTracks = () => router.navigate('/tracks');
   return (
     <Section

@@ -4,6 +4,7 @@ import { useRecords } from '../../lib/db/hooks';
 import { useProfile } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { useMyDogs } from '../dogs/use-dogs';
+import { useOnceArrived } from '../sync/use-once-arrived';
 import { logTraining } from '../training/training-list';
 import { Button, SkeletonRows } from '../ui';
 import { HeroCard } from './hero-card';
@@ -13,7 +14,7 @@ export function TrainingHero() {
   const { t } = useTranslation();
   const format = useFormat();
   const { id: handlerId, displayName } = useProfile();
-  const { data: dogs } = useMyDogs();
+  const { data: dogs } = useOnceArrived(useMyDogs());
   const { data: latest } = useRecords('trainingRecord', {
     where: { handlerId },
     orderBy: 'date',
@@ -46,7 +47,7 @@ export function TrainingHero() {
   return (
     <HeroCard eyebrow={eyebrow} title={t('home.ready')} text={describeLatest()}>
       <Button label={t('home.record')} onPress={() => router.navigate('/record')} />
-      <Button kind="quiet" label={t('training.log')} onPress={() => logTraining(null)} />
+      <Button kind="plain" label={t('training.log')} onPress={() => logTraining(null)} />
     </HeroCard>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnceArrived } from '../sync/use-once-arrived';
 import { Row, RowGroup, Section } from '../ui';
 import { ReminderRow } from './reminder-row';
 import { ReminderSheet } from './reminder-sheet';
@@ -10,7 +11,7 @@ import { useReminders } from './use-reminders';
 
 export function DueReminders() {
   const { t } = useTranslation();
-  const due = useReminders().data?.filter(({ state }) => state === 'due');
+  const due = useOnceArrived(useReminders()).data?.filter(({ state }) => state === 'due');
   const [opened, setOpened] = useState<ReminderItem>();
   const seeAll = () => router.push('/reminders');
   if (!due) return null;

@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, space, themedStyles } from '../../theme';
+import { useOnceArrived } from '../sync/use-once-arrived';
 import { EmptyView, type EmptyViewProps } from './empty-view';
 import { Column } from './layout';
 import { Loaded, type Loadable } from './loaded';
@@ -57,7 +58,7 @@ export function List<Item extends { id: string }>({
       }
       ListEmptyComponent={
         <View style={readingColumn}>
-          <Loaded query={query}>{() => <EmptyView {...empty} />}</Loaded>
+          <WithoutRows query={query} empty={empty} />
         </View>
       }
       renderItem={({ item, index }) => {
@@ -85,6 +86,10 @@ export function List<Item extends { id: string }>({
       }}
     />
   );
+}
+
+function WithoutRows({ query, empty }: Pick<Props<unknown>, 'query' | 'empty'>) {
+  return <Loaded query={useOnceArrived(query)}>{() => <EmptyView {...empty} />}</Loaded>;
 }
 
 const useStyles = themedStyles((color) => ({
