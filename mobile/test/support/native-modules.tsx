@@ -58,8 +58,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
-  getPermissionsAsync: mockGranted,
-  requestPermissionsAsync: mockGranted,
+  getPermissionsAsync: jest.fn(mockGranted),
+  requestPermissionsAsync: jest.fn(mockGranted),
   useLastNotificationResponse: () => null,
 }));
 

@@ -32,5 +32,8 @@ async function shrink({ uri, width, height }: ImagePicker.ImagePickerAsset) {
   if (Math.max(width, height) > MAX_EDGE_PX)
     editor.resize(width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX });
   const image = await editor.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  editor.release();
+  image.release();
+  return saved.uri;
 }

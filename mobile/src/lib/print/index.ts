@@ -6,4 +6,5 @@ export { html, Markup } from '@bringsel/core';
 export { printedTable } from './page';
 
 /** Opens the system's print dialog, which can also save a PDF. */
-export const printPage = (title: string, body: Markup) => sendToPrinter(pageFor(title, body));
+export const printPage = (title: string, body: Markup) =>
+  sendToPrinter({ title, html: pageFor(title, body) });

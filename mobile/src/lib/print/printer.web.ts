@@ -1,7 +1,9 @@
+import type { Printout } from './printer';
+
 let frame: HTMLIFrameElement | undefined;
 
 /** The frame stays until the next printout, because some browsers return from `print` before they have read it. */
-export async function sendToPrinter(html: string) {
+export async function sendToPrinter({ html }: Printout) {
   frame?.remove();
   const sheet = Object.assign(document.createElement('iframe'), { name: 'printout', srcdoc: html });
   frame = sheet;

@@ -2,13 +2,16 @@ import { debounce } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { reportFault } from '../crash-reports';
+import type { LocalStore } from '../db/store';
 import { notifyNow, replaceSchedule } from '../notifications';
 import type { DeviceFeature } from '../session/app-session';
 import { announceReminders } from './announce';
 import { REMINDER_TOPICS } from './reminders';
 
-/** Touch this topic once notifications are allowed. */
 export const NOTIFICATIONS_ALLOWED = 'notificationsAllowed';
+
+export const recheckNotifications = (store: LocalStore) =>
+  store.transact(async (transaction) => transaction.touch(NOTIFICATIONS_ALLOWED));
 
 const SETTLE_MS = 1_500;
 const HOUR_MS = 3_600_000;
@@ -24,7 +27,10 @@ export const remindersFeature: DeviceFeature = {
     const stopListening = session.store.onChange((topics) => {
       if ([...REMINDER_TOPICS, 'user', NOTIFICATIONS_ALLOWED].some((topic) => topics.has(topic))) announce();
     });
-    const returning = AppState.addEventListener('change', (state) => state === 'active' && announce());
+    // The user may come back from allowing notifications in the system's settings.
+    const returning = AppState.addEventListener('change', (state) => {
+      if (state === 'active') recheckNotifications(session.store).catch(reportFault);
+    });
     const hourly = setInterval(announce, HOUR_MS);
     announce();
 
