@@ -61,6 +61,8 @@ test('leaving an edited form asks first, and deleting offers to retire', async (
 
   await button(page, 'Edit dog').click();
   await field(page, 'Breed').fill('Malinois');
+  await field(page, 'Notes').fill('Barks at the find.\n'.repeat(6));
+  expect(await field(page, 'Notes').evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();

@@ -17,6 +17,8 @@ test('a token that expires with changes queued loses none of them @faults', asyn
   await expect(text(page, 'Your sign-in has ended')).toBeVisible();
 
   await button(page.getByRole('alert'), 'Sign in again').click();
+  await button(page, 'Sign in later').click();
+  await button(page.getByRole('alert'), 'Sign in again').click();
   await field(page, 'E-mail address').fill(anna.email);
   await field(page, 'Password').fill(anna.password);
   await button(page, 'Sign in').click();

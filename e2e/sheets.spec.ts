@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, DESKTOP, expect, test } from './support/fixtures';
+import { button, DESKTOP, expect, field, test } from './support/fixtures';
 
 const SMALL_PHONE = { width: 360, height: 600 };
 const ABOVE_KEYBOARD = { width: 360, height: 320 };
@@ -25,6 +25,14 @@ test('a long sheet keeps Save and Close in view, also above a keyboard', async (
   await expect(button(sheet, 'Save')).toBeInViewport({ ratio: 1 });
   await button(sheet, 'Delete').scrollIntoViewIfNeeded();
   await expect(button(sheet, 'Close')).toBeInViewport({ ratio: 1 });
+});
+
+test('Enter in a field saves a sheet', async ({ openApp, server }) => {
+  const { anna, sheet } = await openQualification({ openApp, server }, DESKTOP);
+  await field(sheet, 'Name').fill('Rubble exam');
+  await field(sheet, 'Name').press('Enter');
+  await expect(sheet).toBeHidden();
+  await expect.poll(() => anna.pull('qualification')).toMatchObject([{ type: 'Rubble exam' }]);
 });
 
 for (const [name, viewport] of Object.entries({ sheet: SMALL_PHONE, dialog: DESKTOP })) {

@@ -88,7 +88,7 @@ test('a vaccination due in 7 days shows on Home, offline too, until its booster 
   await expect(text(page, 'Due soon')).toBeVisible();
 
   await page.goto('/');
-  const reminder = page.getByRole('button', { name: /^Kira: Rabies vaccination.*In 7 days/ });
+  const reminder = page.getByRole('button', { name: /^Rabies vaccination Kira · In 7 days/ });
   await expect(reminder).toHaveCount(1);
   await reminder.click();
   const [download] = await Promise.all([

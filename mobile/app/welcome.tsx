@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ServerChoice } from '../src/components/auth/server-choice';
 import { WelcomePage, type WelcomeParams } from '../src/components/auth/welcome-page';
+import { Button, goBack } from '../src/components/ui';
 import { useTabTitle } from '../src/lib/browser-tab';
 import { canChooseServer } from '../src/lib/session/default-server';
 import { completeSignIn } from '../src/lib/session/lifecycle';
@@ -18,6 +19,7 @@ export default function WelcomeScreen() {
   if (signedIn && !expired) return <Redirect href={next && PATH_IN_APP.test(next) ? next : '/'} />;
   return (
     <WelcomePage params={{ email: signedIn ? account!.email : '', ...params }} onSignedIn={completeSignIn}>
+      {signedIn && <Button kind="quiet" label={t('auth.later')} onPress={() => goBack()} />}
       {canChooseServer && <ServerChoice />}
     </WelcomePage>
   );

@@ -26,6 +26,9 @@
         display: flex;
         overflow: clip;
       }
+      textarea {
+        field-sizing: content;
+      }
       svg {
         flex-shrink: 0;
       }

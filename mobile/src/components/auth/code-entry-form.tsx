@@ -1,4 +1,4 @@
-import { codeVerifySchema, Refusal } from '@bringsel/core';
+import { codeVerifySchema, MIN_PASSWORD_LENGTH, Refusal } from '@bringsel/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { authApi } from '../../lib/session/chosen-server';
@@ -56,7 +56,9 @@ export function CodeEntryForm({ email, onSignedIn, resetsPassword, onOtherAddres
           form={form}
           name="newPassword"
           label={t('auth.newPassword')}
+          hint={t('forms.tooShort', { limit: MIN_PASSWORD_LENGTH })}
           autoComplete="new-password"
+          onSubmitEditing={submit}
         />
       )}
       {unconfirmed && (

@@ -45,7 +45,7 @@ export function ConfirmEmailCard() {
             name="code"
             label={t('auth.code')}
             hideLabel
-            placeholder={t('auth.code')}
+            placeholder="000000"
             onSubmitEditing={submit}
           />
         </Column>

@@ -21,8 +21,14 @@ export function SignUpForm({ email, goTo, onSignedIn }: StepProps) {
         autoComplete="name"
         autoCapitalize="words"
         autoFocus
+        onSubmitEditing={() => form.setFocus('email')}
       />
-      <EmailField form={form} name="email" label={t('auth.email')} />
+      <EmailField
+        form={form}
+        name="email"
+        label={t('auth.email')}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <PasswordField
         form={form}
         name="password"

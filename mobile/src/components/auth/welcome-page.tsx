@@ -9,6 +9,7 @@ import { CodeRequestForm } from './code-request-form';
 import { SignInForm } from './sign-in-form';
 import { SignUpForm } from './sign-up-form';
 import type { Step, StepProps } from './steps';
+import { TrailPicture } from './trail-picture';
 
 /** These let an invitation open the sign-up form. */
 export type WelcomeParams = { step?: string; email?: string };
@@ -27,7 +28,7 @@ export function WelcomePage({ params, onSignedIn, children }: Props) {
     goTo: (next, typed) => setPlace({ step: next, email: typed }),
   };
   return (
-    <CenteredPage>
+    <CenteredPage picture={<TrailPicture />}>
       <Column gap="sm" align="center">
         <BrandMark size={size.tabBar} />
         <Text variant="display" role="heading" aria-level={1}>

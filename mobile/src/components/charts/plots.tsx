@@ -50,6 +50,8 @@ export function LinePlot({ points, width, ...scale }: Scale & { points: ChartPoi
     <LineChart
       {...axes}
       data={data}
+      // It closes the area as if all points were this far apart.
+      spacing={(span * perUnit) / Math.max(1, points.length - 1)}
       initialSpacing={span > 0 ? space.sm : width / 2}
       endSpacing={space.sm}
       color={paint}

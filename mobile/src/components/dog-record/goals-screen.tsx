@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
+import { useToday } from '../../lib/use-today';
 import { ChoiceField, DayField, FormSheet, TextField, useSchemaForm } from '../forms';
 import { RemoveButton } from '../sync/remove-button';
-import { Row } from '../ui';
+import { Row, Tag } from '../ui';
 import { EntriesScreen } from './entries-screen';
 import { useGoals } from './queries';
 
@@ -16,6 +17,7 @@ const formSchema = goalSchema.pick({ text: true, targetDate: true, status: true 
 export function GoalsScreen({ dog }: { dog: Dog }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const isMine = dog.ownerUserId === useSession().userId;
   const [draft, setDraft] = useState<DraftOf<'goal'> | null>(null);
   return (
@@ -31,6 +33,10 @@ export function GoalsScreen({ dog }: { dog: Dog }) {
           tone={TONES[goal.status]}
           title={goal.text}
           subtitle={goal.targetDate && t('goals.by', { date: format.date(goal.targetDate) })}
+          tag={
+            goal.status === 'open' &&
+            (goal.targetDate ?? today) < today && <Tag tone="caution" label={t('reminders.overdue')} />
+          }
           onPress={isMine ? () => setDraft(goal) : undefined}
         />
       )}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
 import { useFormat } from '../../lib/use-format';
 import { BarsChart } from '../charts';
+import { logTraining } from '../training/training-list';
 import { useTrainingsOf } from '../training/use-trainings-of';
 import { Card, Choices, EmptyView, Figures, Loaded, Screen, Section, Text, useWideScreen } from '../ui';
 import { ScoreChart } from './score-chart';
@@ -36,7 +37,12 @@ export function ProgressScreen({ dog }: { dog: Dog }) {
           return trainings.length > 0 ? (
             <Charts trainings={trainings} />
           ) : (
-            <EmptyView icon={ChartLine} title={t('training.empty')} text={t('progress.empty')} />
+            <EmptyView
+              icon={ChartLine}
+              title={t('training.empty')}
+              text={t('progress.empty')}
+              action={!dog.retired && { label: t('training.log'), onPress: () => logTraining(dog.id) }}
+            />
           );
         }}
       </Loaded>

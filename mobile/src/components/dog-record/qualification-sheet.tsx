@@ -1,4 +1,5 @@
 import { qualificationSchema, SEARCH_TYPES, type DraftOf } from '@bringsel/core';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../lib/session/hooks';
 import { useToday } from '../../lib/use-today';
@@ -45,18 +46,16 @@ export function QualificationSheet({
       onClose={close}
       extra={
         !!id && (
-          <>
-            <Button kind="plain" label={t('qualifications.renew')} onPress={renew} />
-            <RemoveButton
-              type="qualification"
-              id={id}
-              message={t('qualifications.deleted')}
-              onRemoved={close}
-            />
-          </>
+          <RemoveButton
+            type="qualification"
+            id={id}
+            message={t('qualifications.deleted')}
+            onRemoved={close}
+          />
         )
       }
     >
+      {!!id && <Button kind="plain" icon={RotateCw} label={t('qualifications.renew')} onPress={renew} />}
       <TextField
         form={form}
         name="type"

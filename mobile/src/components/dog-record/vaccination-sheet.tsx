@@ -1,4 +1,5 @@
 import { vaccinationSchema, type DraftOf } from '@bringsel/core';
+import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../lib/session/hooks';
 import { useToday } from '../../lib/use-today';
@@ -33,18 +34,18 @@ export function VaccinationSheet({ draft, onSwitch }: { draft: Draft; onSwitch(n
       onClose={close}
       extra={
         !!draft.id && (
-          <>
-            <Button kind="plain" label={t('vaccinations.booster')} onPress={addBooster} />
-            <RemoveButton
-              type="vaccination"
-              id={draft.id}
-              message={t('vaccinations.deleted')}
-              onRemoved={close}
-            />
-          </>
+          <RemoveButton
+            type="vaccination"
+            id={draft.id}
+            message={t('vaccinations.deleted')}
+            onRemoved={close}
+          />
         )
       }
     >
+      {!!draft.id && (
+        <Button kind="plain" icon={Syringe} label={t('vaccinations.booster')} onPress={addBooster} />
+      )}
       <TextField
         form={form}
         name="vaccine"

@@ -6,15 +6,15 @@ import type { Stored } from '../../lib/db/reader';
 import { joinParts } from '../../lib/format';
 import { useHasRole, useSession } from '../../lib/session/hooks';
 import { useNameOf } from '../../lib/team/use-people';
-import { size } from '../../theme';
 import { RecordRows } from '../dog-record/record-rows';
 import { DogPrograms } from '../programs/dog-programs';
 import { SyncTag } from '../sync/sync-tag';
 import { DogSharing } from '../team/dog-sharing';
 import { logTraining } from '../training/training-list';
-import { Avatar, Button, Column, IconButton, Inline, Screen, Tag, Text, Written } from '../ui';
+import { Button, Column, IconButton, Inline, Screen, Tag, Text, Written } from '../ui';
 import { DeleteDogButton } from './delete-dog-button';
 import { describeDog } from './describe-dog';
+import { DogPortrait } from './dog-portrait';
 import { DogProgress, RecentTraining } from './dog-training';
 
 /** A full kennel name in large type would push the record off the screen. */
@@ -40,15 +40,15 @@ export function DogDetail({ dog }: { dog: Stored<'dog'> }) {
       }
     >
       <Column gap="md">
-        <Column gap="sm" align="center">
-          <Avatar name={dog.name} photoUrl={dog.photoUrl} diameter={size.portrait} />
+        <Column gap="sm">
+          <DogPortrait dog={dog} />
           <Text variant={dog.name.length > LONGEST_CALL_NAME ? 'heading' : 'display'} centered>
             {dog.name}
           </Text>
           <Text variant="compact" tone="muted" centered>
             {joinParts(describeDog(dog), !isMine && nameOf(dog.ownerUserId))}
           </Text>
-          <Inline>
+          <Inline justify="center">
             {dog.retired && <Tag label={t('dogs.retired')} />}
             <SyncTag state={dog.syncState} quiet />
           </Inline>

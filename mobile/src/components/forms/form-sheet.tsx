@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../ui';
+import { Button, Sheet, useAction } from '../ui';
 import { confirmDiscard } from './confirm-discard';
 import { FormError } from './form-error';
 import type { SubmitProps } from './form-screen';
+import { SubmitContext } from './submit-on-enter';
 import { submitter } from './use-schema-form';
 
 type Props = {
@@ -32,6 +33,7 @@ export function FormSheet<Values extends FieldValues, Output>({
     await onSubmit(values);
     onClose();
   });
+  const { run: submitOnce } = useAction(submit);
   return (
     <Sheet
       title={title}
@@ -40,11 +42,11 @@ export function FormSheet<Values extends FieldValues, Output>({
       footer={
         <>
           <FormError form={form} pointsToFields />
-          <Button label={submitLabel ?? t('common.save')} large={large} onPress={submit} />
+          <Button label={submitLabel ?? t('common.save')} large={large} onPress={submitOnce} />
         </>
       }
     >
-      {children}
+      <SubmitContext value={submitOnce}>{children}</SubmitContext>
       {extra}
     </Sheet>
   );

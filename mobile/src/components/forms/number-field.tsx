@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { currentLocale } from '../../lib/i18n';
 import { parseNumber } from '../../lib/parse-number';
 import { Text, TextBox, type TextBoxProps } from '../ui';
+import { useSubmitOnEnter } from './submit-on-enter';
 import { useField, type FieldProps } from './use-field';
 
 type NumberOptions = {
@@ -57,6 +58,14 @@ export function NumberField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & NumberOptions & Pick<TextBoxProps, 'placeholder'>) {
   const { ref, value, onChange, onBlur, error } = useField(form, name);
   return (
-    <NumberBox ref={ref} value={value ?? null} onChange={onChange} onBlur={onBlur} error={error} {...props} />
+    <NumberBox
+      ref={ref}
+      value={value ?? null}
+      onChange={onChange}
+      onBlur={onBlur}
+      error={error}
+      onSubmitEditing={useSubmitOnEnter()}
+      {...props}
+    />
   );
 }

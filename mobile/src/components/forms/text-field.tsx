@@ -5,6 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../ui/icon-button';
 import { TextBox, type TextBoxProps } from '../ui/text-box';
+import { useSubmitOnEnter } from './submit-on-enter';
 import { useField, type FieldProps } from './use-field';
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & TextBoxProps;
@@ -16,7 +17,15 @@ export function TextField<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { ref, value, onChange, onBlur, error } = useField(form, name);
   return (
-    <TextBox ref={ref} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} error={error} {...props} />
+    <TextBox
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error}
+      onSubmitEditing={useSubmitOnEnter()}
+      {...props}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ export function LogbookPreview({ logbook: { title, lines, tables } }: { logbook:
   return (
     <Card gap="section">
       <Column gap="xs">
-        <Text variant="title">{title}</Text>
+        <Text variant="heading">{title}</Text>
         <Text variant="compact" tone="muted">
           {lines.join('\n')}
         </Text>

@@ -7,7 +7,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
-import { reminderTitle, setTicked } from '../../lib/reminders/reminders';
+import { reminderSubject, reminderTitle, setTicked } from '../../lib/reminders/reminders';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { useToday } from '../../lib/use-today';
@@ -34,8 +34,9 @@ export function ReminderRow({ item, onOpen }: { item: ReminderItem; onOpen(item:
     <Row
       icon={ICONS[item.kind]}
       tone={overdue ? 'danger' : TONES[item.state]}
-      title={title}
+      title={reminderSubject(item)}
       subtitle={joinParts(
+        item.dog?.name,
         overdue && t('reminders.overdue'),
         daysLeft >= 0 && daysLeft <= FIRST_WARNING_DAYS && t('reminders.inDays', { count: daysLeft }),
         format.date(item.deadline),

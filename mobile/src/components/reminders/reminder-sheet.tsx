@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { addToCalendar } from '../../lib/calendar';
-import { reminderTitle } from '../../lib/reminders/reminders';
+import { joinParts } from '../../lib/format';
+import { reminderSubject, reminderTitle } from '../../lib/reminders/reminders';
 import { useSession } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { useToday } from '../../lib/use-today';
@@ -31,7 +32,7 @@ function GeneratedSheet({ item, onClose }: Props) {
     router.push(item.dog ? `/dogs/${item.dog.id}/${part}` : '/qualifications');
   };
   return (
-    <Sheet title={reminderTitle(item)} onClose={onClose}>
+    <Sheet title={joinParts(reminderSubject(item), item.dog?.name)} onClose={onClose}>
       <Text tone="muted">{t(`reminders.endsBy.${part}`, { date: format.date(item.deadline) })}</Text>
       <Button label={t(`reminders.open.${part}`)} onPress={openSource} />
       <CalendarButton item={item} />

@@ -1,5 +1,7 @@
 import { xor } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Chip } from './chip';
@@ -66,6 +68,7 @@ export function MultiChoices<Value>({
       {options.map(({ value: own, ...chip }) => (
         <Chip
           key={String(own)}
+          icon={value.includes(own) ? Check : Plus}
           {...chip}
           role="checkbox"
           large={large}

@@ -17,7 +17,12 @@ export function Figures({
   // A single row has no columns to keep, so a long value takes room from the short ones.
   const singleRow = figures.length === perRow;
   return (
-    <Inline wrap align="flex-start" gap={singleRow ? 'sm' : 'none'} style={{ rowGap: space.md }}>
+    <Inline
+      wrap
+      align="flex-start"
+      gap="none"
+      style={{ rowGap: space.md, columnGap: singleRow ? space.sm : space.none }}
+    >
       {figures.map(({ label, value, tone }) => (
         <Column
           key={label}

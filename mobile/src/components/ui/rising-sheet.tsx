@@ -114,16 +114,20 @@ function useFocusedFieldInView() {
 const FirmBackdrop = (props: BottomSheetBackdropProps) => <Backdrop {...props} pressBehavior="none" />;
 
 /** Screen readers and keyboards have the Close button. */
-const Backdrop = (props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-  />
-);
+function Backdrop({ style, ...props }: BottomSheetBackdropProps & { pressBehavior?: 'none' }) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, useStyles().scrim]}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
+}
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
@@ -134,6 +138,7 @@ export function SheetHandle() {
 }
 
 const useStyles = themedStyles((color) => ({
+  scrim: { backgroundColor: color.scrim },
   parts: { flex: 1 },
   // The library's scroll view does not clip, so the head and the foot cover what leaves it.
   head: { zIndex: 1, paddingHorizontal: space.gutter, backgroundColor: color.card },

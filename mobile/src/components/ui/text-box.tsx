@@ -105,6 +105,7 @@ const useStyles = themedStyles((color) => ({
   },
   manyLines: {
     minHeight: size.control * 2,
+    maxHeight: size.control * 5,
     paddingVertical: space.md,
     lineHeight: textStyles.compact.lineHeight,
     verticalAlign: 'top',

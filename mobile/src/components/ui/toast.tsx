@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
 import { reportFault } from '../../lib/crash-reports';
@@ -18,6 +18,8 @@ let showing: Message | undefined;
 
 function show(props: Message) {
   showing = props;
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(props.text);
   Toast.show({
     type: 'message',
     props,

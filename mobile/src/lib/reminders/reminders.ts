@@ -24,7 +24,8 @@ export function setTicked(store: LocalStore, userId: string, item: ReminderItem,
   return store.save('reminder', { id, userId, sourceId: item.id, dueOn, text: item.subject, done });
 }
 
-export function reminderTitle({ kind, subject, dog }: ReminderItem) {
-  const what = i18next.t(`reminders.${kind}`, { subject });
-  return dog ? `${dog.name}: ${what}` : what;
-}
+export const reminderSubject = ({ kind, subject }: ReminderItem) =>
+  i18next.t(`reminders.${kind}`, { subject });
+
+export const reminderTitle = (item: ReminderItem) =>
+  item.dog ? `${item.dog.name}: ${reminderSubject(item)}` : reminderSubject(item);

@@ -60,10 +60,11 @@ export async function signOut({ evenUnsent = false } = {}) {
   await loginVault.clear();
   await closeAccount();
   // Offline, the token is gone from this device and lapses on the server by itself.
-  void services
-    .createAuthApi(serverUrl)
-    .signOut(token)
-    .catch(() => {});
+  if (!erasures.has(session))
+    void services
+      .createAuthApi(serverUrl)
+      .signOut(token)
+      .catch(() => {});
   if (!erase) return;
   await services.databaseFiles.remove(databaseName(storageId));
   for (const feature of deviceFeatures()) await feature.erase?.(session);

@@ -15,6 +15,7 @@ export const auth: typeof English.auth = {
     forgot: 'Passwort vergessen',
     forgotHint: 'Wir mailen dir einen Code, mit dem du ein neues Passwort festlegst.',
     keepAccount: 'Dieses Konto behalten',
+    later: 'Später anmelden',
     name: 'Dein Name',
     newPassword: 'Neues Passwort',
     otherAddress: 'Adresse ändern',

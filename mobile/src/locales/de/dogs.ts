@@ -4,6 +4,7 @@ export const dogs: typeof English.dogs = {
   dogs: {
     add: 'Hund anlegen',
     addFirst: 'Ersten Hund anlegen',
+    addPhoto: 'Foto hinzufügen',
     birthDate: 'Geburtsdatum',
     breed: 'Rasse',
     delete: 'Hund löschen',
@@ -23,6 +24,8 @@ export const dogs: typeof English.dogs = {
     retireInstead: 'Lieber in den Ruhestand',
     retired: 'Im Ruhestand',
     retiredHint: 'Die Akte bleibt. Erinnerungen und Einsätze enden.',
+    weeks_one: '{{count}} Woche',
+    weeks_other: '{{count}} Wochen',
     working: 'Im Dienst',
     years_one: '{{count}} Jahr',
     years_other: '{{count}} Jahre',

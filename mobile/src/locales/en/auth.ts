@@ -13,6 +13,7 @@ export const auth = {
     forgot: 'Forgot password',
     forgotHint: 'We mail you a code, with which you can set a new password.',
     keepAccount: 'Keep this account',
+    later: 'Sign in later',
     name: 'Your name',
     newPassword: 'New password',
     otherAddress: 'Change address',

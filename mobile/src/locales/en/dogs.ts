@@ -2,6 +2,7 @@ export const dogs = {
   dogs: {
     add: 'Add dog',
     addFirst: 'Add your first dog',
+    addPhoto: 'Add a photo',
     birthDate: 'Birth date',
     breed: 'Breed',
     delete: 'Delete dog',
@@ -20,6 +21,8 @@ export const dogs = {
     retireInstead: 'Retire instead',
     retired: 'Retired',
     retiredHint: 'Keeps the record, and ends reminders and deployments.',
+    weeks_one: '{{count}} week',
+    weeks_other: '{{count}} weeks',
     working: 'Working',
     years_one: '{{count}} year',
     years_other: '{{count}} years',
