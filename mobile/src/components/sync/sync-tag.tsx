@@ -15,10 +15,12 @@ const LOOKS = {
 } as const;
 
 /** With `quiet`, for rows in a list, it shows nothing once the record is synced. */
-export function SyncTag({ state, quiet }: { state: SyncState; quiet?: boolean }) {
+export const SyncTag = ({ state, quiet }: { state: SyncState; quiet?: boolean }) =>
+  quiet && state === 'synced' ? null : <StateTag state={state} />;
+
+function StateTag({ state }: { state: SyncState }) {
   const { t } = useTranslation();
   const underWay = useSyncStatus(({ busy, problem }) => state === 'local' && busy && !problem);
   const shown = underWay ? 'syncing' : state;
-  if (quiet && state === 'synced') return null;
   return <Tag label={t(`sync.states.${shown}`)} {...LOOKS[shown]} />;
 }

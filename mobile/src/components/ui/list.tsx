@@ -23,6 +23,7 @@ type Props<Item> = {
 };
 
 const NEW_ROWS_SHOW = { disabled: true };
+const FEW_LAYOUT_PASSES = { initialDrawBatchSize: 12 };
 /** FlashList's default on phones. In a browser it would draw twice as far. */
 const DRAWN_AHEAD = 250;
 
@@ -48,6 +49,7 @@ export function List<Item extends { id: string }>({
       tabIndex={0}
       maintainVisibleContentPosition={NEW_ROWS_SHOW}
       drawDistance={DRAWN_AHEAD}
+      overrideProps={FEW_LAYOUT_PASSES}
       onEndReached={query.loadMore}
       onEndReachedThreshold={2}
       ListHeaderComponent={

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { textStyles, useTheme, type Tone } from '../../theme';
+import { textStyles, themedStyles, type Tone } from '../../theme';
 
 type Props = TextProps & {
   variant?: keyof typeof textStyles;
@@ -12,12 +13,12 @@ type Props = TextProps & {
 };
 
 export function Text({ variant = 'body', tone = 'ink', centered, tabular, grow, style, ...props }: Props) {
-  const { color } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       style={[
         styles[variant],
-        { color: color[tone] },
+        inks[tone],
         centered && styles.centered,
         tabular && styles.tabular,
         grow && styles.grow,
@@ -27,6 +28,8 @@ export function Text({ variant = 'body', tone = 'ink', centered, tabular, grow, 
     />
   );
 }
+
+const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   ...textStyles,
