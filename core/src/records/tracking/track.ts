@@ -44,7 +44,7 @@ const courseSchema = z.object({
   startedAt: field.optional(field.instant()),
   endedAt: field.optional(field.instant()),
   /** When it last said so. Nobody else sets this, not even by finishing the track. */
-  heardAt: field.instant().nullish(),
+  heardAt: field.optional(field.instant()),
   durationS: z.int32().min(0).default(0),
   waypoints: z.array(waypointSchema).max(MAX_TRACK_WAYPOINTS).default([]),
   /** When a network tracker's positions belong to the track: from each start to the next pause. */
@@ -109,9 +109,12 @@ export const track: RecordDefinition<typeof trackSchema> = {
   // An edit from a device that is behind must not cut the track short, reopen it or hide it again.
   // The recording device's last word also outweighs a Finish that was pressed elsewhere.
   reconcile(winner, loser) {
-    const newsMs = (loser.heardAt ?? 0) - (winner.heardAt ?? 0);
-    const missedNews = newsMs ? newsMs > 0 : winner.status === 'recording' && loser.status === 'finished';
-    const missedPoints = loser.chunkCount - winner.chunkCount >= (missedNews ? 0 : 1);
+    const leadIn = (measure: (version: Track) => number) => measure(loser) - measure(winner);
+    const news =
+      leadIn(({ heardAt }) => heardAt ?? 0) || leadIn(({ status }) => Number(status === 'finished'));
+    const chunks = leadIn(({ chunkCount }) => chunkCount);
+    // A device can announce chunks that never arrive. Those that the server writes for a tracker are all there.
+    const [missedNews, missedPoints] = [news > 0, (winner.trackerId ? chunks || news : news || chunks) > 0];
     if (!missedNews && !missedPoints) return keepReveal(winner, loser);
     const course = missedNews && courseSchema.parse(loser);
     return keepReveal({ ...winner, ...course, ...(missedPoints && pointFiguresSchema.parse(loser)) }, loser);

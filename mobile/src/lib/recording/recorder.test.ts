@@ -96,6 +96,16 @@ describe('a track whose phone has fallen silent', () => {
     expect(trackDistanceM(await laptop.pointsOf(await seen()))).toBeCloseTo(500, -1);
   });
 
+  test('is finished elsewhere although its last record announced points that never came', async () => {
+    const { seen } = await finishOnLaptop(async ({ api, sync }) => {
+      api.interceptors.request.use((request) =>
+        request.url.endsWith('/chunks') ? Promise.reject(new Error('Lost')) : request,
+      );
+      await sync.syncNow();
+    });
+    expect(await seen()).toMatchObject(WHOLE);
+  });
+
   test('is finished elsewhere, and goes on when the phone turns out to be still recording', async () => {
     const { phone, laptop, seen } = await finishOnLaptop();
     await phone.sync.syncNow();

@@ -5,7 +5,11 @@ import { uploadPoints } from './transfer';
 
 export const tracksFeature: DeviceFeature = {
   name: 'tracks',
-  migrations: [chunkTables],
+  migrations: [
+    chunkTables,
+    `update records set body = json_insert(body, '$.heardAt', null) where type = 'track';
+     update server_versions set body = json_insert(body, '$.heardAt', null) where type = 'track'`,
+  ],
   uploaders: { [POINTS_UPLOAD]: (session, { id }, signal) => uploadPoints(session, id, signal) },
   start({ store }) {
     const sweep = () => void store.transact(dropUnlistedPoints).catch(reportFault);

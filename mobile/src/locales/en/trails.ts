@@ -28,7 +28,7 @@ export const trails = {
     noPoints: 'One of these tracks has no points, so there is nothing to compare.',
     onePoint: 'One of these tracks is a single point, so the figures say little.',
     over: '> {{distance}}',
-    pace: { runner: "Runner's speed", dog: "Dog's pace" },
+    pace: { runner: "Runner's speed", dog: "Dog's speed" },
     result: 'Comparison',
     short: 'Compare',
     suggested: 'Likely partner',
