@@ -8,7 +8,6 @@ import { maps } from './maps';
 import { media } from './media';
 import { missions } from './missions';
 import { organizations } from './organizations';
-import { plans } from './plans';
 import { realtime } from './realtime';
 import { roster } from './roster';
 import { sessions } from './sessions';
@@ -29,7 +28,6 @@ export const features: Feature[] = [
   trails,
   trackers,
   maps,
-  plans,
   organizations,
   sessions,
   roster,

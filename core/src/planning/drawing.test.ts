@@ -12,7 +12,7 @@ const plane = localPlane({ lat: 49.487, lon: 8.466 });
 const path = (...corners: [number, number][]) => corners.map(([x, y]) => plane.toLatLon(x, y));
 const square = path([0, 0], [400, 0], [400, 400], [0, 400]);
 const refusal = (code: string) => expect.objectContaining({ code });
-const pattern = { kind: 'parallel', directionDeg: 45, spacingM: 25, drawnAt: null } as const;
+const pattern = { kind: 'parallel', directionDeg: 45, spacingM: 25 } as const;
 
 const drawing: Drawing = {
   areas: [

@@ -52,8 +52,6 @@ export const planLineSchema = z.object({
 
 const planPatternSchema = patternSchema.extend({
   areaName: field.name(MAX_PLAN_LABEL_LENGTH),
-  /** When the editor last saved it. Premium is needed then, and not when the plan reaches the server. */
-  drawnAt: field.optional(field.instant()),
 });
 
 const drawingSchema = z.object({

@@ -45,7 +45,7 @@ export function AreaEditor({ title, edits, value, onChange, onClose, ...surround
   const [drawing, setDrawing] = useState<Drawing>({
     ...EMPTY_DRAWING,
     areas: value.polygon ? [{ name, polygon: value.polygon }] : [],
-    patterns: value.polygon && value.pattern ? [{ ...value.pattern, areaName: name, drawnAt: null }] : [],
+    patterns: value.polygon && value.pattern ? [{ ...value.pattern, areaName: name }] : [],
   });
 
   function change(next: Drawing) {

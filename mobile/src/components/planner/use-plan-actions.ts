@@ -1,7 +1,7 @@
 import { drawingToGpx, EMPTY_DRAWING, MAX_PLAN_NAME_LENGTH, type MapPlan } from '@bringsel/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { isPremium, requirePremium } from '../../lib/billing';
+import { requirePremium } from '../../lib/billing';
 import { shareGpx } from '../../lib/gpx';
 import { useMapPreferences } from '../../lib/maps/map-preferences';
 import { useSession } from '../../lib/session/hooks';
@@ -40,14 +40,8 @@ export function usePlanActions() {
     },
 
     async copy(plan: MapPlan) {
-      const drawnAt = session.store.now();
-      const patterns = (await isPremium(session))
-        ? plan.patterns.map((pattern) => ({ ...pattern, drawnAt }))
-        : [];
-      await create({ ...plan, patterns, name: t('planner.copyName', { name: plan.name }) });
-      showToast(
-        t(patterns.length < plan.patterns.length ? 'planner.copiedWithoutPatterns' : 'planner.copied'),
-      );
+      await create({ ...plan, name: t('planner.copyName', { name: plan.name }) });
+      showToast(t('planner.copied'));
     },
 
     async exportGpx(plan: MapPlan) {

@@ -1,3 +1,2 @@
-export { isPremium } from './entitlement';
 export { requirePremium } from './gate';
 export { usePremium } from './hooks';

@@ -42,7 +42,6 @@ export const planner: typeof English.planner = {
     areaRemoved: 'Das Gebiet wurde entfernt.',
     choose: 'Plan auswählen',
     copied: 'Das ist deine eigene Kopie.',
-    copiedWithoutPatterns: 'Das ist deine eigene Kopie. Suchmuster werden nur mit Premium kopiert.',
     copy: 'Kopie anlegen',
     copyName: 'Kopie von {{name}}',
     cornerHint:

@@ -36,7 +36,6 @@ export const planner = {
     areaRemoved: 'The area was removed.',
     choose: 'Choose a plan',
     copied: 'This is your own copy.',
-    copiedWithoutPatterns: 'This is your own copy. Copying its patterns needs Premium.',
     copy: 'Make a copy',
     copyName: 'Copy of {{name}}',
     cornerHint: 'Drag a corner to move it, or tap it to delete it. The small dots add corners.',

@@ -30,7 +30,7 @@ export function AssignmentDetail({ mission, team }: MissionProps & { team: Team 
 
   async function exportForHandheld() {
     if (!polygon || !(await requirePremium('gpxExport'))) return;
-    const patterns = pattern ? [{ ...pattern, areaName: name, drawnAt: null }] : [];
+    const patterns = pattern ? [{ ...pattern, areaName: name }] : [];
     await shareGpx(
       name,
       drawingToGpx({

@@ -12,7 +12,6 @@ import { clamp } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../lib/describe-error';
-import { useSession } from '../../../lib/session/hooks';
 import { useFormat } from '../../../lib/use-format';
 import { Segmented } from '../../ui';
 import { describePatternLines } from '../describe-shapes';
@@ -28,7 +27,6 @@ type Typed = Pick<Pattern, 'kind'> & Record<'directionDeg' | 'spacingM', number 
 /** Each valid setting goes on the map at once. While one is refused, the area keeps the pattern that it came with. */
 export function PatternPanel({ editor, area, onDone }: { editor: Editor; area: PlanArea; onDone(): void }) {
   const { t } = useTranslation();
-  const { store } = useSession();
   const format = useFormat();
   const applied = patternOf(editor.drawing, area);
   const [original] = useState(applied);
@@ -48,7 +46,7 @@ export function PatternPanel({ editor, area, onDone }: { editor: Editor; area: P
     setTyped(next);
     try {
       show(
-        { kind, directionDeg: directionDeg ?? NaN, spacingM: spacingM ?? NaN, drawnAt: store.now() },
+        { kind, directionDeg: directionDeg ?? NaN, spacingM: spacingM ?? NaN },
         group,
       );
       setRefusal(null);
