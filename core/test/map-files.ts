@@ -4,9 +4,13 @@ import { PbfWriter } from 'pbf';
 import { Compression, TileType, zxyToTileId } from 'pmtiles';
 import { tilesCovering, writeArchiveIndex } from '../src/maps/archives';
 
+/** Like a browser's, it spoils the spare bytes that it is handed. */
 export const sourceOf = (bytes) => ({
   size: bytes.length,
-  read: async (offset, length) => bytes.subarray(offset, offset + length),
+  async read(offset, length, spare?) {
+    spare?.fill(0);
+    return Buffer.from(bytes.subarray(offset, offset + length));
+  },
 });
 
 /** Every `[zoom, x, y]` within the box, in the order of an archive. */

@@ -70,10 +70,7 @@ export function writeArchiveIndex(entries: Entry[], dataLength: number, facts: A
   ];
   counts.flat().forEach((value, index) => view.setBigUint64(8 + 8 * index, BigInt(value), true));
   head.set(strToU8(PMTILES_MARK));
-  head.set(
-    [Compression.Gzip, facts.tileCompression || Compression.None, facts.tileType, minZoom, maxZoom],
-    97,
-  );
+  head.set([Compression.Gzip, facts.tileCompression, facts.tileType, minZoom, maxZoom], 97);
   const setDegrees = (at: number, degrees: number) => view.setInt32(at, Math.round(degrees * 1e7), true);
   bbox.forEach((degrees, index) => setDegrees(102 + 4 * index, degrees));
   head[118] = minZoom;

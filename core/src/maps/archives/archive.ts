@@ -1,6 +1,14 @@
 import { chunk } from 'es-toolkit';
 import { Compression, PMTiles, ResolvedValueCache, zxyToTileId, type Entry } from 'pmtiles';
-import { damagedMap, gunzip, startsWith, unknownMap, unsupportedTiles, type ReadBytes } from './bytes';
+import {
+  damagedMap,
+  gunzip,
+  isGzip,
+  startsWith,
+  unknownMap,
+  unsupportedTiles,
+  type ReadBytes,
+} from './bytes';
 import { readMetadata, type ArchiveFacts } from './facts';
 import type { IdRange } from './tile-grid';
 
@@ -42,7 +50,10 @@ export async function openArchive(read: ReadBytes) {
   const header = await cache.getHeader(source);
   const metadata =
     header.jsonMetadataLength > 0 ? await new PMTiles(source, cache, unpack).getMetadata() : {};
-  const { tileType, tileCompression, minZoom, maxZoom, minLon, minLat, maxLon, maxLat } = header;
+  const { tileType, minZoom, maxZoom, minLon, minLat, maxLon, maxLat } = header;
+  // Some tools leave the packing unstated or state it wrongly, and MapLibre on phones believes the header.
+  const packing = isGzip(await read(header.tileDataOffset, 2)) ? Compression.Gzip : Compression.None;
+  const tileCompression = header.tileCompression > Compression.Gzip ? header.tileCompression : packing;
   const facts: ArchiveFacts = {
     ...readMetadata(metadata),
     ...{ tileType, tileCompression, minZoom, maxZoom },
@@ -75,8 +86,8 @@ export async function openArchive(read: ReadBytes) {
     await walk(await directoryAt(header.rootDirectoryOffset, header.rootDirectoryLength), Infinity, 0);
   }
 
-  async function readTileData(offset: number, length: number) {
-    const bytes = await read(header.tileDataOffset + offset, length);
+  async function readTileData(offset: number, length: number, spare?: Uint8Array) {
+    const bytes = await read(header.tileDataOffset + offset, length, spare);
     if (bytes.length !== length) throw damagedMap();
     return bytes;
   }

@@ -4,8 +4,8 @@ import { MAX_MAP_TILES } from '../offline-area';
 
 const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 
-/** Gives fewer bytes than asked for at the end of the file. */
-export type ReadBytes = (offset: number, length: number) => Promise<Uint8Array>;
+/** Gives fewer bytes than asked for at the end of the file. `spare` is an earlier result, whose memory it may take over. */
+export type ReadBytes = (offset: number, length: number, spare?: Uint8Array) => Promise<Uint8Array>;
 export type ByteSource = { size: number; read: ReadBytes };
 
 export const damagedMap = () => new Refusal('map_damaged', 'The map file is damaged or incomplete.');

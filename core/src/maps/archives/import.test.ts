@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import fc from 'fast-check';
-import { Compression, TileType } from 'pmtiles';
+import { bytesToHeader, Compression, TileType } from 'pmtiles';
 import { describe, expect, test } from 'vitest';
 import { fieldDataPath, hasFieldData } from '../../../test/field-data';
 import { MBTILES_LAYOUTS, mbtilesFile, namedTile, packedVectorTile } from '../../../test/map-files';
@@ -49,6 +49,26 @@ describe.each(Object.keys(MBTILES_LAYOUTS))('an MBTiles file in the %s layout', 
   });
 });
 
+test.each([
+  ['PMTiles', (tileAt) => pmtilesFile(EXTENT, tileAt)],
+  ['MBTiles', (tileAt) => mbtilesFile(POSITIONS, { tileAt })],
+])('a large %s file passes through a few buffers, and keeps every tile', async (_, write) => {
+  const largeTile = (position) => namedTile(position, 25_000 + tileAt(position).length);
+  const { size, read } = sourceOf(write(largeTile));
+  const parts = [];
+  let allocated = 0;
+  const counting = (offset, length, spare) => (
+    (allocated += spare ? 0 : length),
+    read(offset, length, spare)
+  );
+  await convertMapFile(
+    { size, read: counting },
+    async (index, part) => void (parts[index] = Buffer.from(part)),
+  );
+  expect([size > 25e6, allocated < 5e6]).toEqual([true, true]);
+  await expectTiles(await openArchive(sourceOf(Buffer.concat(parts)).read), POSITIONS, largeTile);
+});
+
 test('tiles tell their schema and extent where the metadata does not', async () => {
   const tile = vectorTile('water', 'transportation');
   const { tiles, archive } = await importFile(
@@ -69,6 +89,25 @@ const VECTOR = {
 const vectorFile = pmtilesFile(VECTOR, () => packedVectorTile('earth', 'roads'));
 
 test.each([
+  [Compression.Unknown, packedVectorTile, Compression.Gzip],
+  [Compression.None, packedVectorTile, Compression.Gzip],
+  [Compression.Gzip, vectorTile, Compression.None],
+])(
+  'a file that claims packing %i is stored with the one that its tiles have',
+  async (claimed, tile, real) => {
+    let stated;
+    const file = pmtilesFile({ ...VECTOR, tileCompression: claimed }, () => tile('earth', 'roads'));
+    await convertMapFile(sourceOf(file), async (_, part) => void (stated = bytesToHeader(part.buffer)));
+    expect(stated.tileCompression).toBe(real);
+  },
+);
+
+test.each([
+  [
+    'mixed packing',
+    'map_damaged',
+    pmtilesFile(VECTOR, ([zoom]) => (zoom < 11 ? packedVectorTile : vectorTile)('earth')),
+  ],
   ['an empty file', 'map_unknown', Buffer.alloc(0)],
   ['a GPX file', 'map_unknown', Buffer.from('<?xml version="1.0"?><gpx/>')],
   ['another database', 'map_unknown', new Database().exec('create table dogs (name)').serialize()],

@@ -1,8 +1,16 @@
-import { TileType, type Entry } from 'pmtiles';
+import { Compression, TileType, type Entry } from 'pmtiles';
 import { MAP_PART_BYTES, MAX_MAP_TILES } from '../offline-area';
 import { openArchive, type Archive } from './archive';
 import { HEAD_BYTES, writeArchiveIndex } from './archive-index';
-import { blamingTheFile, damagedMap, emptyMap, startsWith, tooManyTiles, type ByteSource } from './bytes';
+import {
+  blamingTheFile,
+  damagedMap,
+  emptyMap,
+  isGzip,
+  startsWith,
+  tooManyTiles,
+  type ByteSource,
+} from './bytes';
 import { tileSetOf } from './facts';
 import { copyMbtiles, inspectTile } from './mbtiles';
 import { SQLITE_MARK } from './sqlite-file';
@@ -58,8 +66,10 @@ async function copyPmtiles({ read, size }: ByteSource, append: (bytes: Uint8Arra
   tileSetOf(archive.facts);
   const entries = await listEntries(archive, size);
   const length = archive.tileDataEnd - archive.tileDataStart;
+  let piece: Uint8Array | undefined;
   for (let offset = 0; offset < length; offset += MAP_PART_BYTES) {
-    await append(await archive.readTileData(offset, Math.min(MAP_PART_BYTES, length - offset)));
+    piece = await archive.readTileData(offset, Math.min(MAP_PART_BYTES, length - offset), piece);
+    await append(piece);
   }
   return { entries, facts: archive.facts };
 }
@@ -67,7 +77,7 @@ async function copyPmtiles({ read, size }: ByteSource, append: (bytes: Uint8Arra
 /** Rewrites a PMTiles or MBTiles file as the PMTiles that the app stores. A `Refusal` names what is wrong with it. */
 export const convertMapFile = ({ read, size }: ByteSource, writePart: WritePart) =>
   blamingTheFile(async (outside) => {
-    const source: ByteSource = { size, read: (offset, length) => outside(read(offset, length)) };
+    const source: ByteSource = { size, read: (...range) => outside(read(...range)) };
     const writer = partWriter((index, bytes) => outside(writePart(index, bytes)));
     const copy = startsWith(await source.read(0, SQLITE_MARK.length), SQLITE_MARK)
       ? copyMbtiles
@@ -85,10 +95,9 @@ export const checkStoredMap = ({ read, size }: ByteSource) =>
     const entries = await listEntries(archive, size);
     const step = Math.ceil(entries.length / TILES_TO_INSPECT);
     for (let index = entries.length - 1; index >= 0; index -= step) {
-      const { tileType } = inspectTile(
-        await archive.readTileData(entries[index]!.offset, entries[index]!.length),
-      );
-      if (tileType === TileType.Unknown) throw damagedMap();
+      const tile = await archive.readTileData(entries[index]!.offset, entries[index]!.length);
+      const isPackedAsSaid = isGzip(tile) === (archive.facts.tileCompression === Compression.Gzip);
+      if (!isPackedAsSaid || inspectTile(tile).tileType === TileType.Unknown) throw damagedMap();
     }
     return tiles;
   });

@@ -68,14 +68,17 @@ export async function openSqliteFile({ read, size }: ByteSource) {
   const usable = pageSize - header.getUint8(20);
   if (pageSize < 512 || BLOCK_BYTES % pageSize !== 0 || size % pageSize !== 0) throw damagedMap();
   const blocks = new Map<number, Uint8Array>();
+  let longRow = new Uint8Array();
 
+  /** Valid until the next page is read. */
   async function readPage(number: number) {
     const offset = (number - 1) * pageSize;
     if (offset < 0 || offset >= size) throw damagedMap();
     const start = offset - (offset % BLOCK_BYTES);
     if (!blocks.has(start)) {
-      if (blocks.size === CACHED_BLOCKS) blocks.delete(blocks.keys().next().value!);
-      blocks.set(start, await read(start, BLOCK_BYTES));
+      const [oldest, spare] = blocks.size === CACHED_BLOCKS ? blocks.entries().next().value! : [];
+      if (oldest !== undefined) blocks.delete(oldest);
+      blocks.set(start, await read(start, BLOCK_BYTES, spare));
     }
     return blocks.get(start)!.subarray(offset - start, offset - start + usable);
   }
@@ -88,7 +91,8 @@ export async function openSqliteFile({ read, size }: ByteSource) {
     const least = Math.floor(((usable - 12) * 32) / 255) - 23;
     const even = least + ((length - least) % (usable - 4));
     const local = even <= most ? even : least;
-    const payload = new Uint8Array(length);
+    if (longRow.length < length) longRow = new Uint8Array(length);
+    const payload = longRow.subarray(0, length);
     payload.set(bytes.subarray(at, at + local));
     let next = viewOf(bytes).getUint32(at + local);
     for (let filled = local; filled < length; filled += usable - 4) {
@@ -99,15 +103,18 @@ export async function openSqliteFile({ read, size }: ByteSource) {
     return payload;
   }
 
+  /** A row's blobs are valid until `visit` has finished with it. */
   async function eachRow(
     { rootPage, columns, rowIdColumn }: SqliteTable,
     visit: (row: SqliteRow) => unknown,
   ) {
     const seen = new Set<number>();
+    const pageAtDepth: Uint8Array[] = [];
     async function walk(number: number, depth: number) {
       if (seen.has(number) || depth > MAX_TREE_DEPTH) throw damagedMap();
       seen.add(number);
-      const bytes = await readPage(number);
+      const bytes = (pageAtDepth[depth] ??= new Uint8Array(usable));
+      bytes.set(await readPage(number));
       const view = viewOf(bytes);
       const start = number === 1 ? FILE_HEADER_BYTES : 0;
       const kind = view.getUint8(start);

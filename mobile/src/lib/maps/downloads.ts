@@ -6,6 +6,7 @@ import type { AppSession } from '../session/app-session';
 import { RetryingJob } from '../sync/retrying-job';
 import { loadArchives } from './load-archives';
 import { assertRoomFor, type MapFolder } from './map-folder';
+import { partFetcher } from './part-fetcher';
 import { changeStoredMap, forgetStoredMap, listStoredMaps, type StoredMap } from './stored-maps';
 
 const PART_TIMEOUT_MS = 4 * 60_000;
@@ -18,7 +19,8 @@ export const useReceivedBytes = create<Record<string, number>>(() => ({}));
 export const areaPath = (id: string) => `${OFFLINE_AREAS_PATH}/${id}`;
 
 /** The file's own length says where to go on, so a lost connection or a restart costs one part at most. */
-async function download({ api, store }: AppSession, folder: MapFolder, map: StoredMap, signal: AbortSignal) {
+async function download(session: AppSession, folder: MapFolder, map: StoredMap, signal: AbortSignal) {
+  const { api, store } = session;
   const { id, name, area, fileName } = map;
   const storedBytes = async () => (await folder.open(fileName)).size;
   useReceivedBytes.setState({ [id]: await storedBytes() });
@@ -27,22 +29,19 @@ async function download({ api, store }: AppSession, folder: MapFolder, map: Stor
   await assertRoomFor(sizeBytes - (await storedBytes()), folder);
   await changeStoredMap(store, id, { status: 'downloading', sizeBytes, version });
 
+  const fetchPart = partFetcher(session);
   for (
     let index = Math.floor((await storedBytes()) / MAP_PART_BYTES);
     index * MAP_PART_BYTES < sizeBytes;
     index++
   ) {
     useReceivedBytes.setState({ [id]: index * MAP_PART_BYTES });
-    const { data } = await api.get<ArrayBuffer>(`${areaPath(id)}/parts/${index}`, {
-      params: { version },
-      responseType: 'arraybuffer',
-      timeout: PART_TIMEOUT_MS,
-      signal,
-    });
+    const path = `${areaPath(id)}/parts/${index}?version=${encodeURIComponent(version)}`;
+    const part = await fetchPart(path, { timeout: PART_TIMEOUT_MS, signal });
     // A hotspot's login page also comes with status 200.
-    if (data.byteLength !== Math.min(MAP_PART_BYTES, sizeBytes - index * MAP_PART_BYTES))
+    if (part.length !== Math.min(MAP_PART_BYTES, sizeBytes - index * MAP_PART_BYTES))
       throw new Error('A part was cut short.');
-    await folder.writePart(fileName, index, new Uint8Array(data));
+    await folder.writePart(fileName, index, part);
   }
   const tiles = await (await loadArchives()).checkStoredMap(await folder.open(fileName));
   await changeStoredMap(store, id, { status: 'ready', tiles, bbox: tiles.bbox });

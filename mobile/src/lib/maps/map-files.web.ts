@@ -1,10 +1,16 @@
 import { MAP_PART_BYTES } from '@bringsel/core';
 import type { ByteSource } from '@bringsel/core/map-archives';
 import type * as Native from './map-files';
+import { readInto } from './read-into';
 
 export const sourceOf = (blob: Blob): ByteSource => ({
   size: blob.size,
-  read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  async read(offset, length, spare) {
+    const piece = blob.slice(offset, offset + length);
+    return spare?.length === length
+      ? readInto(spare.buffer as ArrayBuffer, piece.stream())
+      : new Uint8Array(await piece.arrayBuffer());
+  },
 });
 
 export const openPickedMap: typeof Native.openPickedMap = ({ file }) => ({ ...sourceOf(file!), close() {} });
