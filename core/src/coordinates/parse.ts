@@ -41,17 +41,29 @@ const tidy = (text: string) =>
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .normalize('NFKC')
     .toUpperCase()
+    .replace(/(?:±|\+\/-) ?[\d.,]+ ?(?:M|FT)\b/, '')
     .replace(/\b(?:UTM(?:-?REF)?|MGRS|USNG|UPS|ZONE|WGS ?84|GPS)\b|[()[\]:=]/g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^ |[ .,;]+$/g, '')
     .replace(LATITUDE_FIRST, '$1;$2')
     .replace(LONGITUDE_FIRST, '$2;$1');
 
+/** Such as "Meeting point:" in a message. */
+const CAPTION = /^[^\d:]+:/;
+/** A caption that names an axis or a hemisphere changes what the numbers mean, and cannot be skipped. */
+const TELLING_CAPTION = /LON|LNG|LÄNGE|LAENGE|EAST|OST|WEST|SOUTH|SÜD|SUED|\b(?:[A-Z]|XY)\b/i;
+
+const LINK = /\b(?:geo:.+|https?:\S+)/gi;
+
+const readPlain = (text: string) => readUtm(text) ?? readMgrs(text) ?? readDegrees(text);
+
 /** Reads a position in any of the five formats, and says which one it was. */
 export function readCoordinate(text: string): CoordinateReading | null {
   if (text.length > MAX_COORDINATE_LENGTH) return null;
-  const plain = /^\s*(?:geo|https?):/i.test(text) ? positionInLink(text.trim()) : tidy(text);
-  return readUtm(plain) ?? readMgrs(plain) ?? readDegrees(plain);
+  const links = text.match(LINK);
+  if (links) return links.length > 1 ? null : readPlain(positionInLink(links[0].replace(/[.\s]+$/, '')));
+  const withoutCaption = text.replace(CAPTION, (caption) => (TELLING_CAPTION.test(caption) ? caption : ''));
+  return readPlain(tidy(text)) ?? readPlain(tidy(withoutCaption));
 }
 
 export const parseCoordinate = (text: string): LatLon | null => readCoordinate(text)?.at ?? null;

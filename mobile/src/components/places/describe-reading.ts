@@ -6,7 +6,7 @@ import type { Format } from '../../lib/format';
 export function describeReading({ at, format, squareM = 0 }: CoordinateReading, { distance }: Format) {
   return i18next.t(squareM > 1 ? 'places.readAsSquare' : 'places.readAs', {
     notation: i18next.t(`places.formats.${format}`),
-    coordinate: formatCoordinate(at, format),
+    coordinate: formatCoordinate(at, format).replaceAll(' ', '\u00a0'),
     width: distance(squareM),
   });
 }
