@@ -12,8 +12,9 @@ import { useFormat } from '../../lib/use-format';
 import { corner, themedStyles } from '../../theme';
 import { PremiumTag } from '../billing/premium-tag';
 import { cornersOf, MapGrip, MapView, type MapMarker } from '../map';
-import { EmptyView, Notice, ProgressBar, Row, RowGroup, Section, showToast, Text } from '../ui';
+import { EmptyView, Notice, Row, RowGroup, Section, showToast, Text } from '../ui';
 import { AreasElsewhere } from './areas-elsewhere';
+import { WorkingBar } from './map-state';
 import { StoredMapRow } from './stored-map-row';
 import { useMayAddArea } from './use-may-add-area';
 import { useOutlines } from './use-outlines';
@@ -94,7 +95,7 @@ function WaysToAdd() {
           icon={FileUp}
           action={{ label: t('common.cancel'), onPress: running.cancel }}
         >
-          <ProgressBar share={running.share} label={t('offlineMaps.importing', { name: running.name })} />
+          <WorkingBar mapId={running.id} label={t('offlineMaps.importing', { name: running.name })} />
         </Notice>
       )}
       <RowGroup>

@@ -1,6 +1,7 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../lib/describe-error';
-import { useReceivedBytes } from '../../lib/maps/downloads';
+import { useProgress } from '../../lib/maps/progress';
 import type { StoredMap } from '../../lib/maps/stored-maps';
 import { useIsLive } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
@@ -15,12 +16,18 @@ export function MapStateTag({ map: { status } }: { map: StoredMap }) {
   return status !== 'removed' && <Tag label={t(`offlineMaps.states.${status}`)} tone={TONES[status]} />;
 }
 
+/** Keeps the screen on, since a phone that locks stops the work. */
+export function WorkingBar({ mapId, label }: { mapId: string; label: string }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <ProgressBar share={useProgress((shares) => shares[mapId] ?? 0)} label={label} />;
+}
+
 /** How far a download has come, or why it failed. */
 export function MapProgress({ map }: { map: StoredMap }) {
   const { t } = useTranslation();
   const format = useFormat();
   const connected = useIsLive();
-  const received = useReceivedBytes((bytes) => bytes[map.id] ?? 0);
+  const share = useProgress((shares) => shares[map.id] ?? 0);
   if (map.status === 'failed') {
     return (
       <Text variant="note" tone="danger">
@@ -31,14 +38,16 @@ export function MapProgress({ map }: { map: StoredMap }) {
   if (!isUnderWay(map)) return null;
   return (
     <Column gap="xs">
-      <ProgressBar
-        share={Math.min(1, received / map.sizeBytes)}
-        label={t('offlineMaps.states.downloading')}
-      />
+      {map.status === 'downloading' && (
+        <WorkingBar mapId={map.id} label={t('offlineMaps.states.downloading')} />
+      )}
       <Text variant="note" tone="muted" tabular>
         {map.status === 'queued' && !connected
           ? t('offlineMaps.waitsForConnection')
-          : t('offlineMaps.received', { part: format.bytes(received), whole: format.bytes(map.sizeBytes) })}
+          : t('offlineMaps.received', {
+              part: format.bytes(share * map.sizeBytes),
+              whole: format.bytes(map.sizeBytes),
+            })}
       </Text>
     </Column>
   );

@@ -10,7 +10,7 @@ import { importMap } from './import-map';
 import { mapFolderOf, openPickedMap } from './map-files';
 import { addStoredMap, changeStoredMap, listStoredMaps, type StoredMap } from './stored-maps';
 
-export const useRunningImport = create<{ running: { name: string; share: number; cancel(): void } | null }>(
+export const useRunningImport = create<{ running: { id: string; name: string; cancel(): void } | null }>(
   () => ({ running: null }),
 );
 
@@ -57,17 +57,14 @@ export async function pickAndImportMap(session: AppSession) {
   const id = randomId();
   const name = picked.name.replace(/(.)\.\w+$/, '$1').slice(0, MAX_MAP_NAME_LENGTH);
   const cancelling = new AbortController();
-  const onProgress = (share: number) =>
-    useRunningImport.setState({ running: { name, share, cancel: () => cancelling.abort() } });
+  useRunningImport.setState({ running: { id, name, cancel: () => cancelling.abort() } });
   try {
-    onProgress(0);
     await assertBelowLimit(session);
     await importMap(session.store, mapFolderOf(session.storageId), {
       id,
       name,
       source,
       signal: cancelling.signal,
-      onProgress,
     });
     return id;
   } catch (error) {

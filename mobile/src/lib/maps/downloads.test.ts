@@ -61,7 +61,6 @@ async function openPhone(afterPart = (_index) => {}) {
         name: 'File',
         source: sourceOf(bytes),
         signal,
-        onProgress() {},
       }),
   };
   onTestFinished(() => phone.downloads.stop());

@@ -1,5 +1,4 @@
 import { MAP_PART_BYTES, OFFLINE_AREAS_PATH, Refusal, type AreaFile } from '@bringsel/core';
-import { create } from 'zustand';
 import { isFinalRefusal } from '../api/client';
 import { isStorageFull } from '../describe-error';
 import type { AppSession } from '../session/app-session';
@@ -7,14 +6,12 @@ import { RetryingJob } from '../sync/retrying-job';
 import { loadArchives } from './load-archives';
 import { assertRoomFor, type MapFolder } from './map-folder';
 import { partFetcher } from './part-fetcher';
+import { reportProgress } from './progress';
 import { changeStoredMap, forgetStoredMap, listStoredMaps, type StoredMap } from './stored-maps';
 
 const PART_TIMEOUT_MS = 4 * 60_000;
 /** The next attempt announces the area afresh, which mends these. */
 const PASSING_REFUSALS = ['map_changed', 'not_found'];
-
-/** The bytes that have arrived, by map. */
-export const useReceivedBytes = create<Record<string, number>>(() => ({}));
 
 export const areaPath = (id: string) => `${OFFLINE_AREAS_PATH}/${id}`;
 
@@ -23,7 +20,7 @@ async function download(session: AppSession, folder: MapFolder, map: StoredMap, 
   const { api, store } = session;
   const { id, name, area, fileName } = map;
   const storedBytes = async () => (await folder.open(fileName)).size;
-  useReceivedBytes.setState({ [id]: await storedBytes() });
+  reportProgress(id, (await storedBytes()) / map.sizeBytes);
   const { sizeBytes, version } = (await api.put<AreaFile>(areaPath(id), { ...area, name }, { signal })).data;
   if (version !== map.version) await folder.remove(fileName);
   await assertRoomFor(sizeBytes - (await storedBytes()), folder);
@@ -35,7 +32,7 @@ async function download(session: AppSession, folder: MapFolder, map: StoredMap, 
     index * MAP_PART_BYTES < sizeBytes;
     index++
   ) {
-    useReceivedBytes.setState({ [id]: index * MAP_PART_BYTES });
+    reportProgress(id, (index * MAP_PART_BYTES) / sizeBytes);
     const path = `${areaPath(id)}/parts/${index}?version=${encodeURIComponent(version)}`;
     const part = await fetchPart(path, { timeout: PART_TIMEOUT_MS, signal });
     // A hotspot's login page also comes with status 200.
