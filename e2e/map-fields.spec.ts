@@ -49,6 +49,10 @@ test("an assignment's area is drawn over its form, which keeps its draft", async
   await button(page, 'Draw area').click();
   await pressMapAt(page, onGround(-40, 40));
   await pressMapAt(page, onGround(40, 40));
+  await button(page, 'Map layers').click();
+  await text(page, 'Take the map where there is no reception').click();
+  await page.getByRole('button', { name: 'Import a map file' }).hover();
+  await page.goBack();
   await field(page, 'Search a coordinate').fill('49.486, 8.466');
   await button(page, 'Add a corner here').click();
   await button(page, 'Finish').click();

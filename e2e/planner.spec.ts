@@ -157,6 +157,19 @@ test('corners move, come and go by mouse and keyboard, with undo', async ({ open
   await expect(text(page, 'Give the area a name.')).toBeVisible();
 });
 
+test('a finished area moves clear of its panel', async ({ openApp, server }) => {
+  const { user, path } = await userWithPlan(server);
+  const page = await openApp(user, path, { viewport: PHONE });
+  const lowest = onGround(0, -200);
+  await button(page, 'New area').click();
+  for (const corner of [onGround(-100, 0), onGround(100, 0), lowest]) await pressMapAt(page, corner);
+  await button(page, 'Finish').click();
+  await expect(button(page, 'Done')).toBeInViewport();
+  const panelTop = async () => (await button(page, 'Lower or lift the panel').boundingBox()).y;
+  await expect.poll(async () => (await panelTop()) - (await pagePointOf(page, lowest)).y).toBeGreaterThan(40);
+  expect(await (await mapAtRest(page)).evaluate((map) => map.getZoom())).toBeCloseTo(15);
+});
+
 test('a circle, a point and a trail are drawn by touch', async ({ openApp, server }) => {
   const { user, path } = await userWithPlan(server);
   const page = await openApp(user, path, { viewport: PHONE, hasTouch: true });
@@ -202,7 +215,7 @@ test('a circle, a point and a trail are drawn by touch', async ({ openApp, serve
     });
 });
 
-test("a free member sees a teammate's pattern, and meets the paywall at their own", async ({
+test("a free member sees and copies a teammate's pattern, and meets the paywall at its editor", async ({
   openApp,
   server,
 }) => {
@@ -221,7 +234,7 @@ test("a free member sees a teammate's pattern, and meets the paywall at their ow
   await row(page, 'Make a copy').click();
   await expect(button(page, 'New area')).toBeVisible();
   await row(page, 'North').click();
-  await row(page, 'Add search pattern').click();
+  await row(page, /^Search pattern/).click();
   await expect(page.getByRole('heading', { name: 'Bringsel Premium' })).toBeVisible();
   await expect(field(page, 'Spacing')).toBeHidden();
 });

@@ -54,7 +54,7 @@ export type MapExtent = Bounds | readonly LatLon[];
 export interface MapHandle {
   /** Keeps the zoom unless one is given. */
   flyTo(center: LatLon, zoom?: number): void;
-  fit(extent: MapExtent): void;
+  fit(extent: MapExtent, closestZoom?: number): void;
   /** Waits until all is drawn. `uri` is a data address; print `credit` beside the picture. */
   snapshot(): Promise<{ uri: string; credit: string }>;
 }

@@ -15,7 +15,7 @@ const CLOSEST_FIT_ZOOM = 17;
 export type CameraStore = StoreApi<{ live: Viewport; settled: Viewport }>;
 export type CameraControl = ReturnType<typeof createControl>;
 
-type Goal = { bounds: Bounds } | MapCamera;
+type Goal = { bounds: Bounds; closestZoom?: number } | MapCamera;
 
 type Options = {
   frame: { width: number; height: number };
@@ -61,7 +61,10 @@ function cameraFor(goal: Goal, { frame, insets: covered, controls, showsCenter }
   const height = frame.height - insets.top - insets.bottom;
   const margin = 2 * Math.min(space.xxl, width / 8, height / 8);
   const fitted = cameraToFit(goal.bounds, width - margin, height - margin);
-  return cameraAround({ ...fitted, zoom: Math.min(fitted.zoom, CLOSEST_FIT_ZOOM) }, insets);
+  return cameraAround(
+    { ...fitted, zoom: Math.min(fitted.zoom, goal.closestZoom ?? CLOSEST_FIT_ZOOM) },
+    insets,
+  );
 }
 
 function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObject<Options>) {
@@ -92,6 +95,12 @@ function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObjec
     } = changes;
     followsProps = false;
     pursue({ center, zoom: clamp(zoom, 0, MAX_MAP_ZOOM), bearing }, motionMs.slow);
+  }
+
+  /** For the map's own buttons, whose moves count as the user's. */
+  function changeByUser(changes: Partial<MapCamera>) {
+    movedByUser = true;
+    change(changes);
   }
 
   /** From now on the camera stays where it is, whatever panels and props do. */
@@ -131,16 +140,13 @@ function createControl(canvas: RefObject<CanvasHandle | null>, options: RefObjec
     current,
     release,
     change,
-    /** For the map's own buttons, whose moves count as the user's. */
-    changeByUser(changes: Partial<MapCamera>) {
-      movedByUser = true;
-      change(changes);
-    },
-    fit(extent: MapExtent) {
+    changeByUser,
+    zoomBy: (levels: number) => changeByUser({ zoom: current().zoom + levels }),
+    fit(extent: MapExtent, closestZoom?: number) {
       const bounds = toBounds(extent);
       if (!bounds) return;
       followsProps = false;
-      pursue({ bounds }, motionMs.slow);
+      pursue({ bounds, closestZoom }, motionMs.slow);
     },
     refresh,
     remember,

@@ -3,10 +3,12 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMapPreferences } from '../../lib/maps/map-preferences';
 import { useFormat } from '../../lib/use-format';
 import { floatingShadow, size, space, themedStyles, useTheme } from '../../theme';
 import { MapPin, type MapHandle, type MapMarker } from '../map';
 import { Button, Card, IconButton, Text, TextBox, type ButtonProps } from '../ui';
+import { useBackKey } from '../ui/use-back-key';
 import { describeReading } from './describe-reading';
 
 export const PLACE_ZOOM = 15;
@@ -25,7 +27,10 @@ export function useCoordinateSearch(map: RefObject<MapHandle | null>) {
     if (!text.trim()) return;
     const reading = readCoordinate(text);
     setResult({ reading });
-    if (reading) map.current?.flyTo(reading.at, zoomFor(reading));
+    if (!reading) return;
+    const lastView = { center: reading.at, zoom: zoomFor(reading) };
+    map.current?.flyTo(lastView.center, lastView.zoom);
+    useMapPreferences.setState({ lastView });
   }
 
   const submitAfterPause = useEffectEvent(submit);
@@ -61,6 +66,7 @@ export function CoordinateSearch({ search: { text, result, submit, type }, actio
   const styles = useStyles();
   const format = useFormat();
   const reading = result?.reading;
+  useBackKey(() => type(''), !!result);
   return (
     <>
       <TextBox

@@ -1,4 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ export function MapModal({ title, actions, onClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  // An alert or the way to the offline maps opens another screen, which this must not cover.
+  if (!useIsFocused()) return null;
   return (
     <Layer label={title} onClose={onClose}>
       {/* The app's gestures and sheets do not reach into a layer. */}

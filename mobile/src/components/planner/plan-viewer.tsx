@@ -8,6 +8,7 @@ import { MapLayout, MapView, type MapHandle } from '../map';
 import { CoordinateLine } from '../places/coordinate-line';
 import { CoordinateSearch, useCoordinateSearch } from '../places/coordinate-search';
 import { Screen, Text } from '../ui';
+import { useBackKey } from '../ui/use-back-key';
 import { describePattern, describePatternLines, describeShape, shapeName } from './describe-shapes';
 import { pressedShape, useDrawingOnMap } from './drawing-overlays';
 import { PanelHead } from './editor/panel-head';
@@ -27,6 +28,7 @@ export function PlanViewer({ plan }: { plan: MapPlan }) {
   const { overlays, markers } = useDrawingOnMap(plan, { selected, onSelect: select });
   const selectedPin = selected?.kind === 'points' ? [pointMarker('selected', selected.shape, true)] : [];
   const pattern = selected?.kind === 'areas' && patternOf(plan, selected.shape);
+  useBackKey(() => select(null), !!selected);
 
   return (
     <Screen title={plan.name} parent="/map" layout="fill">

@@ -2,6 +2,7 @@ import { outlineOf, type Bounds, type LatLon } from '@bringsel/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '../../forms/confirm-discard';
 import { MapLayout, type MapHandle, type MapViewProps, type MapViewState } from '../../map';
 import { CoordinateSearch, useCoordinateSearch } from '../../places/coordinate-search';
 import { useWideScreen } from '../../ui';
@@ -24,8 +25,8 @@ type Props = {
   children: ReactNode;
 };
 
-const isOutside = ({ lat, lon }: LatLon, [west, south, east, north]: Bounds) =>
-  lat < south || lat > north || lon < west || lon > east;
+const isWithin = (outline: LatLon[], [west, south, east, north]: Bounds) =>
+  outline.every(({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east);
 
 export function EditorLayout({ editor, map, single = false, covered, notice, children }: Props) {
   const { t } = useTranslation();
@@ -37,13 +38,15 @@ export function EditorLayout({ editor, map, single = false, covered, notice, chi
   const showsSearch = useWideScreen() || !selected;
   const addAtCenter = () => seen && editor.addAt(seen.center);
 
-  /** A panel that grows must not hide the point or the pattern that it is about. */
-  function keepInSight({ bounds, byUser }: MapViewState) {
-    if (byUser || !selected || shownFor.current === activity) return;
-    if (!outlineOf(selected).some((at) => isOutside(at, bounds))) return;
+  /** A panel that grows must not hide what it is about. An outline that was not in full view before stays put. */
+  function keepInSight({ bounds, zoom, byUser }: MapViewState) {
+    if (byUser || search.result || !selected || shownFor.current === activity) return;
+    const outline = outlineOf(selected);
+    if (isWithin(outline, bounds)) return;
     shownFor.current = activity;
     if (selected.kind === 'points') map.ref.current?.flyTo(selected.shape);
-    if (activity.is === 'patterning') map.ref.current?.fit(outlineOf(selected));
+    else if (activity.is === 'patterning') map.ref.current?.fit(outline);
+    else if (seen && isWithin(outline, seen.bounds)) map.ref.current?.fit(outline, zoom);
   }
 
   function remove() {
@@ -52,6 +55,13 @@ export function EditorLayout({ editor, map, single = false, covered, notice, chi
     else if (selected && activity.is === 'editing' && !single) editor.remove(selected);
   }
 
+  /** A swipe from the edge is easily made while drawing, and after a second one Undo is gone. */
+  async function back() {
+    if (editor.corner !== null) editor.select(selected);
+    else if (editor.sketchedCorners === 0 || (await confirmDiscard())) editor.leave();
+  }
+
+  const mayLeave = !single && activity.is !== 'browsing';
   useShortcuts(
     covered
       ? {}
@@ -61,7 +71,8 @@ export function EditorLayout({ editor, map, single = false, covered, notice, chi
           remove: () => attempt(remove),
           ...(sketch && { finish: () => attempt(() => editor.put(sketch)) }),
           ...(adds && { addAtCenter: () => attempt(addAtCenter) }),
-          ...(!single && activity.is !== 'browsing' && { leave: editor.leave }),
+          ...(mayLeave && { leave: editor.leave }),
+          ...((mayLeave || editor.corner !== null) && { back }),
         },
   );
 

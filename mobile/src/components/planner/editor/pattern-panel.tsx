@@ -45,10 +45,7 @@ export function PatternPanel({ editor, area, onDone }: { editor: Editor; area: P
     const { kind, directionDeg, spacingM } = next;
     setTyped(next);
     try {
-      show(
-        { kind, directionDeg: directionDeg ?? NaN, spacingM: spacingM ?? NaN },
-        group,
-      );
+      show({ kind, directionDeg: directionDeg ?? NaN, spacingM: spacingM ?? NaN }, group);
       setRefusal(null);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,3 +1,3 @@
-export type Shortcut = 'undo' | 'redo' | 'remove' | 'finish' | 'leave' | 'addAtCenter';
+export type Shortcut = 'undo' | 'redo' | 'remove' | 'finish' | 'leave' | 'addAtCenter' | 'back';
 
-export type ShortcutHandlers = Partial<Record<Shortcut, () => void>>;
+export type ShortcutHandlers = Partial<Record<Shortcut, () => unknown>>;

@@ -1,16 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { useBackKey } from '../../ui/use-back-key';
 import type { ShortcutHandlers } from './shortcuts';
 
-/** The one key that a phone has: Android's Back leaves the tool before it leaves the screen. */
-export function useShortcuts(handlers: ShortcutHandlers) {
-  const leave = useEffectEvent(() => handlers.leave?.());
-  const canLeave = !!handlers.leave;
-  useEffect(() => {
-    if (!canLeave) return;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      leave();
-      return true;
-    }).remove;
-  }, [canLeave]);
+/** The one key that a phone has. */
+export function useShortcuts({ back }: ShortcutHandlers) {
+  useBackKey(() => back?.(), !!back);
 }
