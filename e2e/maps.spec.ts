@@ -83,6 +83,13 @@ test('downloaded areas, their labels and the plan are drawn with the server gone
 
   await lookAt(page, SAMPLE_PLACES.villageSquare, 17.5);
   await expectFrom(page, 'stored', ['buildings fill', 'places Lindach']);
+  await expect(text(page, 'Offline, and not downloaded')).toBeHidden();
+  await lookAt(page, onGround(-3_000, -3_000), 16);
+  await expect(text(page, 'Offline, and not downloaded')).toBeVisible();
+  await lookAt(page, { lat: 48, lon: 11 }, 14);
+  await row(page, 'No detailed map here').click();
+  await row(page, 'Go to the detailed map').click();
+  await expectFrom(page, 'stored', ['pois Jägerhütte']);
   await lookAt(page, GROUND_CENTER, 3);
   await expectFrom(page, 'world', ['land fill', 'names Germany']);
 });
@@ -113,7 +120,10 @@ test('the free area is shaped by its corners, reaches another device, and blocks
   expect(maxZoom).toBe(14);
   await laptop.close();
 
-  const phone = await openApp(user, '/offline-maps');
+  const phone = await openApp(user, '/offline-maps', { serviceWorkers: 'block' });
+  await phone.route('**/parts/*', (route) => route.fulfill({ body: 'Sign in to this hotspot' }), {
+    times: 1,
+  });
   await button(phone, 'Download Area 1 to this device').click();
   await expect(text(phone, 'Ready')).toBeVisible();
   await row(phone, 'Download an area').click();

@@ -4,23 +4,23 @@ import Download from 'lucide-react-native/icons/download';
 import FileImage from 'lucide-react-native/icons/file-image';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import MapIcon from 'lucide-react-native/icons/map';
+import Maximize from 'lucide-react-native/icons/maximize';
 import { useTranslation } from 'react-i18next';
 import { useChosenSource, useStoredMaps } from '../../lib/maps/hooks';
 import { useMapPreferences } from '../../lib/maps/map-preferences';
 import { Column, Notice, Row, RowGroup, Sheet, ToggleRow } from '../ui';
 
-export type SourceChoice = {
+type Props = {
   /** A plan's own base map. Empty for the user's choice. */
   sourceId?: string;
   onSourceChange?(sourceId: string): void;
+  /** Given while the view lies outside every map. */
+  onFindDetail?(): void;
+  onLeave(): void;
+  onClose(): void;
 };
 
-export function LayersSheet({
-  sourceId,
-  onSourceChange,
-  onLeave,
-  onClose,
-}: SourceChoice & { onLeave(): void; onClose(): void }) {
+export function LayersSheet({ sourceId, onSourceChange, onFindDetail, onLeave, onClose }: Props) {
   const { t } = useTranslation();
   const { source: chosen, sources = [] } = useChosenSource(sourceId);
   const { showsGrid, hiddenMapIds } = useMapPreferences();
@@ -59,6 +59,16 @@ export function LayersSheet({
         </Column>
       )}
       <RowGroup>
+        {onFindDetail && (
+          <Row
+            icon={Maximize}
+            title={t('maps.findDetail')}
+            onPress={() => {
+              onFindDetail();
+              onClose();
+            }}
+          />
+        )}
         <ToggleRow
           icon={Grid3x3}
           title={t('maps.grid')}

@@ -1,21 +1,20 @@
 // What a paper map prints in its margin: scale, credit and position.
-import { formatCoordinate, metresPerPoint, visibleBounds, visibleCenter } from '@bringsel/core';
+import { haversineM, metresPerPoint, visibleBounds, visibleCenter } from '@bringsel/core';
 import type { MapInsets, Viewport } from '@bringsel/core';
-import { compact, uniq } from 'es-toolkit';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { METRES_PER_FOOT } from '../../lib/format';
-import { WORLD_TILES } from '../../lib/maps/bundled';
+import { creditFor } from '../../lib/maps/coverage';
 import type { MapSheet } from '../../lib/maps/style';
-import { useProfile } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
 import { corner, floatingShadow, size, space, themedStyles, useTheme } from '../../theme';
-import { showToast, Text, Touchable } from '../ui';
+import { useCoordinates } from '../places/use-coordinates';
+import { Text, Touchable } from '../ui';
 import { NO_INSETS } from './map-insets';
+import type { MapMarker } from './types';
 import type { CameraStore } from './use-camera';
 
 const LONGEST_BAR = 104;
@@ -54,25 +53,12 @@ export function ScaleBar({ camera }: { camera: CameraStore }) {
   );
 }
 
-/** The makers of the maps that are in view. */
-export function creditFor(sheets: MapSheet[], viewport: Viewport) {
-  const [west, south, east, north] = visibleBounds(viewport, NO_INSETS);
-  const inView = sheets.filter(
-    ({ tiles: { bbox, minZoom }, shownFromZoom = 0 }) =>
-      viewport.zoom >= Math.max(shownFromZoom, minZoom - 2) &&
-      bbox[0] < east &&
-      bbox[2] > west &&
-      bbox[1] < north &&
-      bbox[3] > south,
-  );
-  return inView.length > 0
-    ? uniq(compact(inView.map(({ tiles }) => tiles.attribution))).join(' · ')
-    : WORLD_TILES.attribution;
-}
+export const creditInView = (sheets: MapSheet[], viewport: Viewport) =>
+  creditFor(sheets, visibleBounds(viewport, NO_INSETS), viewport.zoom);
 
 export function Credit({ sheets, camera }: { sheets: MapSheet[]; camera: CameraStore }) {
   const styles = useStyles();
-  const credit = useStore(camera, ({ settled }) => creditFor(sheets, settled));
+  const credit = useStore(camera, ({ settled }) => creditInView(sheets, settled));
   if (!credit) return null;
   return (
     <Text variant="tiny" tone="muted" numberOfLines={3} style={[styles.plate, styles.credit]}>
@@ -81,10 +67,20 @@ export function Credit({ sheets, camera }: { sheets: MapSheet[]; camera: CameraS
   );
 }
 
-export function Crosshair() {
+type CenterProps = { camera: CameraStore; insets: MapInsets };
+
+/** Gives way to a marker on the very spot, which it would deface. */
+export function Crosshair({ camera, insets, markers }: CenterProps & { markers: readonly MapMarker[] }) {
   const { color } = useTheme();
+  const styles = useStyles();
+  const isMarked = useStore(camera, ({ live }) => {
+    const center = visibleCenter(live, insets);
+    const reachM = 2 * metresPerPoint(center.lat, live.zoom);
+    return markers.some(({ at }) => haversineM(at, center) < reachM);
+  });
+  if (isMarked) return null;
   return (
-    <View style={useStyles().crosshair} aria-hidden>
+    <View style={styles.crosshair} aria-hidden>
       <Svg width={space.xl} height={space.xl}>
         <Path d={CROSSHAIR} stroke={color.card} strokeWidth={4} strokeLinecap="round" />
         <Path d={CROSSHAIR} stroke={color.ink} strokeWidth={1.5} strokeLinecap="round" />
@@ -93,20 +89,18 @@ export function Crosshair() {
   );
 }
 
-export function CenterCoordinate({ camera, insets }: { camera: CameraStore; insets: MapInsets }) {
+export function CenterCoordinate({ camera, insets }: CenterProps) {
   const { t } = useTranslation();
   const { color } = useTheme();
   const styles = useStyles();
-  const { coordFormat } = useProfile();
-  const coordinate = useStore(camera, ({ live }) =>
-    formatCoordinate(visibleCenter(live, insets), coordFormat),
-  );
-  async function copy() {
-    await setStringAsync(coordinate);
-    showToast(t('common.copied'));
-  }
+  const { write, copy } = useCoordinates();
+  const coordinate = useStore(camera, ({ live }) => write(visibleCenter(live, insets)));
   return (
-    <Touchable aria-label={t('maps.copyCenter', { coordinate })} onPress={copy} style={styles.coordinate}>
+    <Touchable
+      aria-label={t('maps.copyCenter', { coordinate })}
+      onPress={() => copy(visibleCenter(camera.getState().live, insets))}
+      style={styles.coordinate}
+    >
       <Text variant="label" tabular style={styles.shrinking}>
         {coordinate}
       </Text>

@@ -4,13 +4,15 @@ import { use, useImperativeHandle, useMemo, useRef, useState, type ReactNode, ty
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBaseMap } from '../../lib/maps/use-base-map';
-import { space, themedStyles } from '../../theme';
+import { size, space, themedStyles } from '../../theme';
 import { Column, Inline, Notice } from '../ui';
 import { DragSurface } from './drag-surface';
+import { GapHint, useGap } from './gap-hint';
+import { LayersSheet } from './layers-sheet';
 import MapCanvas from './map-canvas';
 import { MapControls } from './map-controls';
 import { MapInsetsContext } from './map-insets';
-import { CenterCoordinate, Credit, creditFor, Crosshair, ScaleBar } from './map-margin';
+import { CenterCoordinate, Credit, creditInView, Crosshair, ScaleBar } from './map-margin';
 import { MarkerGrips } from './marker-grips';
 import type * as Map from './types';
 import { useCamera } from './use-camera';
@@ -18,6 +20,8 @@ import { useGridOverlay } from './use-grid-overlay';
 import { useLatest } from './use-latest';
 
 const NONE = [] as const;
+/** On a lower map, buttons at its foot would cover its centre. */
+const ROOM_FOR_FOOT = 200;
 
 export type MapViewProps = {
   ref?: Ref<Map.MapHandle>;
@@ -69,10 +73,13 @@ export function MapView({
   const [opened] = useState(() => new Promise<void>((resolve) => (onOpened.current = resolve)));
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const { controls = interactive } = props;
+  const room = frame.height - insets.top - insets.bottom;
   const base = useBaseMap(props.sourceId);
   const camera = useCamera(canvas, { ...props, frame, insets, controls, home: base.home });
   const sheets = useLatest(base.sheets);
+  const gap = useGap(base.sheets, camera.store, insets);
   const [broken, setBroken] = useState(false);
+  const [showsLayers, setShowsLayers] = useState(false);
   const [position, setPosition] = useState<Map.MapOverlay | null>(null);
   const grid = useGridOverlay(camera.store, interactive);
   const allOverlays = useMemo(() => compact([grid, ...overlays, position]), [grid, overlays, position]);
@@ -85,9 +92,11 @@ export function MapView({
       await opened;
       const uri = await canvas.current?.snapshot();
       if (!uri) throw new Refusal('map_not_drawn', 'This device cannot draw the map.');
-      return { uri, credit: creditFor(sheets.current, camera.store.getState().settled) };
+      return { uri, credit: creditInView(sheets.current, camera.store.getState().settled) };
     },
   }));
+
+  const mendGap = () => (gap === 'tooFarOut' ? camera.zoomBy(2) : setShowsLayers(true));
 
   function press(at: LatLon, hit: Map.MapHit | null) {
     camera.release();
@@ -141,12 +150,18 @@ export function MapView({
       )}
       <MarkerGrips markers={markers} camera={camera.store} />
       <View style={[styles.uncovered, insets]}>
-        {props.showsCenter && <Crosshair />}
+        {props.showsCenter && <Crosshair camera={camera.store} insets={insets} markers={markers} />}
         <Column gap="sm" style={[styles.foot, !interactive && styles.tightFoot]}>
-          {props.showsCenter && <CenterCoordinate camera={camera.store} insets={insets} />}
-          <Inline align="flex-end" justify="space-between" style={styles.picture}>
+          {props.showsCenter && room > ROOM_FOR_FOOT && (
+            <CenterCoordinate camera={camera.store} insets={insets} />
+          )}
+          <Inline align="flex-end" justify="space-between" style={styles.seeThrough}>
             <ScaleBar camera={camera.store} />
-            <Credit sheets={base.sheets} camera={camera.store} />
+            {gap && base.style ? (
+              <GapHint gap={gap} onPress={controls && room > ROOM_FOR_FOOT ? mendGap : undefined} />
+            ) : (
+              <Credit sheets={base.sheets} camera={camera.store} />
+            )}
           </Inline>
         </Column>
         <Inline align="flex-start" style={styles.head}>
@@ -166,14 +181,23 @@ export function MapView({
           {controls && (
             <MapControls
               camera={camera}
-              room={frame.height - insets.top - insets.bottom}
-              sourceId={props.sourceId}
-              onSourceChange={props.onSourceChange}
+              room={room}
+              lift={frame.width > size.dialog + 2 * size.control ? insets.top : 0}
+              onLayers={() => setShowsLayers(true)}
               onPosition={setPosition}
             />
           )}
         </Inline>
       </View>
+      {showsLayers && (
+        <LayersSheet
+          sourceId={props.sourceId}
+          onSourceChange={props.onSourceChange}
+          onFindDetail={gap === 'outside' && base.home ? () => camera.fit(base.home!) : undefined}
+          onLeave={camera.remember}
+          onClose={() => setShowsLayers(false)}
+        />
+      )}
     </View>
   );
 }

@@ -15,6 +15,9 @@ export type DrawnArea = {
   selected?: boolean;
 };
 
+/** A name of more than two lines would cover its area. */
+const shortened = (name: string) => name.replace(/^(.{30}).{3,}$/u, '$1…');
+
 /** Three overlays: `id` for the outlines, `id-patterns` and `id-names`. */
 export function areaOverlays(
   areas: readonly DrawnArea[],
@@ -28,7 +31,9 @@ export function areaOverlays(
     const lines = pattern && patternLines(polygon, pattern)?.lines;
     return lines ? linesFeature(lines, { id, color: color[tone] }) : [];
   });
-  const names = areas.map(({ name, polygon }) => pointFeature(labelPointOf(polygon), { label: name }));
+  const names = areas.map(({ name, polygon }) =>
+    pointFeature(labelPointOf(polygon), { label: shortened(name) }),
+  );
   return [
     {
       id,

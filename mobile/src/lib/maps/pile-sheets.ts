@@ -6,6 +6,8 @@ import type { MapResources, MapSheet } from './style';
 /** An import's coarse tiles reach far beyond its area, so it shows only once that area is this large on screen. */
 const SMALLEST_IMPORT_POINTS = 48;
 
+export const SERVER_SHEET = 'server';
+
 type Available = {
   source: MapSource | undefined;
   stored: ReadyMap[];
@@ -29,7 +31,7 @@ export function pileSheets({ source, stored, serverUrl, connected, storedMap }: 
     };
     // Without reception, MapLibre stretches any coarse tile that it still has, which must not hide a stored area.
     ranked.unshift({
-      sheet: { id: 'server', address, tiles: source },
+      sheet: { id: SERVER_SHEET, address, tiles: source },
       group: connected ? 1 : -1,
       detail: source.maxZoom,
     });

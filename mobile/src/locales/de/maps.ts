@@ -4,6 +4,12 @@ export const maps: typeof English.maps = {
   maps: {
     baseMap: 'Grundkarte',
     copyCenter: 'Kartenmitte kopieren: {{coordinate}}',
+    findDetail: 'Zur Detailkarte springen',
+    gaps: {
+      notDownloaded: { cause: 'Offline, Karte nicht geladen', remedy: 'Bei Empfang herunterladen' },
+      outside: { cause: 'Hier keine Detailkarte', remedy: 'Andere wählen oder importieren' },
+      tooFarOut: { cause: 'Keine Karte in diesem Maßstab', remedy: 'Hineinzoomen' },
+    },
     grid: 'UTM-Gitter',
     layers: 'Kartenebenen',
     legend: 'Legende',

@@ -2,6 +2,12 @@ export const maps = {
   maps: {
     baseMap: 'Base map',
     copyCenter: 'Copy the centre: {{coordinate}}',
+    findDetail: 'Go to the detailed map',
+    gaps: {
+      notDownloaded: { cause: 'Offline, and not downloaded', remedy: 'Download it once connected' },
+      outside: { cause: 'No detailed map here', remedy: 'Choose or import another' },
+      tooFarOut: { cause: 'No map at this scale', remedy: 'Zoom in' },
+    },
     grid: 'UTM grid',
     layers: 'Map layers',
     legend: 'Legend',

@@ -5,7 +5,7 @@ import { lettering, outdoorLayers } from './outdoor-layers';
 import { MAP_PALETTES, type MapPalette } from './palette';
 
 /** Closer in, the overview's coast is kilometres off, so all ground shows as land. */
-const LAST_OVERVIEW_ZOOM = 9;
+export const LAST_OVERVIEW_ZOOM = 9;
 
 /** An unseen layer on which overlays are stacked. */
 export const TOP_OF_BASE_MAP = 'base:top';
