@@ -52,6 +52,8 @@ export const planLineSchema = z.object({
 
 const planPatternSchema = patternSchema.extend({
   areaName: field.name(MAX_PLAN_LABEL_LENGTH),
+  /** Unused, and kept so that plans from version 1.0.0 open unchanged. */
+  drawnAt: field.instant().nullish(),
 });
 
 const drawingSchema = z.object({
