@@ -39,3 +39,8 @@ export async function addMission(server, { commander, team, bystanders = [] }, f
     close: () => commander.put('mission', { ...mission, status: 'closed', closedAt: Date.now() }),
   };
 }
+
+export async function addPager(server, user, address) {
+  await user.post('/api/pager/code', { address });
+  await user.post('/api/pager/confirm', { address, code: server.lastCodeFor(address) });
+}

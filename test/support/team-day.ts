@@ -50,7 +50,6 @@ export async function trainTogether({ phone, laptop, orgId, kira, photoUrl }) {
     qualification: { dogId, type: 'Area', issuedOn: DAY },
     vaccination: { dogId, vaccine: 'Rabies', givenOn: DAY, dueOn: DAY },
     reminder: { dueOn: DAY, text: 'Vet' },
-    pager: { address: 'pager@example.org' },
     tracker: { name: 'Collar', kind: 'bluetooth', dogId },
     availability: { orgId, date: DAY, state: 'off' },
     dutySignup: { slotId: slot.id },

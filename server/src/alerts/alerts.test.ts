@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
+import { addPager } from '../../test/missions';
 import { serverForTests } from '../../test/server-for-tests';
+import { updateAccount } from '../auth/accounts';
 
 const server = await serverForTests();
 const PATIENCE = { timeout: 30_000, interval: 100 };
@@ -77,7 +79,7 @@ test('after 20 seconds, and across a restart, only the silent get a mail, which 
   await runWaitingJobs();
   const pager = '+491713920010@sms.example.org';
   const { mira, anna, paul, answer } = await raiseAlert({}, ({ paul }) =>
-    paul.put('pager', { userId: paul.id, address: pager }),
+    addPager(server, paul, pager),
   );
   await answer(anna, { answer: 'unavailable' });
   const { rows } = await server.context.db.execute(
@@ -95,6 +97,23 @@ test('after 20 seconds, and across a restart, only the silent get a mail, which 
   expect(`${call} ${server.lastMailTo(pager).text}`.length).toBeLessThan(160);
   expect((await mira.pull('alertReceipt')).map(({ via }) => via).sort()).toEqual(['mail', 'pager']);
   expect(await mira.pull('pager')).toEqual([]);
+});
+
+test('no alert goes to an address that was never proved, and a typo leaves the proved pager in place', async () => {
+  const [proved, mistyped] = ['0171@sms.example.org', '0117@sms.example.org'];
+  const { anna } = await raiseAlert({}, async ({ anna }) => {
+    await updateAccount(server.context.db, anna.id, { emailConfirmed: false });
+    await addPager(server, anna, proved);
+    await anna.post('/api/pager/code', { address: mistyped });
+    await anna.post('/api/pager/code', { address: proved });
+    const withOtherCode = { address: mistyped, code: server.lastCodeFor(proved) };
+    expect((await anna.post('/api/pager/confirm', withOtherCode)).body.code).toBe('wrong_code');
+    expect((await anna.tryPut('pager', { userId: anna.id, address: mistyped })).refusal.code).toBe('forbidden');
+  });
+  await runWaitingJobs();
+
+  expect(subjectsTo(proved)).toContain('ALERT: Area search, Rhine Valley K9');
+  expect([anna.email, mistyped].map(subjectsTo)).toEqual([[], ['Your Bringsel code']]);
 });
 
 test('opening the link answers nothing, and a press on its page does', async () => {

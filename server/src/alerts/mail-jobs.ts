@@ -65,12 +65,13 @@ async function queueMails(records: Queue, job: string, alertId: string, userIds:
   for (const userId of userIds) await queueDelivery(records, job, { alertId, userId, via: 'mail' });
 }
 
+/** Only an address that its user has proved, since a mistyped one is a stranger's. */
 export async function addressFor({ db, records }: Context, { userId, via }: Omit<Delivery, 'alertId'>) {
   if (via === 'pager') return (await records.reader().get('pager', derivedId('pager', { userId })))?.address;
   const [account] = await db
     .select()
     .from(accounts)
-    .where(and(eq(accounts.userId, userId), eq(accounts.displaced, false)));
+    .where(and(eq(accounts.userId, userId), eq(accounts.emailConfirmed, true)));
   return account?.email;
 }
 

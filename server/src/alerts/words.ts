@@ -34,8 +34,6 @@ const en = {
   openApp: 'Open in Bringsel',
   deadLink: 'This link no longer works',
   deadLinkText: 'It has expired, or it was cut off on the way. Open Bringsel to see your alerts.',
-  testSubject: 'Bringsel test',
-  testText: 'This is only a test. Alerts will reach you here.',
 };
 
 const de: typeof en = {
@@ -72,8 +70,6 @@ const de: typeof en = {
   deadLink: 'Dieser Link funktioniert nicht mehr',
   deadLinkText:
     'Er ist abgelaufen oder wurde unterwegs abgeschnitten. Öffne Bringsel, um deine Alarme zu sehen.',
-  testSubject: 'Bringsel-Test',
-  testText: 'Das ist nur ein Test. Alarme erreichen dich hier.',
 };
 
 /** The text of alert mails and of the answer page. */

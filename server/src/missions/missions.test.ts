@@ -1,6 +1,6 @@
 import { decodeChunks, unpackChunks } from '@bringsel/core';
 import { expect, test, vi } from 'vitest';
-import { addMission } from '../../test/missions';
+import { addMission, addPager } from '../../test/missions';
 import { serverForTests } from '../../test/server-for-tests';
 import { saveTrackWithPoints } from '../tracks/chunks';
 
@@ -122,7 +122,7 @@ test('"Person found" and the closing reach everyone by socket, by mail and in th
     ...(await tobias.pull('user')).find(({ id }) => id === tobias.id),
     language: 'de',
   });
-  await tobias.put('pager', { userId: tobias.id, address: 'pager-of-tobias@example.org' });
+  await addPager(server, tobias, 'pager-of-tobias@example.org');
   const [ofTobias, ofNoah] = [await tobias.connect(), await noah.connect()];
   const reply = async () =>
     (await tobias.post(`/api/missions/${mission.id}/positions`, { positions: [] })).body;

@@ -42,7 +42,7 @@ export function personalRows({ orgId, sessionId, handlerId, sharedDogId, private
       'a second address',
       (userId) => ({ userId, address: 'a@example.org' }),
       { address: 'b@example.org' },
-      ANYONES_OWN,
+      { ...PRIVATE, make: NOBODY, change: NOBODY, delete: HANDLER },
     ),
     row(
       'tracker',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { forbidden } from '../../refusal';
 import type { RecordDefinition } from '../definition';
 import { field, recordSchema } from '../fields';
 import { toUser } from '../grants';
@@ -16,4 +17,8 @@ export const pager: RecordDefinition<typeof pagerSchema> = {
   identity: ['userId'],
   readers: ({ userId }) => [toUser(userId)],
   writers: ({ userId }) => [toUser(userId)],
+  // The server stores an address once its code has come back. A device can only remove it.
+  check({ after }) {
+    if (after) throw forbidden();
+  },
 };

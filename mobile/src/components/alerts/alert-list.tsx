@@ -9,6 +9,7 @@ import type { Stored } from '../../lib/db/reader';
 import { joinParts } from '../../lib/format';
 import { useHasRole, useOrganizations } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
+import { ConfirmEmailCard } from '../auth/confirm-email-card';
 import { LiveNotice } from '../shell/live-notice';
 import { NotificationOffer } from '../shell/notification-offer';
 import { SEARCH_TYPE_ICONS } from '../training/search-type-icons';
@@ -51,6 +52,7 @@ export function AlertList({ organization }: { organization: Organization }) {
         }}
         footer={
           <>
+            <ConfirmEmailCard />
             <NotificationOffer reason={t('alerts.notificationsOff')} />
             <RowGroup>
               <PagerRow />

@@ -1,13 +1,12 @@
 import { derivedId, pagerSchema, type Pager } from '@bringsel/core';
-import Send from 'lucide-react-native/icons/send';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../lib/db/hooks';
 import { useSession } from '../../lib/session/hooks';
-import { EmailField, FormSheet, submitter, useSchemaForm } from '../forms';
-import { RemoveButton } from '../sync/remove-button';
-import { Button, Row, showToast, Text } from '../ui';
+import { EmailField, FormError, submitter, useSchemaForm } from '../forms';
+import { CodeStep } from '../settings/email-sheet';
+import { Button, confirm, Row, Sheet, showToast, Text } from '../ui';
 import { useGetsAlerts } from './use-gets-alerts';
 
 const formSchema = pagerSchema.pick({ address: true });
@@ -31,45 +30,56 @@ export function PagerRow() {
   );
 }
 
+/** First the address, then the code that was sent to it. An earlier address holds until then. */
 function PagerSheet({ pager, onClose }: { pager: Pager | null; onClose(): void }) {
   const { t } = useTranslation();
-  const { store, sync, api, userId } = useSession();
+  const { store, sync, api } = useSession();
   const form = useSchemaForm(formSchema, { address: pager?.address ?? '' });
-  const save = ({ address }: Pick<Pager, 'address'>) => store.save('pager', { userId, address });
+  const [address, setAddress] = useState<string>();
 
-  const sendTest = submitter(form, async (values) => {
-    await save(values);
-    form.reset(values);
+  async function sendCode(wanted: Pick<Pager, 'address'>) {
+    await api.post('/api/pager/code', wanted);
+    if (address) showToast(t('auth.codeResent'));
+    setAddress(wanted.address);
+  }
+
+  async function confirmCode({ code }: { code: string }) {
+    await api.post('/api/pager/confirm', { address, code });
     await sync.syncNow();
-    const { data } = await api.post<{ to: string }>('/api/pager/test', {});
-    showToast(t('alerts.pager.testSent', data));
-  });
+    showToast(t('alerts.pager.proved', { address }));
+    onClose();
+  }
 
+  async function remove({ id }: Pager) {
+    const question = { title: t('alerts.pager.removeTitle'), text: t('alerts.pager.removeText') };
+    if (!(await confirm({ ...question, confirmLabel: t('common.remove'), destructive: true }))) return;
+    await store.remove('pager', id);
+    onClose();
+  }
+
+  const submit = submitter(form, sendCode);
   return (
-    <FormSheet
-      title={t('recordTypes.pager')}
-      form={form}
-      onSubmit={save}
-      onClose={onClose}
-      extra={
+    <Sheet title={t('recordTypes.pager')} onClose={onClose}>
+      {address ? (
+        <CodeStep email={address} onSubmit={confirmCode} onResend={() => sendCode({ address })} />
+      ) : (
         <>
-          <Button kind="plain" icon={Send} label={t('alerts.pager.sendTest')} onPress={sendTest} />
-          {pager && (
-            <RemoveButton
-              type="pager"
-              id={pager.id}
-              label={t('common.remove')}
-              message={t('alerts.pager.removed')}
-              onRemoved={onClose}
-            />
-          )}
+          <Text variant="compact" tone="muted">
+            {t('alerts.pager.explanation')}
+          </Text>
+          <EmailField
+            form={form}
+            name="address"
+            label={t('alerts.pager.address')}
+            hint={t('alerts.pager.testHint')}
+            autoComplete="off"
+            onSubmitEditing={submit}
+          />
+          <FormError form={form} />
+          <Button label={t('auth.sendCode')} onPress={submit} />
+          {pager && <Button kind="danger" label={t('common.remove')} onPress={() => remove(pager)} />}
         </>
-      }
-    >
-      <Text variant="compact" tone="muted">
-        {t('alerts.pager.explanation')}
-      </Text>
-      <EmailField form={form} name="address" label={t('alerts.pager.address')} autoComplete="off" />
-    </FormSheet>
+      )}
+    </Sheet>
   );
 }

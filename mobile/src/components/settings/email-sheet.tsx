@@ -63,7 +63,7 @@ function AddressStep({ onSubmit }: { onSubmit(change: Change): unknown }) {
 
 type CodeStepProps = { email: string; onSubmit(entry: { code: string }): unknown; onResend(): unknown };
 
-function CodeStep({ email, onSubmit, onResend }: CodeStepProps) {
+export function CodeStep({ email, onSubmit, onResend }: CodeStepProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(codeVerifySchema.pick({ code: true }), { code: '' });
   const submit = submitter(form, onSubmit);

@@ -89,9 +89,10 @@ export const alerts: typeof English.alerts = {
       explanation:
         'Hast du einen Alarm nach 20 Sekunden nicht beantwortet, geht er per E-Mail an die Adresse deines Kontos und an diese. Nimm ein E-Mail-zu-SMS-Gateway oder einen Pagerdienst, der dich weckt, wenn Bringsel geschlossen ist.',
       hint: 'Erreicht dich bei geschlossener App',
-      removed: 'Die Pager-Adresse wurde entfernt.',
-      sendTest: 'Speichern und Test senden',
-      testSent: 'Ein Test ist unterwegs an {{to}}.',
+      proved: 'Alarme erreichen dich jetzt unter {{address}}.',
+      removeText: 'Sie bekommt keine Alarme mehr. Um sie wieder einzutragen, brauchst du einen neuen Code.',
+      removeTitle: 'Pager-Adresse entfernen?',
+      testHint: 'Wir schicken einen Code dorthin. So merkst du auch, ob es dich weckt.',
     },
   },
   recordTypes: {

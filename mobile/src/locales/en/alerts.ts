@@ -79,9 +79,10 @@ export const alerts = {
       explanation:
         "If you have not answered an alert after 20 seconds, it is mailed to your account's address and to this one. Use an e-mail-to-SMS gateway or a paging service that wakes you while Bringsel is closed.",
       hint: 'Reaches you while the app is closed',
-      removed: 'The pager address was removed.',
-      sendTest: 'Save and send a test',
-      testSent: 'A test is on its way to {{to}}.',
+      proved: 'Alerts now reach you at {{address}}.',
+      removeText: 'It gets no more alerts. Adding it again takes a new code.',
+      removeTitle: 'Remove the pager address?',
+      testHint: 'We send a code to it, which also tests that it wakes you.',
     },
   },
   recordTypes: {
