@@ -65,7 +65,7 @@ jest.mock('expo-notifications', () => ({
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ play() {}, pause() {}, remove() {} }),
+  createAudioPlayer: () => ({ play() {}, pause() {}, remove() {}, release() {} }),
 }));
 
 jest.mock('expo-iap', () => ({

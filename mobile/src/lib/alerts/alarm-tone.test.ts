@@ -1,8 +1,12 @@
+import { sum } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { alarmSamples, asWaveFile } from './alarm-tone';
+import { SAMPLE_RATE, vibrationOf, waveFileOf } from './alarm-tone';
 
-test('the alarm is a loud, complete WAV file that ends in silence, so it loops without a click', () => {
-  const file = Buffer.from(asWaveFile(alarmSamples()));
+test.each([
+  ['alarm', 59.4],
+  ['chime', 1.2],
+])('the %s is a loud, complete WAV file, and ends with its vibration after %d s', (signal, seconds) => {
+  const file = Buffer.from(waveFileOf(signal));
   const samples = new Int16Array(file.buffer, file.byteOffset + 44);
 
   expect([
@@ -11,6 +15,7 @@ test('the alarm is a loud, complete WAV file that ends in silence, so it loops w
     file.toString('ascii', 36, 40),
   ]).toEqual(['RIFF', 'WAVEfmt ', 'data']);
   expect([file.readUInt32LE(4), file.readUInt32LE(40)]).toEqual([file.length - 8, samples.byteLength]);
-  expect(Math.max(...samples)).toBeGreaterThan(32_000);
+  expect(Math.max(...samples.slice(-SAMPLE_RATE))).toBeGreaterThan(32_000);
   expect([samples[0], samples.at(-1)]).toEqual([0, 0]);
+  expect([samples.length / SAMPLE_RATE, sum(vibrationOf(signal)) / 1000]).toEqual([seconds, seconds]);
 });

@@ -1,24 +1,31 @@
+// Android stops the app's timers in the background, so nothing here loops: it could ring until the battery is flat.
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
-import { Vibration } from 'react-native';
-import { alarmSamples, asWaveFile } from './alarm-tone';
+import { AppState, Platform, Vibration } from 'react-native';
+import { vibrationOf, waveFileOf, type Signal } from './alarm-tone';
 
-export function startVibration(): () => unknown {
-  Vibration.vibrate([0, 1200, 600], true);
+export function startVibration(signal: Signal): () => unknown {
+  Vibration.vibrate([0, ...vibrationOf(signal)]);
   return () => Vibration.cancel();
 }
 
 /** Resolves to how to stop it. */
-export async function startSound(): Promise<() => unknown> {
+export async function startSound(signal: Signal): Promise<() => unknown> {
+  // iOS gives no audio session to an app in the background. The notification sounds there.
+  if (Platform.OS === 'ios' && AppState.currentState === 'background') return () => {};
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-  const file = new File(Paths.cache, 'alarm.wav');
-  file.create({ overwrite: true });
-  file.write(asWaveFile(alarmSamples()));
+  const wave = waveFileOf(signal);
+  const file = new File(Paths.cache, `${signal}.wav`);
+  if (!file.exists || file.size !== wave.length) {
+    file.create({ overwrite: true });
+    file.write(wave);
+  }
   const player = createAudioPlayer({ uri: file.uri });
-  player.loop = true;
   player.play();
   return () => {
     player.pause();
+    // `remove` keeps it from resuming with the app, and only `release` frees the native player.
     player.remove();
+    player.release();
   };
 }

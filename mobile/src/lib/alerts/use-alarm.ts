@@ -1,24 +1,17 @@
-import { once } from 'es-toolkit';
 import { useEffect } from 'react';
 import { reportFault } from '../crash-reports';
 import { startSound, startVibration } from './alarm';
+import type { Signal } from './alarm-tone';
 
-const RINGS_FOR_MS = 60_000;
-
-/** Sounds and vibrates while `ringing`, for a minute at most. */
-export function useAlarm(ringing: boolean) {
+/** Sounds and vibrates while `ringing`, until the signal ends. */
+export function useAlarm(ringing: boolean, signal: Signal = 'alarm') {
   useEffect(() => {
     if (!ringing) return;
-    const stopVibration = startVibration();
-    const sound = startSound().catch(reportFault);
-    const stop = once(() => {
+    const stopVibration = startVibration(signal);
+    const sound = startSound(signal).catch(reportFault);
+    return () => {
       stopVibration();
       sound.then((stopSound) => stopSound?.()).catch(reportFault);
-    });
-    const timer = setTimeout(stop, RINGS_FOR_MS);
-    return () => {
-      clearTimeout(timer);
-      stop();
     };
-  }, [ringing]);
+  }, [ringing, signal]);
 }
