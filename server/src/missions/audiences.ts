@@ -22,6 +22,7 @@ export type Audience = {
   mission: Mission;
   state: MissionState;
   members: ReadonlyMap<string, SharingTerms>;
+  commanderIds: ReadonlySet<string>;
   dogIds: ReadonlySet<string | null>;
 };
 
@@ -29,6 +30,7 @@ async function loadAudience(missionId: string, records: RecordReader): Promise<A
   const mission = await records.get('mission', missionId);
   if (!mission) return null;
   const userIds = await audienceIds(mission, records);
+  const commanders = await records.find('membership', { orgId: mission.orgId, roles: { has: 'commander' } });
   const stays = await records.find('checkIn', { missionId });
   const sharings = await records.find('positionSharing', { missionId });
   const dogs = await records.find('dog', { ownerUserId: { in: userIds } });
@@ -41,6 +43,7 @@ async function loadAudience(missionId: string, records: RecordReader): Promise<A
     mission,
     state: await missionStateOf(mission, records),
     members: new Map(userIds.map((userId) => [userId, termsOf(userId)])),
+    commanderIds: new Set(commanders.map(({ userId }) => userId)),
     dogIds: new Set(dogs.map(({ id }) => id)),
   };
 }

@@ -175,3 +175,15 @@ test('an upload of too many or impossible positions is refused whole', async () 
   ).toBe(400);
   expect(await trails()).toHaveLength(0);
 });
+
+test('a commander gets each position at once, and the others get them gathered', async () => {
+  const { mira, anna, tobias, upload, watch } = await liveMission();
+  const [ofMira, ofTobias] = [await watch(mira), await watch(tobias)];
+  const steps = zigzag(8, Date.now() - 10_000);
+  for (const step of steps) await upload(anna, [step]);
+
+  for (const live of [ofMira, ofTobias])
+    await eventually(() => expect(live.positions()).toMatchObject(steps));
+  expect(ofMira.received('position')).toHaveLength(8);
+  expect(ofTobias.received('position').length).toBeLessThan(8);
+});

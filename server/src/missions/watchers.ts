@@ -1,11 +1,18 @@
-import { field, notFound, type PositionNews } from '@bringsel/core';
+import { field, notFound, type LivePosition, type PositionNews } from '@bringsel/core';
 import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { sendText, type Connection } from '../realtime/sockets';
-import type { MissionAudiences } from './audiences';
+import type { Audience, MissionAudiences } from './audiences';
 import { POSITIONS_STORED, TRAILS_FILLED } from './position-intake';
 import type { MissionPosition } from './trail-pages';
+
+/** With a message for each position and map, the writes grow with the square of the team's size. */
+const GATHER_FOR_OTHERS_MS = 1_000;
+
+type Recipients = (audience: Audience, userId: string) => boolean;
+const COMMANDERS: Recipients = ({ commanderIds }, userId) => commanderIds.has(userId);
+const OTHERS: Recipients = (audience, userId) => !COMMANDERS(audience, userId);
 
 /** Positions go only to sockets that show the mission's map, which spares a pocketed phone's battery and data. */
 export function serveWatchers({ sockets, bus, log }: Context, audiences: MissionAudiences) {
@@ -22,13 +29,14 @@ export function serveWatchers({ sockets, bus, log }: Context, audiences: Mission
     sendText(socket, JSON.stringify({ event: 'mission.status', data: audience.state }));
   });
 
-  async function deliver(event: string, data: { missionId: string } | PositionNews) {
+  async function deliver(event: string, data: { missionId: string } | PositionNews, to: Recipients) {
     const watchers = [...watched.keys()].filter((connection) => watched.get(connection) === data.missionId);
     if (watchers.length === 0) return;
     try {
       const audience = await audiences.of(data.missionId);
       const text = JSON.stringify({ event, data });
-      for (const { userId, socket } of watchers) if (audience?.members.has(userId)) sendText(socket, text);
+      for (const { userId, socket } of watchers)
+        if (audience?.members.has(userId) && to(audience, userId)) sendText(socket, text);
     } catch (error) {
       log.warn({ err: error }, 'positions were not passed on');
       // They catch up when they reconnect.
@@ -36,9 +44,27 @@ export function serveWatchers({ sockets, bus, log }: Context, audiences: Mission
     }
   }
 
+  const gathered = new Map<string, LivePosition[]>();
+  function passOn(missionId: string, positions: LivePosition[]) {
+    void deliver('position', { missionId, positions }, COMMANDERS);
+    const waiting = gathered.get(missionId);
+    if (waiting) return void waiting.push(...positions);
+    gathered.set(missionId, [...positions]);
+    setTimeout(() => {
+      void deliver('position', { missionId, positions: gathered.get(missionId)! }, OTHERS);
+      gathered.delete(missionId);
+    }, GATHER_FOR_OTHERS_MS).unref();
+  }
+
   bus.subscribe<MissionPosition[]>(POSITIONS_STORED, (stored) => {
     for (const [missionId, group] of Object.entries(groupBy(stored, (one) => one.missionId)))
-      void deliver('position', { missionId, positions: group.map(({ position }) => position) });
+      passOn(
+        missionId,
+        group.map(({ position }) => position),
+      );
   });
-  bus.subscribe<string>(TRAILS_FILLED, (missionId) => void deliver('trail.filled', { missionId }));
+  bus.subscribe<string>(
+    TRAILS_FILLED,
+    (missionId) => void deliver('trail.filled', { missionId }, () => true),
+  );
 }
