@@ -1,4 +1,4 @@
-import { useMemo, type Ref } from 'react';
+import { useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LogEntry } from '../../lib/missions';
@@ -42,7 +42,10 @@ export function ReviewMap({ ref, review, time, selectedId, onSelect, onOpenEntry
   );
   const areas = useMemo(() => assignedAreas(assignments, selectedId), [assignments, selectedId]);
   const [outlines, , names] = useAreaOverlays(areas);
-  const whole = tracks.map(({ id, role, drawn, assignmentId }) =>
+  // Handing a night's tracks to the map takes longer than measuring them, so the figures go first.
+  const [measured, setMeasured] = useState(false);
+  if (review.isComplete && !measured) setMeasured(true);
+  const whole = (measured ? tracks : []).map(({ id, role, drawn, assignmentId }) =>
     fineTrack({ id, role, segments: drawn, faded: !!selectedId && assignmentId !== selectedId }, color),
   );
   const replay = useReplayOverlays(tracks, time, words.carrier);
