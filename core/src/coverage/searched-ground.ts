@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isAccurate, type LatLon, type Segments, type TrackPoint } from '../geo';
 import { Refusal } from '../refusal';
+import { simplifyLine } from '../trails/simplify';
 import { sweepRaster, type SweepRaster } from './sweep-raster';
 import { smoothRing, traceOutlines } from './trace-outlines';
 
@@ -83,7 +84,10 @@ export class SearchedGround {
     return traceOutlines(cells, width).map((rings) =>
       rings.map((ring) => {
         const outline = smoothRing(ring).map(({ x, y }) => raster.toLatLon(x - 1, y - 1));
-        return [...outline, outline[0]!];
+        outline.push(outline[0]!);
+        // A corner for every cell is ten times what the map needs. A speck would not survive the thinning.
+        const thinned = simplifyLine(outline, raster.cellM / 2);
+        return thinned.length > 4 ? thinned : outline;
       }),
     );
   }

@@ -1,7 +1,8 @@
 import { SearchedGround, type LatLon, type Segments } from '@bringsel/core';
 import { delay, isEqual } from 'es-toolkit';
 
-const REST_MS = 2_000;
+const LEAST_REST_MS = 2_000;
+const REST_PER_AREA_MS = 200;
 
 export type SweptArea = { id: string; polygon: readonly LatLon[]; tracks: readonly Segments[] };
 export type SurveySettings = { sweepWidthM: number; shows: 'covered' | 'gaps' };
@@ -42,11 +43,11 @@ export function startSurvey(
         if (stopped) return;
         next.set(area.id, survey(area));
       }
-      const changed = next.size !== known.size || areas.some(({ id }) => next.get(id) !== known.get(id));
+      const changed = areas.filter(({ id }) => next.get(id) !== known.get(id)).length;
+      if (changed === 0 && next.size === known.size) continue;
       known = next;
-      if (!changed) continue;
       report(known);
-      await delay(REST_MS);
+      await delay(Math.max(LEAST_REST_MS, changed * REST_PER_AREA_MS));
     }
     working = false;
   }

@@ -1,5 +1,5 @@
 import type { Feature } from 'geojson';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { useTheme, type Colors } from '../../theme';
 import { featureCollection, linesFeature, type MapOverlay } from '../map';
 import { startSurvey, type Finding, type SurveySettings, type SweptArea } from './ground-survey';
@@ -29,7 +29,7 @@ export function useSearchedGround(
 
   useEffect(() => {
     survey.current = startSurvey({ sweepWidthM, shows }, (findings) =>
-      setLast({ sweepWidthM, shows, findings }),
+      startTransition(() => setLast({ sweepWidthM, shows, findings })),
     );
     return survey.current.stop;
   }, [sweepWidthM, shows]);
