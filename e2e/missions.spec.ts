@@ -166,6 +166,29 @@ test('a whole mission, with a team that returns only after the closing @mission'
   });
 });
 
+test('a call for help says that it waits for reception, and then rings at the commander on any screen', async ({
+  openApp,
+  server,
+}) => {
+  const [mira, anna] = [await server.addUser('Mira Novak'), await server.addUser('Anna Weber')];
+  const { mission } = await addMission(server, { commander: mira, team: [anna] });
+  const commander = await openApp(mira, '/settings', { viewport: LAPTOP });
+  const member = await openApp(anna, `/missions/${mission.id}`);
+
+  await button(member, 'Call for help').click();
+  await member.context().setOffline(true);
+  await button(member.getByRole('dialog'), 'Call for help').click();
+  await expect(text(member, 'Your call for help has not been sent yet')).toBeVisible();
+  await member.context().setOffline(false);
+  await expect(text(member, /Your call for help of .* was sent/)).toBeVisible();
+
+  await expect(commander.getByRole('dialog', { name: 'Call for help' })).toContainText('Anna Weber');
+  await button(commander, 'Show on the map').click();
+  await expect(commander.getByRole('region', { name: 'Command', exact: true })).toContainText(
+    'Call for help',
+  );
+});
+
 test('a commander deals with a silent team, a helper, a drone file and the handover', async ({
   openApp,
   server,
@@ -195,8 +218,10 @@ test('a commander deals with a silent team, a helper, a drone file and the hando
   await anna.post(`/api/missions/${mission.id}/positions`, {
     positions: walked.map((point) => ({ ...point, battery: 12 })),
   });
-  const page = await openApp(mira, `/missions/${mission.id}`, { viewport: LAPTOP });
+  const page = await openApp(mira, '/dogs', { viewport: LAPTOP });
 
+  await page.getByRole('button', { name: 'Rhine 1 is silent' }).click();
+  await button(page, 'All teams').click();
   await expectDrawn(page, 'handler-trails-0');
   await expect(text(page, '1 team is silent')).toBeVisible();
   await expect(rowOf(page, 'Rhine 1')).toContainText(/Last fix \d\d\smin ago · Battery 12%.*Silent for/);

@@ -78,9 +78,7 @@ test('an answer that the socket delivers late does not undo a newer one', async 
 test('after 20 seconds, and across a restart, only the silent get a mail, which names nobody', async () => {
   await runWaitingJobs();
   const pager = '+491713920010@sms.example.org';
-  const { mira, anna, paul, answer } = await raiseAlert({}, ({ paul }) =>
-    addPager(server, paul, pager),
-  );
+  const { mira, anna, paul, answer } = await raiseAlert({}, ({ paul }) => addPager(server, paul, pager));
   await answer(anna, { answer: 'unavailable' });
   const { rows } = await server.context.db.execute(
     sql`select extract(epoch from run_at - created_at)::int as seconds from graphile_worker.jobs`,
@@ -108,7 +106,9 @@ test('no alert goes to an address that was never proved, and a typo leaves the p
     await anna.post('/api/pager/code', { address: proved });
     const withOtherCode = { address: mistyped, code: server.lastCodeFor(proved) };
     expect((await anna.post('/api/pager/confirm', withOtherCode)).body.code).toBe('wrong_code');
-    expect((await anna.tryPut('pager', { userId: anna.id, address: mistyped })).refusal.code).toBe('forbidden');
+    expect((await anna.tryPut('pager', { userId: anna.id, address: mistyped })).refusal.code).toBe(
+      'forbidden',
+    );
   });
   await runWaitingJobs();
 

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { enqueueJob } from '../jobs';
 
-export type MailedOrder = MissionOrder | 'closed';
+export type MailedOrder = MissionOrder | 'closed' | 'help';
 
 type Wording = Record<MailedOrder, [headline: string, whatToDo: string]> & { exercise: string };
 
@@ -17,6 +17,7 @@ const WORDING: Record<Language, Wording> = {
     stoodDown: ['Stand down', 'You are no longer needed. Check out before you leave.'],
     resumed: ['Search resumed', 'The recall is lifted. Go on with your assignment.'],
     closed: ['Mission closed', 'If you are still out, come back and report to the commander.'],
+    help: ['CALL FOR HELP', 'Someone on your mission needs help. Bringsel shows who and where.'],
   },
   de: {
     exercise: 'Übung',
@@ -28,6 +29,7 @@ const WORDING: Record<Language, Wording> = {
       'Einsatz beendet',
       'Wenn du noch draußen bist, komm zurück und melde dich bei der Einsatzleitung.',
     ],
+    help: ['HILFERUF', 'Jemand in deinem Einsatz braucht Hilfe. Bringsel zeigt, wer und wo.'],
   },
 };
 
@@ -39,7 +41,7 @@ type Delivery = { missionId: string; order: MailedOrder; userId: string; via: 'm
 export async function mailOrder(db: Database, missionId: string, order: MailedOrder, userIds: string[]) {
   for (const userId of userIds) {
     for (const via of ['mail', 'pager'] as const) {
-      const key = [MAIL_ORDER, missionId, userId, via].join(' ');
+      const key = [order === 'help' ? order : MAIL_ORDER, missionId, userId, via].join(' ');
       await enqueueJob(db, MAIL_ORDER, { missionId, order, userId, via } satisfies Delivery, { key });
     }
   }

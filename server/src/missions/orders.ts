@@ -42,6 +42,14 @@ export function announceOrders(context: Context) {
     await announce(records, after, after.status === 'closed' ? 'closed' : undefined, actor?.userId);
   });
 
+  service.onWrite('missionEvent', async ({ before, after }, records) => {
+    if (before || after?.kind !== 'help') return;
+    const { id, commanderId } = (await records.get('mission', after.missionId))!;
+    const corrected = await records.get('missionEvent', after.correctsId);
+    if (commanderId && commanderId !== after.authorId && corrected?.kind !== 'help')
+      await mailOrder(records.db, id, 'help', [commanderId]);
+  });
+
   service.onWrite('missionEvent', async ({ actor, before, after }, records) => {
     const order = MISSION_ORDERS.find((change) => change === after?.change);
     if (before || !after || !order) return;

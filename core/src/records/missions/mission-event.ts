@@ -12,7 +12,7 @@ import {
 } from './mission-access';
 
 /** What people log. Entries of the further kind `status` are worded from their `change`. */
-export const EVENT_KINDS = ['note', 'clue', 'indication', 'find', 'radio'] as const;
+export const EVENT_KINDS = ['note', 'clue', 'indication', 'find', 'radio', 'help'] as const;
 
 /** The changes that tell every team whether to go on. */
 export const MISSION_ORDERS = ['personFound', 'recalled', 'stoodDown', 'resumed'] as const;

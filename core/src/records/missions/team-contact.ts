@@ -29,9 +29,8 @@ export const pointOfEvent = ({ lat, lon }: MissionEvent): LatLon | null =>
 
 export type SearchTeam = Assignment & {
   status: AssignmentState;
-  statusAt: number;
-  /** Those of its members who share their position. */
-  sharingIds: string[];
+  /** A team is out while it searches or shares a position, so also on its way back, until all have checked out. */
+  outSince: number | null;
 };
 
 export type TeamContact = {
@@ -43,7 +42,7 @@ export type TeamContact = {
   silent: boolean;
 };
 
-type Heard = {
+export type Heard = {
   log: readonly (MissionEvent & Corrections)[];
   /** By user. A dog's tracker says nothing of how its handler is. */
   latestFixes: ReadonlyMap<string | null, LiveFix>;
@@ -51,13 +50,15 @@ type Heard = {
   now: number;
 };
 
-/** A team counts as out while it searches or shares a position, so also on its way back. */
-export function contactWith(team: SearchTeam, { log, latestFixes, silenceMin, now }: Heard): TeamContact {
+export function contactWith(
+  team: Pick<SearchTeam, 'id' | 'memberIds' | 'outSince'>,
+  { log, latestFixes, silenceMin, now }: Heard,
+): TeamContact {
   const fix = maxBy(
     team.memberIds.flatMap((userId) => latestFixes.get(userId) ?? []),
     ({ t }) => t,
   );
-  let heardAt = Math.max(team.statusAt, fix?.t ?? 0);
+  let heardAt = Math.max(team.outSince ?? 0, fix?.t ?? 0);
   let radioPosition: TeamContact['radioPosition'];
   for (const entry of log) {
     if (entry.corrected || entry.kind === 'status') continue;
@@ -68,6 +69,6 @@ export function contactWith(team: SearchTeam, { log, latestFixes, silenceMin, no
     if (at && entry.happenedAt > ((radioPosition ?? fix)?.t ?? 0))
       radioPosition = { ...at, t: entry.happenedAt };
   }
-  const isOut = team.status === 'searching' || team.sharingIds.length > 0;
+  const isOut = team.outSince !== null;
   return { fix, radioPosition, heardAt, silent: isOut && now - heardAt >= silenceMin * 60_000 };
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
-import { useDeployment } from '../../lib/missions/deployment';
+import { useDeployment } from '../../lib/missions/use-deployment';
 import { isInvolved } from '../../lib/missions/personnel';
 import { useSharing } from '../../lib/missions/use-sharing';
 import { useRecall } from '../../lib/missions/use-log';

@@ -1,57 +1,68 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeOff from 'lucide-react-native/icons/volume-off';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlarm } from '../../lib/alerts/use-alarm';
 import { useLocalQuery } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
+import { FIELD_NEWS, markRead, raisedNews, type FieldNews } from '../../lib/missions/field-news';
 import { markUnderstood, ORDERS, unreadOrder, type Order } from '../../lib/missions/orders';
 import { useSession } from '../../lib/session/hooks';
 import { useNameOf } from '../../lib/team/use-people';
 import { useFormat } from '../../lib/use-format';
-import { size, useTheme } from '../../theme';
-import { Takeover } from '../alerts/takeover';
-import { Button, Column, IconButton, Inline, Text } from '../ui';
+import { CoordinateLine } from '../places/coordinate-line';
+import { Button } from '../ui';
+import { FieldNewsBanner, useShowOnMap } from './command/field-news-banner';
+import { EVENT_LOOKS } from './log/event-looks';
+import { CallButton } from './personnel/call-button';
+import { RingingScreen } from './ringing-screen';
 
-/** A recall or closing covers whatever screen is open, until it is understood. */
+/** A call for help, a recall or a closing covers whatever screen is open. Other news from the field floats over it. */
 export function MissionOverlay() {
   const order = useLocalQuery({ topics: [ORDERS], key: [], read: unreadOrder }).data;
-  return order && <OrderScreen key={order.missionId + order.t} order={order} />;
+  const raised = useLocalQuery({ topics: [FIELD_NEWS], key: [], read: raisedNews }).data ?? [];
+  const unread = raised.filter(({ read }) => !read);
+  const call = unread.find(({ kind }) => kind === 'help');
+  if (call) return <HelpScreen key={call.id} call={call} />;
+  if (order) return <OrderScreen key={order.missionId + order.t} order={order} />;
+  return unread.length > 0 && <FieldNewsBanner unread={unread} />;
+}
+
+function HelpScreen({ call }: { call: FieldNews }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { store } = useSession();
+  const showOnMap = useShowOnMap();
+  const understand = () => markRead(store, [call]);
+  return (
+    <RingingScreen
+      {...EVENT_LOOKS.help}
+      headline={t('missionLog.kinds.help')}
+      text={call.who}
+      details={joinParts(format.time(call.t), call.text)}
+      onClose={understand}
+    >
+      {call.at && <CoordinateLine at={call.at} title={t('missionLog.point')} />}
+      <Button large label={t('fieldNews.showOnMap')} onPress={() => showOnMap(call)} />
+      {call.authorId && <CallButton userId={call.authorId} />}
+      <Button kind="quiet" label={t('missionOrders.understood')} onPress={understand} />
+    </RingingScreen>
+  );
 }
 
 function OrderScreen({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { color } = useTheme();
   const format = useFormat();
   const nameOf = useNameOf();
   const { store } = useSession();
-  const [silenced, setSilenced] = useState(false);
-  useAlarm(!silenced);
-  const headline = t(`missionOrders.${order.reason}.title`);
-  const tone = order.reason === 'personFound' ? 'good' : 'signal';
   const understand = () => markUnderstood(store, order);
-
   return (
-    <Takeover label={headline} tone={tone} onClose={understand}>
-      <Inline justify="space-between">
-        <Megaphone size={size.touch} color={color[tone]} />
-        <IconButton
-          icon={silenced ? VolumeOff : Volume2}
-          label={t('alerts.silence')}
-          onPress={() => setSilenced(true)}
-        />
-      </Inline>
-      <Column gap="md">
-        <Text variant="display" role="heading" aria-level={2}>
-          {headline}
-        </Text>
-        <Text variant="heading">{t(`missionOrders.${order.reason}.text`)}</Text>
-        <Text variant="compact" tone="muted">
-          {joinParts(order.title, format.time(order.t), order.authorId && nameOf(order.authorId))}
-        </Text>
-      </Column>
+    <RingingScreen
+      icon={Megaphone}
+      tone={order.reason === 'personFound' ? 'good' : 'signal'}
+      headline={t(`missionOrders.${order.reason}.title`)}
+      text={t(`missionOrders.${order.reason}.text`)}
+      details={joinParts(order.title, format.time(order.t), order.authorId && nameOf(order.authorId))}
+      onClose={understand}
+    >
       <Button large label={t('missionOrders.understood')} onPress={understand} />
-    </Takeover>
+    </RingingScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Mission } from '@bringsel/core';
 import type { ReactNode } from 'react';
-import { useDeployment, type Deployment } from '../../lib/missions/deployment';
+import type { Deployment } from '../../lib/missions/deployment';
+import { useDeployment } from '../../lib/missions/use-deployment';
 import { RouteRecord } from '../shell/route-record';
 import { Loaded, Screen } from '../ui';
 

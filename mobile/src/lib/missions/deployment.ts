@@ -1,6 +1,5 @@
 import { stillShares, type AlertResponse, type CheckIn, type SearchTeam } from '@bringsel/core';
 import { compact, groupBy } from 'es-toolkit';
-import { useLocalQuery } from '../db/hooks';
 import type { LocalReader } from '../db/reader';
 
 export type Team = SearchTeam & { dogName: string };
@@ -12,12 +11,24 @@ export type Person = Pick<CheckIn, 'userId' | 'helperName'> & {
   /** The latest last. */
   stays: CheckIn[];
   response: AlertResponse | undefined;
-  sharing: boolean;
+  /** Null unless they share their position. */
+  sharesSince: number | null;
 };
 
 export type Deployment = { teams: Team[]; people: Person[]; dogNames: Record<string, string> };
 
-async function readDeployment(records: LocalReader, missionId: string): Promise<Deployment> {
+export const DEPLOYMENT_TOPICS = [
+  'mission',
+  'assignment',
+  'assignmentStatus',
+  'checkIn',
+  'positionSharing',
+  'alertResponse',
+  'dog',
+];
+
+/** Who is on a mission, and in which teams. */
+export async function readDeployment(records: LocalReader, missionId: string): Promise<Deployment> {
   // Asked at once, so that no sync comes between them.
   const [mission, assignments, statuses, checkIns, sharings, responses, dogs] = await Promise.all([
     records.get('mission', missionId),
@@ -44,40 +55,30 @@ async function readDeployment(records: LocalReader, missionId: string): Promise<
     const { userId, helperName } = stays[0] ?? { userId: key, helperName: null };
     const presence =
       stays.length === 0 ? 'expected' : stays.some(({ outAt }) => outAt === null) ? 'present' : 'gone';
-    const sharing = stillShares({ closedAt, stays, sharing: sharings.find((one) => one.userId === userId) });
-    return { key, userId, helperName, presence, stays, response: responseOf(userId), sharing };
+    const sharing = sharings.find((one) => one.userId === userId);
+    const sharesSince = stillShares({ closedAt, stays, sharing }) ? sharing!.since : null;
+    return { key, userId, helperName, presence, stays, response: responseOf(userId), sharesSince };
   });
 
   const teams = assignments.map((assignment): Team => {
-    const { id, dogId, memberIds, createdAt } = assignment;
+    const { id, dogId, memberIds, helperNames } = assignment;
     const reported = statuses.find(({ assignmentId }) => assignmentId === id);
     // A dog that its owner has not shared cannot be assigned, but their answer to the alert names it.
     const dogsBrought = compact(memberIds.map((userId) => responseOf(userId)?.dogName));
+    const crew = people.filter(({ userId, helperName }) =>
+      userId ? memberIds.includes(userId) : helperNames.includes(helperName ?? ''),
+    );
+    const checkedOut = crew.filter(({ presence }) => presence === 'gone').length;
+    const isBack = checkedOut > 0 && checkedOut === memberIds.length + helperNames.length;
+    const sharingTimes = compact(crew.map(({ sharesSince }) => sharesSince));
+    const setOffTimes =
+      reported?.status === 'searching' && !isBack ? [reported.updatedAt, ...sharingTimes] : sharingTimes;
     return {
       ...assignment,
       status: reported?.status ?? 'assigned',
-      statusAt: reported?.updatedAt ?? createdAt,
-      sharingIds: memberIds.filter((userId) =>
-        people.some((person) => person.sharing && person.userId === userId),
-      ),
+      outSince: setOffTimes.length > 0 ? Math.max(...setOffTimes) : null,
       dogName: dogNames[dogId ?? ''] ?? dogsBrought.join(', '),
     };
   });
   return { teams, people, dogNames };
 }
-
-/** Who is on a mission, and in which teams. */
-export const useDeployment = (missionId: string) =>
-  useLocalQuery({
-    topics: [
-      'mission',
-      'assignment',
-      'assignmentStatus',
-      'checkIn',
-      'positionSharing',
-      'alertResponse',
-      'dog',
-    ],
-    key: ['deployment', missionId],
-    read: (store) => readDeployment(store, missionId),
-  });

@@ -6,10 +6,12 @@ import { reportFault } from '../crash-reports';
 import { notifyNow } from '../notifications';
 import { onPosition, recorderOf, type PositionEvent } from '../recording/recorders';
 import type { AppSession, DeviceFeature } from '../session/app-session';
+import { headlineOf, type FieldNews } from './field-news';
 import { hearState, syncedStates, type Order } from './orders';
 import { POSITION_OUTBOX, PositionSender } from './position-sender';
 import { currentSharing, endSharing, endSharingIfOver, SHARING } from './sharing';
 import { DOWNLOAD_TABLES, forgetOrphanedDownloads } from './track-downloads';
+import { watchField } from './watch-field';
 
 /** Null where the device does not tell, which must not hold the position back. */
 async function phoneBattery() {
@@ -24,6 +26,17 @@ const notifyOf = ({ missionId, reason, title }: Order) =>
     title: `${i18next.t(`missionOrders.${reason}.title`)}: ${title}`,
     body: i18next.t(`missionOrders.${reason}.text`),
     href: `/missions/${missionId}`,
+    urgent: true,
+  });
+
+/** An app that is in front shows it itself. */
+const notifyOfNews = async (news: FieldNews) =>
+  AppState.currentState !== 'active' &&
+  notifyNow({
+    id: `field-${news.id}`,
+    title: headlineOf(news),
+    body: news.text || i18next.t('fieldNews.showOnMap'),
+    href: `/missions/${news.missionId}/map?show=${news.id}`,
     urgent: true,
   });
 
@@ -83,10 +96,11 @@ function start(session: AppSession) {
       run(sender.confirm(receipt)),
     ),
   ];
+  const stopWatching = watchField(session, (news) => run(notifyOfNews(news)));
   return () => {
     stopped = true;
     stops.forEach((stop) => stop());
-    return sender.stop();
+    return Promise.all([sender.stop(), stopWatching()]);
   };
 }
 

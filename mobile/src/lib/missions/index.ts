@@ -1,4 +1,5 @@
 export { missionsOfDog } from './missions-of-dog';
-export { useDeployment, type Deployment, type Team } from './deployment';
+export type { Deployment, Team } from './deployment';
+export { useDeployment } from './use-deployment';
 export { useLog, type LogEntry } from './use-log';
 export { useMissionTracks, type SharedTrack } from './use-mission-tracks';

@@ -2,7 +2,6 @@ import { carrierKey, packFixes, thinTrail } from '@bringsel/core';
 import type { LivePosition, MissionState, PositionNews, TrailsReply } from '@bringsel/core';
 import { fromByteArray } from 'base64-js';
 import { groupBy, omit, pick, throttle } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
 import type { AppSession } from '../session/app-session';
 import { RetryingJob } from '../sync/retrying-job';
 import { fetchTrails, heldTrails, keepTrails } from './track-downloads';
@@ -17,14 +16,15 @@ function packTrail({ segments, latest, ...carrier }: Trail): TrailsReply['trails
 
 /** Every team's trail: all that the server has, then each position as it comes, then whatever a gap left out. */
 export class LiveTrails {
-  readonly state = createStore(() => ({ trails: [] as Trail[], loaded: false }));
   private readonly byKey = new Map<string, Trail>();
+  private loaded = false;
   private arrived: LivePosition[] = [];
   private cursor = 0;
 
   constructor(
     private readonly session: AppSession,
     private readonly missionId: string,
+    private readonly onChange: (trails: Trail[]) => void,
     private readonly onFault: (error: unknown) => void,
   ) {}
 
@@ -46,7 +46,7 @@ export class LiveTrails {
       realtime.on<PositionNews>('position', (news) => {
         if (news.missionId !== missionId) return;
         this.arrived.push(...news.positions);
-        if (this.state.getState().loaded) showSoon();
+        if (this.loaded) showSoon();
       }),
       realtime.status.subscribe(({ connected }, before) => before.connected && !connected && this.keep()),
     ];
@@ -67,7 +67,7 @@ export class LiveTrails {
       this.cursor = cursor;
       this.show(trails);
     } catch (error) {
-      if (!this.state.getState().loaded) this.show(await heldTrails(this.session.store, this.missionId));
+      if (!this.loaded) this.show(await heldTrails(this.session.store, this.missionId));
       throw error;
     }
   }
@@ -80,13 +80,14 @@ export class LiveTrails {
       const carrier = { key, ...pick(positions[0]!, ['userId', 'role', 'dogId']) };
       byKey.set(key, withFixes(byKey.get(key), carrier, positions));
     }
-    this.state.setState({ trails: [...byKey.values()], loaded: true });
+    this.loaded = true;
+    this.onChange([...byKey.values()]);
   }
 
   /** For a map that is opened without a connection. */
   private keep() {
-    const { trails, loaded } = this.state.getState();
-    if (loaded) keepTrails(this.session.store, this.missionId, trails.map(packTrail)).catch(this.onFault);
+    const trails = [...this.byKey.values()].map(packTrail);
+    if (this.loaded) keepTrails(this.session.store, this.missionId, trails).catch(this.onFault);
     else this.catchUp().catch(this.onFault);
   }
 }

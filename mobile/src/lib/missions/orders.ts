@@ -49,12 +49,15 @@ export async function hearState(
   return isNews ? heard : null;
 }
 
-/** The states of open and lately closed missions, by the records on this device. */
-export async function syncedStates(store: LocalStore): Promise<MissionState[]> {
-  const open = await store.find('mission', { closedAt: null });
-  const closed = await store.find('mission', { closedAt: { gt: store.now() - NEWS_FOR_MS } });
-  return Promise.all([...open, ...closed].map((mission) => missionStateOf(mission, store)));
-}
+/** Those that are open, or have lately closed. */
+export const recentMissions = async (store: LocalStore) => [
+  ...(await store.find('mission', { closedAt: null })),
+  ...(await store.find('mission', { closedAt: { gt: store.now() - NEWS_FOR_MS } })),
+];
+
+/** By the records on this device. */
+export const syncedStates = async (store: LocalStore): Promise<MissionState[]> =>
+  Promise.all((await recentMissions(store)).map((mission) => missionStateOf(mission, store)));
 
 export const closeMission = (store: LocalStore, missionId: string) =>
   store.transact(async (records) => {

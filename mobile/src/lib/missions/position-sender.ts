@@ -98,7 +98,8 @@ export class PositionSender {
       }
       await store.transact(async (records) => {
         await records.sql.run(
-          `delete from position_outbox where seq in (${batch.map(({ seq }) => seq).join()})`,
+          'delete from position_outbox where seq in (select value from json_each(?))',
+          JSON.stringify(batch.map(({ seq }) => seq)),
         );
         const unchanged =
           sharing?.missionId === missionId && sharing.since === (await currentSharing(records))?.since;

@@ -6,7 +6,7 @@ import type { Trail } from '../../../lib/missions/trail';
 import { useNameOf } from '../../../lib/team/use-people';
 import { useFormat } from '../../../lib/use-format';
 import { Row, RowGroup } from '../../ui';
-import { describeFix, OLD_FIX_MS } from './describe-fix';
+import { describeFix, minutesSince, OLD_FIX_MS } from './describe-fix';
 
 type Props = {
   trails: readonly Trail[];
@@ -28,7 +28,7 @@ export function CarrierRows({ trails, dogNames, now, onShow }: Props) {
           icon={role === 'dog' ? Dog : User}
           tone={now - latest.t >= OLD_FIX_MS ? 'caution' : 'accent'}
           title={role === 'dog' ? dogNames[dogId ?? ''] || t('common.dog') : nameOf(userId)}
-          subtitle={describeFix(latest, now, format)}
+          subtitle={describeFix(minutesSince(latest.t, now), latest.battery, format)}
           onPress={onShow && (() => onShow(latest))}
         />
       ))}

@@ -1,6 +1,6 @@
 import { pointOfEvent, type LatLon } from '@bringsel/core';
-import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LogEntry } from '../../../lib/missions/use-log';
 import { useSession } from '../../../lib/session/hooks';
@@ -41,7 +41,8 @@ export function CommandScreen({ parent, ...props }: MissionProps & { parent: str
   const latest = useLatest(situation);
   const map = useRef<MapHandle>(null);
   const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('teams');
-  const [teamId, setTeamId] = useState(useLocalSearchParams<{ team?: string }>().team);
+  const params = useLocalSearchParams<{ team?: string; show?: string }>();
+  const [teamId, setTeamId] = useState(params.team);
   const [draft, setDraft] = useState<EntryDraft>();
   const [opened, setOpened] = useState<LogEntry>();
   const selected = situation.inField.find(({ team }) => team.id === teamId);
@@ -54,11 +55,27 @@ export function CommandScreen({ parent, ...props }: MissionProps & { parent: str
       const { team, contact } = latest.current.inField.find((one) => one.team.id === id)!;
       const at = contact.radioPosition ?? contact.fix;
       setTeamId(id);
+      setPanel('teams');
       if (team.areaPolygon) map.current?.fit(at ? [...team.areaPolygon, at] : team.areaPolygon);
       else if (at) show(at);
     },
     [latest, show],
   );
+
+  /** News from the field names a log entry, a team or a member. */
+  const showNews = useEffectEvent((id: string) => {
+    const entry = situation.log.find((one) => one.id === id);
+    const phone = situation.trails.find(({ key }) => key === (entry?.authorId ?? id));
+    const at = (entry && pointOfEvent(entry)) ?? phone?.latest;
+    if (deployment.teams.some((team) => team.id === id)) showTeam(id);
+    if (entry) setPanel('log');
+    if (at) show(at);
+    router.setParams({ show: undefined });
+  });
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => params.show && situation.loaded && showNews(params.show));
+    return () => cancelAnimationFrame(frame);
+  }, [params.show, situation.loaded]);
 
   function showAll() {
     const { fit } = missionSurroundings(mission, deployment.teams);
@@ -89,7 +106,7 @@ export function CommandScreen({ parent, ...props }: MissionProps & { parent: str
         label={t('missions.command')}
         maxShare={commands ? 0.5 : 0.4}
         raiseOn={teamId}
-        top={<MapNotices {...props} situation={situation} />}
+        top={<MapNotices mission={mission} silent={situation.silent} />}
         map={
           <SituationMap
             ref={map}

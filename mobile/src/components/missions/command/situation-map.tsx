@@ -59,10 +59,7 @@ export function SituationMap({
   });
   const files = useTrackOverlays(attached);
   const own = useTrackOverlays(useOwnTrack(mission.id));
-  const lines = useTrailOverlays(
-    trails,
-    trails.filter((trail) => selected && isTrailOf(selected, trail)),
-  );
+  const lines = useTrailOverlays(trails, (trail) => !!selected && isTrailOf(selected, trail));
   const markers = useLiveMarkers(situation, deployment, { onTeam, onEntry });
 
   return (

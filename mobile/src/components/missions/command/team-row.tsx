@@ -8,7 +8,7 @@ import { useFormat } from '../../../lib/use-format';
 import { Inline, Row, Tag, Text } from '../../ui';
 import { useDescribeTeam } from '../assignments/use-describe-team';
 import { AssignmentTag } from '../mission-tags';
-import { describeAge, describeFix, LOW_BATTERY, OLD_FIX_MS } from './describe-fix';
+import { describeAge, describeFix, LOW_BATTERY, minutesSince, OLD_FIX_MS } from './describe-fix';
 import type { TeamInField } from './use-situation';
 
 type Press = { onSelect?(teamId: string): void };
@@ -16,51 +16,47 @@ type Press = { onSelect?(teamId: string): void };
 export function TeamRow({
   team,
   contact,
-  coveredPercent,
+  coveredPercent = 0,
   now,
   onSelect,
 }: TeamInField & Press & { now: number }) {
-  const { t } = useTranslation();
-  const format = useFormat();
   const { fix, radioPosition, heardAt, silent } = contact;
-  const whereabouts = joinParts(
-    radioPosition && t('commandMap.byRadio', { age: describeAge(now - radioPosition.t, format) }),
-    fix && describeFix(fix, now, format),
-  );
   return (
-    <WordedRow
+    <RoundedRow
       team={team}
-      whereabouts={whereabouts || (team.status === 'searching' ? t('commandMap.noPosition') : '')}
+      fixAgeMin={fix && minutesSince(fix.t, now)}
+      radioAgeMin={radioPosition && minutesSince(radioPosition.t, now)}
+      silentMin={silent ? minutesSince(heardAt, now) : undefined}
       isOld={team.status === 'searching' && now - ((radioPosition ?? fix)?.t ?? 0) >= OLD_FIX_MS}
-      lowBattery={team.sharingIds.length > 0 && (fix?.battery ?? Infinity) <= LOW_BATTERY}
-      silence={silent ? t('commandMap.silentFor', { duration: format.duration((now - heardAt) / 1000) }) : ''}
-      covered={coveredPercent ? t('commandMap.covered', { percent: format.percent(coveredPercent) }) : ''}
+      battery={fix?.battery ?? null}
+      coveredPercent={Math.floor(coveredPercent)}
       onSelect={onSelect}
     />
   );
 }
 
-type Words = Press & {
+type Figures = Press & {
   team: Team;
-  whereabouts: string;
+  fixAgeMin: number | undefined;
+  radioAgeMin: number | undefined;
+  silentMin: number | undefined;
   isOld: boolean;
-  lowBattery: boolean;
-  silence: string;
-  covered: string;
+  battery: number | null;
+  coveredPercent: number;
 };
 
-/** Positions change every second, and these words seldom do. */
-const WordedRow = memo(function WordedRow({
-  team,
-  whereabouts,
-  isOld,
-  lowBattery,
-  silence,
-  covered,
-  onSelect,
-}: Words) {
+/** Positions change every second, and these figures seldom do. */
+const RoundedRow = memo(function RoundedRow({ team, battery, coveredPercent, onSelect, ...ages }: Figures) {
   const { t } = useTranslation();
+  const format = useFormat();
   const describeTeam = useDescribeTeam();
+  const { fixAgeMin, radioAgeMin, silentMin, isOld } = ages;
+  const whereabouts =
+    joinParts(
+      radioAgeMin !== undefined && t('commandMap.byRadio', { age: describeAge(radioAgeMin, format) }),
+      fixAgeMin !== undefined && describeFix(fixAgeMin, battery, format),
+    ) ||
+    (team.status === 'searching' && t('commandMap.noPosition'));
   return (
     <Row
       title={joinParts(team.callSign, team.name)}
@@ -73,12 +69,20 @@ const WordedRow = memo(function WordedRow({
         </Text>
       )}
       <Inline wrap gap="xs">
-        {!!silence && <Tag tone="danger" icon={RadioOff} label={silence} />}
-        {lowBattery && <Tag tone="caution" icon={BatteryLow} label={t('commandMap.lowBattery')} />}
+        {silentMin !== undefined && (
+          <Tag
+            tone="danger"
+            icon={RadioOff}
+            label={t('commandMap.silentFor', { duration: format.duration(silentMin * 60) })}
+          />
+        )}
+        {team.outSince !== null && (battery ?? Infinity) <= LOW_BATTERY && (
+          <Tag tone="caution" icon={BatteryLow} label={t('commandMap.lowBattery')} />
+        )}
         <AssignmentTag status={team.status} />
-        {!!covered && (
+        {coveredPercent > 0 && (
           <Text variant="tiny" tone="muted">
-            {covered}
+            {t('commandMap.covered', { percent: format.percent(coveredPercent) })}
           </Text>
         )}
       </Inline>

@@ -12,7 +12,7 @@ import { useNameOf } from '../../../lib/team/use-people';
 import { useFormat } from '../../../lib/use-format';
 import { MapPin, type MapMarker } from '../../map';
 import { EVENT_LOOKS } from '../log/event-looks';
-import { OLD_FIX_MS } from './describe-fix';
+import { minutesSince, OLD_FIX_MS } from './describe-fix';
 import { isTrailOf, type Situation } from './use-situation';
 
 const Pin = memo(MapPin);
@@ -36,7 +36,7 @@ export function useLiveMarkers(
     look: Pick<ComponentProps<typeof MapPin>, 'icon' | 'tone'>,
   ): MapMarker {
     const isOld = now - at.t >= OLD_FIX_MS;
-    const caption = joinParts(isOld && format.duration((now - at.t) / 1000), name);
+    const caption = joinParts(isOld && format.duration(minutesSince(at.t, now) * 60), name);
     return {
       id,
       at,

@@ -1,6 +1,7 @@
 import { contactWith, type TeamContact } from '@bringsel/core';
 import { useMemo } from 'react';
 import type { Team } from '../../../lib/missions/deployment';
+import { whoIsSilent } from '../../../lib/missions/silence';
 import type { Trail } from '../../../lib/missions/trail';
 import { useLiveTrails } from '../../../lib/missions/use-live-trails';
 import { useLog } from '../../../lib/missions/use-log';
@@ -19,10 +20,12 @@ export type Situation = ReturnType<typeof useSituation>;
 export const isTrailOf = ({ memberIds }: Team, { userId }: Trail) => memberIds.includes(userId ?? '');
 
 /** All that the command map knows right now. */
-export function useSituation({ mission, deployment: { teams } }: MissionProps) {
+export function useSituation({ mission, deployment }: MissionProps) {
+  const { teams } = deployment;
   const missionId = mission.id;
   const now = useNow(AGES_TICK_MS);
-  const { trails, loaded } = useLiveTrails(missionId);
+  const trails = useLiveTrails(missionId) ?? NONE;
+  const loaded = trails !== NONE;
   const log = useLog(missionId).data ?? NONE;
   const attached = useMissionTracks(missionId, { attachedOnly: true }).data ?? NONE;
   const sweepWidthM = useSweepWidth(missionId);
@@ -47,10 +50,12 @@ export function useSituation({ mission, deployment: { teams } }: MissionProps) {
   );
   // Until the trails are there, every team would look silent.
   const silenceMin = loaded && mission.status !== 'closed' ? mission.silenceMin : Infinity;
+  const heard = { log, latestFixes, silenceMin, now };
   const inField = teams.map((team): TeamInField => ({
     team,
-    contact: contactWith(team, { log, latestFixes, silenceMin, now }),
+    contact: contactWith(team, heard),
     coveredPercent: ground.percentOf(team.id),
   }));
-  return { now, trails, log, attached, inField, sweepWidthM, silenceMin, groundOverlay: ground.overlay };
+  const silent = whoIsSilent(deployment, heard);
+  return { now, loaded, trails, log, attached, inField, silent, sweepWidthM, groundOverlay: ground.overlay };
 }

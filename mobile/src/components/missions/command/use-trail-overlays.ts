@@ -1,10 +1,12 @@
-import type { Segments } from '@bringsel/core';
-import { chunk, keyBy, sumBy } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { countPoints, haversineM, type Segments } from '@bringsel/core';
+import { chunk, groupBy, keyBy } from 'es-toolkit';
+import { useState } from 'react';
 import type { Trail } from '../../../lib/missions/trail';
 import { useTheme, type Colors } from '../../../theme';
 import { TRACK_LOOKS, trackOverlay, type DrawnTrack, type MapOverlay } from '../../map';
 
+/** A longer line repaints the whole map, so a step that its pin hides waits for the next ones. */
+const UNDER_THE_PIN_M = 5;
 const LONGEST_TAIL = 120;
 const TRAILS_PER_BUNDLE = 10;
 const ROLES = ['dog', 'handler'] as const;
@@ -27,17 +29,11 @@ function tailOf({ segments }: Trail, drawn: Trail): Segments {
 /** Trails as the map last got them, several in one overlay, since each overlay adds a pass to every frame. */
 type Bundle = DrawnTrack & { trails: Trail[] };
 
-const isOutdated = ({ trails: drawn }: Bundle, trails: Trail[]) =>
-  trails.some((trail, index) => {
-    const before = drawn[index]!;
-    return (
-      before.fills !== trail.fills || sumBy(tailOf(trail, before), ({ length }) => length) > LONGEST_TAIL
-    );
-  });
-
-/** Renews one outdated bundle at a time. */
+/** Renews those whose gaps were filled, and one at a time of those whose tails have grown long. */
 function bundle(all: readonly Trail[], drawn: readonly Bundle[]): Bundle[] {
   let renewed = false;
+  const isOutdated = (trail: Trail, before: Trail) =>
+    before.fills !== trail.fills || (!renewed && countPoints(tailOf(trail, before)) > LONGEST_TAIL);
   return ROLES.flatMap((role) =>
     chunk(
       all.filter((trail) => trail.role === role),
@@ -45,11 +41,28 @@ function bundle(all: readonly Trail[], drawn: readonly Bundle[]): Bundle[] {
     ).map((trails, index) => {
       const id = `${role}-trails-${index}`;
       const before = drawn.find((one) => one.id === id && one.trails.length === trails.length);
-      if (before && (renewed || !isOutdated(before, trails))) return before;
+      if (before && !trails.some((trail, place) => isOutdated(trail, before.trails[place]!))) return before;
       renewed = true;
       return { id, role, trails, segments: trails.flatMap(({ segments }) => segments) };
     }),
   );
+}
+
+function draw(trails: readonly Trail[], earlier: readonly Bundle[]) {
+  const bundles = bundle(trails, earlier);
+  const bundled = keyBy(
+    bundles.flatMap((one) => one.trails),
+    ({ key }) => key,
+  );
+  const tails = Object.values(groupBy(trails, ({ role }) => role)).map((alike): DrawnTrack => {
+    const { role } = alike[0]!;
+    return {
+      id: `${role}-tails`,
+      role,
+      segments: alike.flatMap((trail) => tailOf(trail, bundled[trail.key]!)),
+    };
+  });
+  return { trails, bundles, tails };
 }
 
 /** Finer than a single track and without its casing, so that the ground between many lanes stays in view. */
@@ -67,35 +80,23 @@ const trailOverlay = (track: DrawnTrack, color: Colors): MapOverlay => ({
   ],
 });
 
-/** Sending every trail to the map each second would block the screen, so only their new ends travel that often. */
-export function useTrailOverlays(trails: readonly Trail[], selected: readonly Trail[]) {
+const endOf = ({ segments }: Trail) => segments.at(-1)?.at(-1);
+
+function hasMoved(trail: Trail, before: Trail | undefined) {
+  const [from, to] = [before && endOf(before), endOf(trail)];
+  return (
+    before?.fills !== trail.fills || (from && to ? haversineM(from, to) >= UNDER_THE_PIN_M : from !== to)
+  );
+}
+
+/** Sending every trail to the map for each position would block the screen, so only their new ends travel often. */
+export function useTrailOverlays(newest: readonly Trail[], isSelected: (trail: Trail) => boolean) {
   const { color } = useTheme();
-  const [drawn, setDrawn] = useState<Bundle[]>([]);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const next = bundle(trails, drawn);
-      if (next.some((one) => !drawn.includes(one))) setDrawn(next);
-    });
-    return () => clearTimeout(timer);
-  }, [trails, drawn]);
-
-  const tails = useMemo(() => {
-    const drawnByKey = keyBy(
-      drawn.flatMap((one) => one.trails),
-      ({ key }) => key,
-    );
-    return ROLES.map((role) => ({
-      id: `${role}-tails`,
-      role,
-      segments: trails.flatMap((trail) => {
-        const before = trail.role === role && drawnByKey[trail.key];
-        return before ? tailOf(trail, before) : [];
-      }),
-    }));
-  }, [trails, drawn]);
-
+  const [{ trails, bundles, tails }, setDrawn] = useState(() => draw(newest, []));
+  if (newest.some((trail, index) => hasMoved(trail, trails[index]))) setDrawn(draw(newest, bundles));
+  const selected = trails.filter(isSelected);
   return [
-    ...[...drawn, ...tails].map((track) => trailOverlay({ ...track, faded: selected.length > 0 }, color)),
+    ...[...bundles, ...tails].map((track) => trailOverlay({ ...track, faded: selected.length > 0 }, color)),
     ...selected.map((trail) => trailOverlay({ ...trail, id: `trail ${trail.key}` }, color)),
   ];
 }

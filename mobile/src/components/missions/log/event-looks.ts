@@ -2,6 +2,7 @@ import type { MissionEvent } from '@bringsel/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Dog from 'lucide-react-native/icons/dog';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { Tone } from '../../../theme';
@@ -13,6 +14,7 @@ export const EVENT_LOOKS: Record<MissionEvent['kind'], { icon: LucideIcon; tone:
   indication: { icon: Dog, tone: 'caution' },
   find: POINT_LOOKS.find,
   radio: { icon: RadioTower, tone: 'accent' },
+  help: { icon: LifeBuoy, tone: 'danger' },
   status: { icon: Activity, tone: 'muted' },
 };
 

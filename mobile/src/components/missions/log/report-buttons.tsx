@@ -7,6 +7,7 @@ import { useIsLive, useSession } from '../../../lib/session/hooks';
 import { corner, size, space, themedStyles, useTheme } from '../../../theme';
 import { Button, confirm, Inline, Section, Text, Touchable } from '../../ui';
 import type { MissionProps } from '../mission-route';
+import { CallForHelp } from './call-for-help';
 import { EntrySheet, type EntryDraft } from './entry-sheet';
 import { EVENT_LOOKS } from './event-looks';
 import { useWhereabouts } from './use-whereabouts';
@@ -50,6 +51,7 @@ export function ReportButtons(props: MissionProps) {
       {!isFound && (
         <Button large kind="good" icon={EVENT_LOOKS.find.icon} label={title} onPress={reportFound} />
       )}
+      <CallForHelp mission={props.mission} />
       {draft && <EntrySheet {...props} draft={draft} onClose={() => setDraft(undefined)} />}
     </Section>
   );
