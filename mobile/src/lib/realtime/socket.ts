@@ -19,11 +19,14 @@ export function connectSocket(serverUrl: string, token: string, onSignedOut: () 
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let lastHeardAt = 0;
+  let asked = false;
   let closed = false;
 
+  // A hidden tab's timers run once a minute, so a silence counts only if the server was asked in it.
   const heartbeat = setInterval(() => {
-    if (socket && Date.now() - lastHeardAt > SILENCE_LIMIT_MS) retryLater();
-    else send('ping');
+    if (socket && asked && Date.now() - lastHeardAt > SILENCE_LIMIT_MS) return retryLater();
+    asked = true;
+    send('ping');
   }, HEARTBEAT_MS);
 
   function connect() {
@@ -34,6 +37,7 @@ export function connectSocket(serverUrl: string, token: string, onSignedOut: () 
     opening.onopen = () => opening.send(JSON.stringify({ event: 'auth', data: { token } }));
     opening.onmessage = (message) => {
       lastHeardAt = Date.now();
+      asked = false;
       const { event, data }: SocketMessage = JSON.parse(message.data);
       if (event === 'ready') {
         failures = 0;
