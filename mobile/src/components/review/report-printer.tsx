@@ -13,25 +13,31 @@ import { dotLayers } from '../planner/drawing-overlays';
 import { POINT_LOOKS } from '../planner/point-markers';
 import { showError, showToast } from '../ui';
 import { fineTrack } from './fine-track';
-import { assignedAreas, missionBounds, placedEntries } from './review-geometry';
+import { assignedAreas, bySpot, missionBounds, placedEntries } from './review-geometry';
 import { useReport } from './use-report';
 import type { Review } from './use-review';
 
 const PAPER = { width: 960, height: 720 };
 const MARGIN = 120;
 const CLOSEST_ZOOM = 17;
+const DOT_RADIUS = 11;
 const MAP_PATIENCE_MS = 45_000;
 
 /** Pins are no part of a snapshot, so entries become dots with the number that they have in the printed log. */
-function paperOverlays({ mission, assignments, tracks, entries, gaps }: Review): MapOverlay[] {
+function paperOverlays(
+  { mission, assignments, tracks, entries, gaps }: Review,
+  pointM: number,
+): MapOverlay[] {
   const { color } = themes.day;
   const [outlines, , names] = areaOverlays(assignedAreas(assignments), color);
   const briefed = missionPoints(mission).map((point) =>
     pointFeature(point, { label: point.label, dot: color[POINT_LOOKS[point.icon].tone] }),
   );
-  const numbered = placedEntries(entries).map(({ entry, at, number }) =>
-    pointFeature(at, { label: String(number), dot: color[EVENT_LOOKS[entry.kind].tone] }),
-  );
+  const numbered = bySpot(placedEntries(entries), 2 * DOT_RADIUS * pointM).map((spot) => {
+    const { at, entry } = spot.at(-1)!;
+    const label = spot.map(({ number }) => number).join(', ');
+    return pointFeature(at, { label, dot: color[EVENT_LOOKS[entry.kind].tone] });
+  });
   return [
     gaps.overlayIn(color),
     outlines,
@@ -45,7 +51,7 @@ function paperOverlays({ mission, assignments, tracks, entries, gaps }: Review):
         {
           type: 'circle',
           paint: {
-            'circle-radius': 11,
+            'circle-radius': DOT_RADIUS,
             'circle-color': ['get', 'dot'],
             'circle-stroke-color': color.card,
             'circle-stroke-width': 2,
@@ -54,7 +60,7 @@ function paperOverlays({ mission, assignments, tracks, entries, gaps }: Review):
         {
           type: 'symbol',
           layout: { 'text-field': ['get', 'label'], 'text-size': 13, 'text-allow-overlap': true },
-          paint: { 'text-color': color.onFill },
+          paint: { 'text-color': color.onFill, 'text-halo-color': ['get', 'dot'], 'text-halo-width': 3 },
         },
       ],
     },
@@ -73,7 +79,9 @@ export function ReportPrinter({ review, onDone }: { review: Review; onDone(): vo
   const { t } = useTranslation();
   const map = useRef<MapHandle>(null);
   const report = useReport(review);
-  const [{ view, overlays }] = useState(() => ({ view: paperView(review), overlays: paperOverlays(review) }));
+  const [view] = useState(() => paperView(review));
+  const pointM = view ? metresPerPoint(view.center.lat, view.zoom) : 0;
+  const [overlays] = useState(() => paperOverlays(review, pointM));
 
   const print = useEffectEvent(async () => {
     showToast(t('review.preparing'));
@@ -82,10 +90,7 @@ export function ReportPrinter({ review, onDone }: { review: Review; onDone(): vo
       view && (await withTimeout(() => map.current!.snapshot(), MAP_PATIENCE_MS).catch(() => null));
     const leftMeanwhile = view && !map.current;
     if (leftMeanwhile) return;
-    const printed = picture && {
-      ...picture,
-      widthM: PAPER.width * metresPerPoint(view.center.lat, view.zoom),
-    };
+    const printed = picture && { ...picture, widthM: PAPER.width * pointM };
     await printPage(review.mission.title, report(printed)).catch(showError);
     onDone();
   });

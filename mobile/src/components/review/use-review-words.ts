@@ -42,9 +42,10 @@ export function useReviewWords({ deployment, gaps, sweepWidthM }: Review) {
     carrier: ({ role, dogId, ownerId }: ReviewedTrack) =>
       (role === 'dog' && deployment.data?.dogNames[dogId ?? '']) || nameOf(ownerId),
 
-    trackFacts: ({ role, pointCount, distanceM }: ReviewedTrack) =>
+    trackFacts: ({ role, pointCount, distanceM, standsIn }: ReviewedTrack) =>
       joinParts(
         t(`trackRoles.${role}`),
+        standsIn && t('review.livePositions'),
         pointCount > 0 && format.distance(distanceM),
         pointCount > 0 ? t('review.points', { count: pointCount }) : t('review.pointsMissing'),
       ),

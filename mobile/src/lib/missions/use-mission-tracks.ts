@@ -24,6 +24,8 @@ export type SharedTrack = Pick<
 > & {
   /** Empty while the points are still on the device that recorded them. */
   segments: Segments;
+  /** Made from live positions, for a track that has not arrived. */
+  standsIn?: true;
 };
 
 type Choice = { missionId: string; origin?: { in: MissionTrack['origin'][] } };
@@ -60,6 +62,7 @@ async function trailsWithoutTrack(
       dogId: carrier.dogId,
       role: carrier.role,
       late: false,
+      standsIn: true,
       segments: withFixes(undefined, carrier, fixesOf(fixes)).segments,
     }));
 }

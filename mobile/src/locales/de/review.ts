@@ -9,6 +9,7 @@ export const review: typeof English.review = {
     filter: 'Einträge',
     filters: { all: 'Alle', reports: 'Meldungen', late: 'Nachträge' },
     gap: 'Lücke bei {{width}}',
+    livePositions: 'Live-Standorte',
     looseTracks: 'Tracks ohne Suchauftrag',
     measuring: 'Abdeckung wird berechnet',
     neverCheckedIn: 'Hat zugesagt, wurde nie angemeldet',
@@ -37,9 +38,10 @@ export const review: typeof English.review = {
     timeInAll: 'Einsatzzeit insgesamt',
     title: 'Nachbereitung',
     titleOf: 'Nachbereitung: {{title}}',
-    tracksMissing_one: 'Die Punkte von {{count}} Track sind nicht eingegangen. Er fehlt in Karte und Zahlen.',
+    tracksMissing_one:
+      'Die Punkte von {{count}} Track sind nicht eingegangen. Dafür zählt nur, was live geteilt wurde.',
     tracksMissing_other:
-      'Die Punkte von {{count}} Tracks sind nicht eingegangen. Sie fehlen in Karte und Zahlen.',
+      'Die Punkte von {{count}} Tracks sind nicht eingegangen. Dafür zählt nur, was live geteilt wurde.',
     views: { coverage: 'Abdeckung', timeline: 'Verlauf', personnel: 'Kräfte', notes: 'Notizen' },
     width: 'Breite',
   },

@@ -7,6 +7,7 @@ export const review = {
     filter: 'Entries',
     filters: { all: 'All', reports: 'Reports', late: 'Late arrivals' },
     gap: 'Gap at {{width}}',
+    livePositions: 'Live positions',
     looseTracks: 'Tracks without an assignment',
     measuring: 'Measuring coverage',
     neverCheckedIn: 'Accepted the alert, never checked in',
@@ -34,8 +35,10 @@ export const review = {
     timeInAll: 'Their time in all',
     title: 'Review',
     titleOf: 'Review: {{title}}',
-    tracksMissing_one: 'The points of {{count}} track have not arrived. Map and figures leave it out.',
-    tracksMissing_other: 'The points of {{count}} tracks have not arrived. Map and figures leave them out.',
+    tracksMissing_one:
+      'The points of {{count}} track have not arrived. Only what was shared live counts in its place.',
+    tracksMissing_other:
+      'The points of {{count}} tracks have not arrived. Only what was shared live counts in their place.',
     views: { coverage: 'Coverage', timeline: 'Timeline', personnel: 'Personnel', notes: 'Notes' },
     width: 'Width',
   },
