@@ -29,6 +29,7 @@ export async function signInAs(serverUrl: string, email: string) {
     id: user.id,
     orgId: pages.find(({ scope }) => scope !== user.id)!.scope,
     dogId: dog?.record.id ?? null,
+    dogName: String(dog?.record.name ?? ''),
     api,
     send,
 

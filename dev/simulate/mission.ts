@@ -138,6 +138,7 @@ export async function simulateMission(serverUrl: string, durationMs: number, say
         alertId: alert.id,
         userId: id,
         dogId,
+        dogName: member.dogName,
         answer: 'available',
         etaMin: 0,
         answeredAt: Date.now(),

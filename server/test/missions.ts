@@ -36,7 +36,7 @@ export async function addMission(server, { commander, team, bystanders = [] }, f
         createdAt: Date.now(),
         ...more,
       }),
-    close: () => commander.put('mission', { ...mission, status: 'closed', closedAt: Date.now() }),
+    close: (closedAt = Date.now()) => commander.put('mission', { ...mission, status: 'closed', closedAt }),
   };
 }
 

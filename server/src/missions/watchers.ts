@@ -53,7 +53,7 @@ export function serveWatchers({ sockets, bus, log }: Context, audiences: Mission
     setTimeout(() => {
       void deliver('position', { missionId, positions: gathered.get(missionId)! }, OTHERS);
       gathered.delete(missionId);
-    }, GATHER_FOR_OTHERS_MS).unref();
+    }, GATHER_FOR_OTHERS_MS);
   }
 
   bus.subscribe<MissionPosition[]>(POSITIONS_STORED, (stored) => {

@@ -15,7 +15,7 @@ export function AlertTags({ alert, all }: { alert: Stored<'alert'>; all?: boolea
       ) : (
         all && <Tag label={t(`alerts.${status}`)} tone={status === 'open' ? 'signal' : 'muted'} />
       )}
-      {exercise && <Tag label={t('alerts.exercise')} tone="accent" />}
+      {exercise && <Tag label={t('alerts.exercise')} tone="caution" />}
       {all && <Tag label={t(`searchTypes.${searchType}`)} icon={SEARCH_TYPE_ICONS[searchType]} />}
       <SyncTag state={syncState} quiet />
     </Inline>

@@ -4,10 +4,11 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
+import { useFieldNews } from '../../lib/missions/use-field-news';
 import { useSession } from '../../lib/session/hooks';
 import { useNameOf } from '../../lib/team/use-people';
 import { LiveNotice } from '../shell/live-notice';
-import { Column, IconButton, Inline, Row, RowGroup, Screen, Section, Text } from '../ui';
+import { Column, IconButton, Inline, Row, RowGroup, Screen, Section, Tag, Text } from '../ui';
 import { AddAssignments } from './assignments/add-assignments';
 import { AssignmentRow } from './assignments/assignment-row';
 import { Briefing } from './briefing';
@@ -35,6 +36,9 @@ export function MissionOverview(props: MissionProps) {
   const open = (screen: string) => () => router.push(`/missions/${mission.id}/${screen}`);
   const mine = teams.find(({ memberIds, status }) => status !== 'done' && memberIds.includes(userId));
   const openMap = open(mine ? `map?team=${mine.id}` : 'map');
+  const silent = useFieldNews().filter(
+    ({ kind, missionId }) => kind === 'silent' && missionId === mission.id,
+  ).length;
   const searching = teams.filter(({ status }) => status === 'searching').length;
 
   return (
@@ -63,6 +67,7 @@ export function MissionOverview(props: MissionProps) {
             icon={MapIcon}
             title={t('commandMap.title')}
             subtitle={t('missions.teamsSearching', { count: searching })}
+            tag={silent > 0 && <Tag tone="danger" label={t('commandMap.silent', { count: silent })} />}
             onPress={openMap}
           />
         )}

@@ -12,7 +12,11 @@ type Props = { children(loaded: MissionProps): ReactNode };
 /** Loads the route's mission with its teams and people. */
 export const MissionRoute = ({ children }: Props) => (
   <RouteRecord type="mission" parent="/missions">
-    {(mission) => <Deployed mission={mission}>{children}</Deployed>}
+    {(mission) => (
+      <Deployed key={mission.id} mission={mission}>
+        {children}
+      </Deployed>
+    )}
   </RouteRecord>
 );
 

@@ -20,6 +20,12 @@ test('a gap breaks the line until the trail fills in behind the newest position'
   expect(secondsOf(broken)).toEqual([[0, 10], [300]]);
 });
 
+test('fixes that come a second time fill nothing in', () => {
+  const trail = withFixes(undefined, ANNA, [fixAt(0), fixAt(10), fixAt(20)]);
+  const again = withFixes(trail, ANNA, [fixAt(0), fixAt(20), fixAt(30)]);
+  expect([secondsOf(again), again.fills]).toEqual([[[0, 10, 20, 30]], 0]);
+});
+
 test('an inaccurate fix says that the team is there, and draws no line', () => {
   const trail = withFixes(undefined, ANNA, [fixAt(0), fixAt(5, 120)]);
   expect([secondsOf(trail), trail.latest.t]).toEqual([[[0]], 5_000]);

@@ -29,10 +29,12 @@ function extend(segments: Segments, points: TrackPoint[]): Segments {
 export function withFixes(trail: Trail | undefined, carrier: TrailCarrier, fixes: LiveFix[]): Trail {
   const { segments = [], fills = 0 } = trail ?? {};
   const latest = maxBy(trail ? [trail.latest, ...fixes] : fixes, ({ t }) => t)!;
-  const points = fixes
-    .filter(isAccurate)
-    .map(({ lat, lon, t, acc }): TrackPoint => ({ lat, lon, t, acc, ele: null }));
   const endsAt = segments.at(-1)?.at(-1)?.t ?? -Infinity;
+  // Catching up on one team brings the others' recent fixes again, which must not have their whole trails redrawn.
+  const known = new Set(fixes.some(({ t }) => t < endsAt) ? segments.flat().map(({ t }) => t) : []);
+  const points = fixes
+    .filter((fix) => isAccurate(fix) && !known.has(fix.t))
+    .map(({ lat, lon, t, acc }): TrackPoint => ({ lat, lon, t, acc, ele: null }));
   return points.every(({ t }) => t! >= endsAt)
     ? { ...carrier, latest, fills, segments: extend(segments, points) }
     : {

@@ -2,6 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { addMission } from '../../../../server/test/missions';
 import { serverForTests } from '../../../../server/test/server-for-tests';
 import { openDevice } from '../../../../test/support/device';
+import { addToLog } from './add-to-log';
 import { raisedNews } from './field-news';
 import { watchField } from './watch-field';
 
@@ -14,17 +15,15 @@ async function watchingDevice(user) {
   await device.sync.syncNow();
   const heard = [];
   const watch = () => watchField(device, ({ kind, who }) => heard.push(`${kind}: ${who}`));
-  let stop = watch();
-  onTestFinished(() => stop().then(device.close));
+  onTestFinished(device.close);
   return {
     ...device,
     heard,
-    /** Syncs, then starts the watch afresh and lets it look once. */
-    async restart() {
+    watch,
+    /** As after a restart of the app. Stopping waits for the first look. */
+    async lookOnce() {
       await device.sync.syncNow();
-      await stop();
       await watch()();
-      stop = watch();
     },
   };
 }
@@ -50,27 +49,30 @@ function moveClocks({ store }, minutes) {
 test('reports reach the commander once, while notes, corrections and their own entries do not', async () => {
   const { mira, anna, paul, north, log, laptop } = await twoTeamsOut();
   const phone = await watchingDevice(paul);
+  const stop = laptop.watch();
   await log(anna, 'note', { text: 'Steep' });
   await log(mira, 'find');
   const clue = await log(anna, 'clue', { assignmentId: north.id });
   await laptop.sync.syncNow();
   await expect.poll(() => laptop.heard, PATIENCE).toEqual(['clue: Rhine 1 · Anna']);
+  await stop();
 
   await log(anna, 'clue', { correctsId: clue.id });
   await log(anna, 'help');
-  await laptop.restart();
-  await phone.restart();
+  await laptop.lookOnce();
+  await phone.lookOnce();
 
   expect([laptop.heard, phone.heard]).toEqual([['clue: Rhine 1 · Anna', 'help: Anna'], []]);
 });
 
 test('a call for help that arrives after the closing is raised and mailed all the same', async () => {
-  const { mira, anna, log, close, laptop } = await twoTeamsOut();
-  const t = Date.now();
-  await close();
-  await log(anna, 'clue', { t, updatedAt: t });
-  await log(anna, 'help', { t, updatedAt: t, text: 'Broken ankle' });
-  await laptop.restart();
+  const { mira, anna, mission, close, laptop } = await twoTeamsOut();
+  const phone = await watchingDevice(anna);
+  await addToLog(phone, mission.id, { kind: 'clue' });
+  await addToLog(phone, mission.id, { kind: 'help', text: 'Broken ankle' });
+  await close(Date.now() + MINUTE_MS);
+  await phone.sync.syncNow();
+  await laptop.lookOnce();
 
   expect(laptop.heard).toEqual(['help: Anna']);
   await expect
@@ -87,25 +89,25 @@ test('a silent team is raised once with no map open, and dropped when it is hear
     });
   moveClocks(laptop, 31);
   await sendPosition(paul);
-  await laptop.restart();
-  await laptop.restart();
+  await laptop.lookOnce();
+  await laptop.lookOnce();
   expect(laptop.heard).toEqual(['silent: Rhine 1']);
 
   await sendPosition(anna);
-  await laptop.restart();
+  await laptop.lookOnce();
   expect(await raisedNews(laptop.store)).toEqual([]);
 });
 
 test("neither a team that has checked out nor the commander's own lost reception counts as silence", async () => {
   const { mira, stays, laptop } = await twoTeamsOut();
   await mira.put('checkIn', { ...stays[0], outAt: Date.now() });
-  await laptop.restart();
+  await laptop.lookOnce();
   const offline = vi.spyOn(laptop.api, 'get').mockRejectedValue(new Error('No reception'));
   moveClocks(laptop, 31);
-  await laptop.restart();
+  await laptop.lookOnce();
   expect(laptop.heard).toEqual([]);
 
   offline.mockRestore();
-  await laptop.restart();
+  await laptop.lookOnce();
   expect(laptop.heard).toEqual(['silent: South']);
 });

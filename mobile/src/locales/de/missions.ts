@@ -90,6 +90,7 @@ export const missions: typeof English.missions = {
     silent: 'Kein Kontakt zu {{who}}',
     indication: 'Anzeige: {{who}}',
     clue: 'Hinweis: {{who}}',
+    dismiss: 'Ausblenden',
     dismissAll: 'Alle {{number}} ausblenden',
     lastHeard: 'Letzter Kontakt um {{time}}',
     showOnMap: 'Auf der Karte zeigen',

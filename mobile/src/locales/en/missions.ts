@@ -77,6 +77,7 @@ export const missions = {
     silent: '{{who}} is silent',
     indication: 'Dog indication: {{who}}',
     clue: 'Clue: {{who}}',
+    dismiss: 'Dismiss',
     dismissAll: 'Dismiss all {{number}}',
     lastHeard: 'Last heard at {{time}}',
     showOnMap: 'Show on the map',

@@ -1,6 +1,6 @@
 import { pointOfEvent, type LatLon } from '@bringsel/core';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LogEntry } from '../../../lib/missions/use-log';
 import { useSession } from '../../../lib/session/hooks';
@@ -19,6 +19,7 @@ import { CommandActions } from './command-actions';
 import { CommandSettings } from './command-settings';
 import { LogPanel } from './log-panel';
 import { MapNotices } from './map-notices';
+import { useShowRequests } from './show-on-map';
 import { SituationMap } from './situation-map';
 import { TeamPanel } from './team-panel';
 import { TeamsPanel } from './teams-panel';
@@ -41,8 +42,7 @@ export function CommandScreen({ parent, ...props }: MissionProps & { parent: str
   const latest = useLatest(situation);
   const map = useRef<MapHandle>(null);
   const [panel, setPanel] = useState<(typeof PANELS)[number]['value']>('teams');
-  const params = useLocalSearchParams<{ team?: string; show?: string }>();
-  const [teamId, setTeamId] = useState(params.team);
+  const [teamId, setTeamId] = useState(useLocalSearchParams<{ team?: string }>().team);
   const [draft, setDraft] = useState<EntryDraft>();
   const [opened, setOpened] = useState<LogEntry>();
   const selected = situation.inField.find(({ team }) => team.id === teamId);
@@ -62,20 +62,14 @@ export function CommandScreen({ parent, ...props }: MissionProps & { parent: str
     [latest, show],
   );
 
-  /** News from the field names a log entry, a team or a member. */
-  const showNews = useEffectEvent((id: string) => {
+  useShowRequests(mission.id, situation.loaded, (id) => {
     const entry = situation.log.find((one) => one.id === id);
     const phone = situation.trails.find(({ key }) => key === (entry?.authorId ?? id));
     const at = (entry && pointOfEvent(entry)) ?? phone?.latest;
     if (deployment.teams.some((team) => team.id === id)) showTeam(id);
     if (entry) setPanel('log');
     if (at) show(at);
-    router.setParams({ show: undefined });
   });
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => params.show && situation.loaded && showNews(params.show));
-    return () => cancelAnimationFrame(frame);
-  }, [params.show, situation.loaded]);
 
   function showAll() {
     const { fit } = missionSurroundings(mission, deployment.teams);

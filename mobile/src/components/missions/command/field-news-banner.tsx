@@ -1,5 +1,4 @@
 import { sortBy } from 'es-toolkit';
-import { router, usePathname } from 'expo-router';
 import RadioOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -8,35 +7,16 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAlarm } from '../../../lib/alerts/use-alarm';
 import { joinParts } from '../../../lib/format';
-import {
-  headlineOf,
-  markRead,
-  NEWS_KINDS,
-  type FieldNews,
-  type RaisedNews,
-} from '../../../lib/missions/field-news';
+import { headlineOf, markRead, NEWS_KINDS, type RaisedNews } from '../../../lib/missions/field-news';
 import { useSession } from '../../../lib/session/hooks';
 import { useFormat } from '../../../lib/use-format';
 import { floatingShadow, size, space, themedStyles } from '../../../theme';
 import { Button, Card, IconButton, Row, useWideScreen } from '../../ui';
 import { EVENT_LOOKS } from '../log/event-looks';
+import { showOnMap } from './show-on-map';
 
 const CHIMES_WITHIN_MS = 5_000;
 const LOOKS = { ...EVENT_LOOKS, silent: { icon: RadioOff, tone: 'danger' } } as const;
-
-export function useShowOnMap() {
-  const { store } = useSession();
-  const pathname = usePathname();
-  const wide = useWideScreen();
-  return async (news: FieldNews) => {
-    await markRead(store, [news]);
-    const mission = `/missions/${news.missionId}`;
-    // On a large screen the mission's own address shows the map.
-    const map = wide && pathname === mission ? mission : `${mission}/map`;
-    if (pathname === map) router.setParams({ show: news.id });
-    else router.push(`${map}?show=${news.id}`);
-  };
-}
 
 /** Sounds for news that has just come, and not again when the app is reopened. */
 function Chime({ raisedAt }: { raisedAt: number }) {
@@ -52,21 +32,23 @@ export function FieldNewsBanner({ unread }: { unread: RaisedNews[] }) {
   const styles = useStyles();
   const format = useFormat();
   const { store } = useSession();
+  const wide = useWideScreen();
   const { top } = useSafeAreaInsets();
-  const showOnMap = useShowOnMap();
   const news = sortBy(unread, [({ kind }) => NEWS_KINDS.indexOf(kind), (one) => -one.t])[0]!;
   const lastRaisedAt = Math.max(...unread.map(({ raisedAt }) => raisedAt));
   const time = format.time(news.t);
   return (
-    <View style={[styles.place, { top }]}>
+    <View style={[styles.place, wide ? styles.inCorner : { top }]}>
       <Chime key={lastRaisedAt} raisedAt={lastRaisedAt} />
       <Card flush role="alert" style={styles.banner}>
         <Row
           {...LOOKS[news.kind]}
           title={headlineOf(news)}
           subtitle={news.kind === 'silent' ? t('fieldNews.lastHeard', { time }) : joinParts(time, news.text)}
-          onPress={() => showOnMap(news)}
-          action={<IconButton icon={X} label={t('common.dismiss')} onPress={() => markRead(store, [news])} />}
+          onPress={() => markRead(store, [news]).then(() => showOnMap(news))}
+          action={
+            <IconButton icon={X} label={t('fieldNews.dismiss')} onPress={() => markRead(store, [news])} />
+          }
         />
         {unread.length > 1 && (
           <Button
@@ -89,6 +71,7 @@ const useStyles = themedStyles((color) => ({
     padding: space.sm,
     pointerEvents: 'box-none',
   },
+  inCorner: { bottom: 0, left: 'auto', width: size.sidePanel },
   banner: {
     width: '100%',
     maxWidth: size.dialog,

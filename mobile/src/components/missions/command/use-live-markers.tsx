@@ -1,5 +1,5 @@
 import { pointOfEvent, type LatLon } from '@bringsel/core';
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import Dog from 'lucide-react-native/icons/dog';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import User from 'lucide-react-native/icons/user';
@@ -16,6 +16,8 @@ import { minutesSince, OLD_FIX_MS } from './describe-fix';
 import { isTrailOf, type Situation } from './use-situation';
 
 const Pin = memo(MapPin);
+
+const isUrgent = ({ kind }: LogEntry) => kind === 'help' || kind === 'find';
 
 type Handlers = { onTeam(teamId: string): void; onEntry(entry: LogEntry): void };
 type Placed = { id: string; at: LatLon & { t: number }; name: string; teamId?: string; silent?: boolean };
@@ -46,11 +48,12 @@ export function useLiveMarkers(
     };
   }
 
-  const entries = log.flatMap((entry): MapMarker | [] => {
+  function entryMarker(entry: LogEntry): MapMarker | [] {
     const at = pointOfEvent(entry);
     if (!at || entry.corrected || (entry.kind === 'radio' && entry.assignmentId)) return [];
-    const caption = format.time(entry.happenedAt);
-    const label = joinParts(t(`missionLog.kinds.${entry.kind}`), caption);
+    const time = format.time(entry.happenedAt);
+    const label = joinParts(t(`missionLog.kinds.${entry.kind}`), time);
+    const caption = isUrgent(entry) ? label : time;
     return {
       id: entry.id,
       at,
@@ -58,7 +61,7 @@ export function useLiveMarkers(
       view: <Pin {...EVENT_LOOKS[entry.kind]} caption={caption} />,
       onPress: () => onEntry(entry),
     };
-  });
+  }
 
   const carriers = sortBy(trails, [({ role }) => Number(role === 'handler')])
     .filter(({ userId }) => people.find((person) => person.userId === userId)?.presence !== 'gone')
@@ -85,5 +88,7 @@ export function useLiveMarkers(
         )
       : [],
   );
-  return [...entries, ...carriers, ...byRadio];
+  // A team stays where it has found someone or needs help, and its own pin would hide that.
+  const [urgent, others] = partition(log, isUrgent);
+  return [...others.flatMap(entryMarker), ...carriers, ...byRadio, ...urgent.flatMap(entryMarker)];
 }

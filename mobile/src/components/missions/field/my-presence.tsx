@@ -7,10 +7,10 @@ import { checkIn, checkOut } from '../../../lib/missions/personnel';
 import type { Person } from '../../../lib/missions/deployment';
 import { startSearching } from '../../../lib/missions/searching';
 import { useSharing } from '../../../lib/missions/use-sharing';
-import { stopRecording } from '../../../lib/recording';
+import { stopRecording, useRecording } from '../../../lib/recording';
 import { useHasRole, useSession } from '../../../lib/session/hooks';
 import { useFormat } from '../../../lib/use-format';
-import { Button, Card, Column, confirm, Text } from '../../ui';
+import { Button, Card, Column, confirm, Notice, Text } from '../../ui';
 import { describeStays } from '../personnel/describe-person';
 
 const TITLES = { expected: 'notCheckedIn', present: 'youAreIn', gone: 'youAreOut' } as const;
@@ -20,6 +20,7 @@ export function MyPresence({ mission, me }: { mission: Mission; me: Person | und
   const format = useFormat();
   const session = useSession();
   const isSharing = useSharing()?.missionId === mission.id;
+  const recording = useRecording();
   const hasTimesheet = useHasRole(mission.orgId, 'member', 'roster');
   const { presence = 'expected', stays = [] } = me ?? {};
   const isOpen = mission.status !== 'closed';
@@ -70,6 +71,13 @@ export function MyPresence({ mission, me }: { mission: Mission; me: Person | und
           onPress={() =>
             startSearching(session, mission.id, null, { role: 'handler', dogId: null, name: mission.title })
           }
+        />
+      )}
+      {!isOpen && presence === 'present' && recording && recording.startedAt < mission.closedAt! && (
+        <Notice
+          tone="signal"
+          text={t('searching.recordingGoesOn')}
+          action={{ label: t('searching.toRecording'), onPress: () => router.navigate('/record') }}
         />
       )}
       {hasTimesheet && (!isOpen || presence === 'gone') && (

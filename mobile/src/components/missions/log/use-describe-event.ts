@@ -26,7 +26,7 @@ export function useDescribeEvent() {
         !!entry.correctsId && t('missionLog.corrects', { time: format.time(entry.happenedAt) }),
         windFromDeg !== null &&
           t('missionLog.windWas', { direction: t(`missionLog.winds.${windOf(windFromDeg)}`) }),
-        at && formatCoordinate(at, coordFormat),
+        at && formatCoordinate(at, coordFormat).replaceAll(' ', '\u00a0'),
       ),
     };
   };
