@@ -12,6 +12,7 @@ export function securityHeaders({ EXPO_PUBLIC_SENTRY_DSN: dsn, PUBLIC_URL }: Set
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ['blob:'],
         connectSrc: ["'self'", 'data:', 'blob:', ...(dsn ? [new URL(dsn).origin] : [])],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],

@@ -19,7 +19,7 @@ export function vibrationOf(signal: Signal): number[] {
 }
 
 /** One round, from -1 to 1. */
-export function samplesOf(signal: Signal): Float32Array<ArrayBuffer> {
+function samplesOf(signal: Signal) {
   const { notesHz } = SIGNALS[signal];
   const perNote = NOTE_SECONDS * SAMPLE_RATE;
   return Float32Array.from({ length: perNote * notesHz.length }, (_, index) => {
@@ -31,7 +31,7 @@ export function samplesOf(signal: Signal): Float32Array<ArrayBuffer> {
 }
 
 /** All rounds, as a mono, 16-bit WAV file. */
-export function waveFileOf(signal: Signal): Uint8Array {
+export function waveFileOf(signal: Signal) {
   const HEADER_BYTES = 44;
   const round = new Uint8Array(Int16Array.from(samplesOf(signal), (sample) => sample * 0x7fff).buffer);
   const dataBytes = round.length * SIGNALS[signal].rounds;

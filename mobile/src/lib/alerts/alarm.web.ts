@@ -1,5 +1,5 @@
 import { Vibration } from 'react-native';
-import { SAMPLE_RATE, samplesOf, SIGNALS, vibrationOf, type Signal } from './alarm-tone';
+import { vibrationOf, waveFileOf, type Signal } from './alarm-tone';
 
 export function startVibration(signal: Signal): () => unknown {
   // Browsers let a page vibrate, and most let it sound, only once it has been touched.
@@ -9,12 +9,11 @@ export function startVibration(signal: Signal): () => unknown {
 }
 
 export async function startSound(signal: Signal): Promise<() => unknown> {
-  const audio = new AudioContext();
-  const samples = samplesOf(signal);
-  const buffer = audio.createBuffer(1, samples.length, SAMPLE_RATE);
-  buffer.copyToChannel(samples, 0);
-  const source = new AudioBufferSourceNode(audio, { buffer, loop: true });
-  source.connect(audio.destination);
-  source.start(0, 0, buffer.duration * SIGNALS[signal].rounds);
-  return () => audio.close();
+  const audio = new Audio(URL.createObjectURL(new Blob([waveFileOf(signal)], { type: 'audio/wav' })));
+  // It is refused in an untouched page, and cut short by a quick answer. The screen shows the news either way.
+  audio.play().catch(() => {});
+  return () => {
+    audio.pause();
+    URL.revokeObjectURL(audio.src);
+  };
 }

@@ -2,7 +2,6 @@ import type * as English from '../en/alerts';
 
 export const alerts: typeof English.alerts = {
   alerts: {
-    allowNotifications: 'Mitteilungen erlauben',
     answer: 'Antworten',
     answerFor: 'Rückmeldung für {{name}}',
     answerWaits:

@@ -1,6 +1,5 @@
 export const alerts = {
   alerts: {
-    allowNotifications: 'Allow notifications',
     answer: 'Answer',
     answerFor: 'Answer for {{name}}',
     answerWaits: 'Your answer has not reached the commander yet. It leaves as soon as there is a connection.',
