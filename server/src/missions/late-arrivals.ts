@@ -1,6 +1,7 @@
 import { changedFields, type MissionTrack, type RecordOf } from '@bringsel/core';
 import type { Context } from '../context';
 import type { RecordTransaction } from '../records/transaction';
+import { arrivedOf } from '../tracks/chunks';
 
 type Arrival = 'checkIn' | 'missionEvent' | 'missionTrack';
 
@@ -54,9 +55,10 @@ export function markLateArrivals({ records: service }: Context) {
       trackId: after.id,
       late: false,
     })) {
-      const missingMs = (until ?? 0) - (before.endedAt ?? before.date);
-      if (missingMs > USUAL_UPLOAD_LAG_MS && (await isClosed(missionId, records)))
-        await amend(records, 'missionTrack', id, { late: true });
+      if (!(await isClosed(missionId, records))) continue;
+      const { lastAt } = await arrivedOf(records.db, after.id);
+      const missingMs = (until ?? 0) - Math.max(lastAt ?? 0, before.heardAt ?? before.date);
+      if (missingMs > USUAL_UPLOAD_LAG_MS) await amend(records, 'missionTrack', id, { late: true });
     }
   });
 

@@ -183,6 +183,25 @@ test('a closed mission refuses every edit, and takes review notes', async () => 
   expect(await mira.pull('reviewNote')).toHaveLength(1);
 });
 
+test('of the tracks that grow after the closing, only one that had fallen behind is marked late', async () => {
+  const [mira, anna, tobias] = await addPeople();
+  const { mission, close } = await addMission(server, { commander: mira, team: [anna, tobias] });
+  const walked = [
+    await shareTrack(anna, mission, Date.now() - 30_000),
+    await shareTrack(tobias, mission, Date.now() - 900_000),
+  ];
+  const update = (patch) =>
+    server.context.records.transact(mira.id, async (records) => {
+      for (const { track } of walked) await records.update('track', track.id, patch);
+    });
+  await update({ status: 'recording', date: mission.createdAt, endedAt: null });
+  await close();
+  await update({ pointCount: 40 });
+
+  const late = (await mira.pull('missionTrack')).filter((shared) => shared.late);
+  expect(late).toMatchObject([{ ownerId: tobias.id }]);
+});
+
 test("a mission gets only a track's shared part, and keeps it when the account is deleted", async () => {
   const [mira, anna, , noah] = await addPeople();
   const { mission, stays, close } = await addMission(server, {
