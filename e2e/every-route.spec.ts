@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { seedSampleTeam } from '../dev/seed';
 import { issueToken } from '../server/src/auth/tokens';
 import { apiClient } from '../server/test/api-client';
 import { addressesOf, ROUTES } from '../test/support/routes';
+import { seriousViolations } from './support/axe';
 import { button, DESKTOP, expect, field, test, text } from './support/fixtures';
 
 const SETTINGS = [
@@ -26,13 +26,7 @@ async function faultsAt(page, address) {
   }, address);
   await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${address}: ${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+  return (await seriousViolations(page)).map((violation) => `${address}: ${violation}`);
 }
 
 for (const { name, role, ...options } of SETTINGS) {

@@ -4,6 +4,7 @@ import { GROUND_CENTER, onGround } from '../dev/sample-map/ground';
 import { walkAlong } from '../dev/seed/walks';
 import { addMission } from '../server/test/missions';
 import { readTrackSegments } from '../server/src/tracks/chunks';
+import { seriousViolations } from './support/axe';
 import { button, expect, field, test, text } from './support/fixtures';
 import { expectDrawn, overlayData, pressMapAt } from './support/map';
 import { locatedAt, walk } from './support/walk';
@@ -22,6 +23,7 @@ async function assign(commander, name, member, drawArea) {
   await drawArea();
   await commander.getByRole('checkbox', { name: member.displayName }).click();
   await field(commander, 'Radio call sign').fill(`Rhine ${name[0]}`);
+  expect(await seriousViolations(commander)).toEqual([]);
   await button(commander, 'Save').click();
 }
 
@@ -155,6 +157,8 @@ test('a whole mission, with a team that returns only after the closing @mission'
     await inTouch.getByRole('button', { name: 'Event log' }).click();
     await expect(text(inTouch, 'Mission closed')).toBeVisible();
     await expect(inTouch.getByRole('button', { name: /New log entry|Correct this entry/ })).toHaveCount(0);
+    await commander.goto(commander.url().replace('review', 'edit'));
+    await expect(text(commander, 'The mission is closed, so nothing in it can be changed.')).toBeVisible();
     for (const [type, change] of [
       ['mission', { title: 'Other' }],
       ['assignment', { name: 'Other' }],
@@ -183,6 +187,7 @@ test('a call for help says that it waits for reception, and then rings at the co
   await expect(text(member, /Your call for help of .* was sent/)).toBeVisible();
 
   await expect(commander.getByRole('dialog', { name: 'Call for help' })).toContainText('Anna Weber');
+  expect(await seriousViolations(commander)).toEqual([]);
   await button(commander, 'Show on the map').click();
   await expect(commander.getByRole('region', { name: 'Command', exact: true })).toContainText(
     'Call for help',
@@ -225,6 +230,7 @@ test('a commander deals with a silent team, a helper, a drone file and the hando
   await expectDrawn(page, 'handler-trails-0');
   await expect(text(page, '1 team is silent')).toBeVisible();
   await expect(rowOf(page, 'Rhine 1')).toContainText(/Last fix \d\d\smin ago · Battery 12%.*Silent for/);
+  expect(await seriousViolations(page)).toEqual([]);
   await rowOf(page, 'Rhine 1').click();
   await button(page, 'Radio report').click();
   await field(page, 'Position').fill(formatCoordinate(onGround(0, 180), 'DDM'));

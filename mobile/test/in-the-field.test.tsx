@@ -105,3 +105,19 @@ describe("a team member's phone", () => {
     ]);
   });
 });
+
+describe("a commander's phone", () => {
+  let session;
+  beforeAll(async () => (session = await signInAs('commander')));
+  afterAll(wipePhone);
+
+  // The sample mission is closed, so the test of all routes does not reach these.
+  it.each(['map', 'edit', 'assignments/new'])("renders an open mission's %s", async (path) => {
+    const [mission] = await session.store.list('mission');
+    const reopened = JSON.stringify({ ...mission, status: 'active', closedAt: null });
+    await session.store.transact((records) => records.show('mission', mission.id, reopened));
+    await openScreen(`/missions/${mission.id}/${path}`);
+    await findText(path === 'map' ? 'Teams' : 'Save');
+    expectSoundScreen();
+  });
+});

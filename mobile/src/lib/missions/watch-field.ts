@@ -63,8 +63,8 @@ export function watchField(session: AppSession, onNews: (news: FieldNews) => unk
     if ((await judge()).length === 0) return [];
 
     // Positions reach only an open map. Asking first also keeps the commander's own lost reception from raising anything.
-    await sync.syncNow();
     const { cursor, trails } = await fetchTrails(session, missionId, heard.cursor);
+    await sync.syncNow();
     heard.cursor = cursor;
     for (const trail of trails.filter(({ role }) => role === 'handler')) {
       const fix = fixesOf(trail.fixes).at(-1)!;

@@ -81,7 +81,7 @@ export function useLiveMarkers(
     });
 
   const byRadio = inField.flatMap(({ team, contact: { radioPosition: at, silent } }) =>
-    at
+    at && (team.outSince !== null || team.status !== 'done')
       ? positionMarker(
           { id: `radio ${team.id}`, at, name: team.callSign || team.name, teamId: team.id, silent },
           { icon: RadioTower, tone: 'violet' },
