@@ -234,6 +234,29 @@ test('a German user finds and reads time zones by their German names', async ({ 
   await expect(row(page, 'Zeitzone')).toContainText('Warschau, Europa');
 });
 
+test('someone who signed up under another address confirms it on the invitation', async ({
+  openApp,
+  server,
+}) => {
+  const lena = await server.addUser('Lena Brandt');
+  const team = await server.addOrganization([[lena, 'admin']]);
+  await lena.post(`/api/organizations/${team.id}/invitations`, { emails: ['ben@work.example.org'] });
+  const email = 'ben@example.org';
+  const { body } = await server.anonymous.post('/auth/sign-up', {
+    email,
+    password: lena.password,
+    displayName: 'Ben',
+  });
+
+  const page = await openApp(body.user, (await mailedInvitation(server, 'ben@work.example.org')).link);
+  await button(page, 'Join').click();
+  await expect(text(page, 'Confirm your own e-mail address first')).toBeVisible();
+  await field(page, 'Code').fill(server.lastCodeFor(email));
+  await button(page, 'Confirm').click();
+  await expect(button(page, 'Confirm')).toBeHidden();
+  await join(page, 'Member');
+});
+
 test('a mistyped address is named, and an expired link says what to do', async ({ openApp, server }) => {
   const lena = await server.addUser('Lena Brandt');
   await server.addOrganization([[lena, 'admin']]);
