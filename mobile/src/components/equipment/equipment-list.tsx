@@ -96,7 +96,7 @@ export function EquipmentList({ organization }: { organization: Organization }) 
             tone={STANDING_TONES[item.standing]}
             title={item.name}
             subtitle={describeUse(item)}
-            trailing={
+            tag={
               item.pending ? (
                 <ReservationTag reservation={item.pending} />
               ) : (

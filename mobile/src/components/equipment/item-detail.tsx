@@ -72,7 +72,7 @@ export function ItemDetail({ item, timeZone }: { item: Stored<'equipment'>; time
 
   return (
     <Screen
-      title={item.name}
+      title={t(`equipment.kinds.${item.kind}`)}
       parent="/equipment"
       layout="list"
       actions={
@@ -94,8 +94,10 @@ export function ItemDetail({ item, timeZone }: { item: Stored<'equipment'>; time
         query={reservations}
         header={
           <>
-            <Inline wrap gap="xs">
-              <Tag icon={KIND_ICONS[item.kind]} label={t(`equipment.kinds.${item.kind}`)} />
+            <Text variant="heading" role="heading" aria-level={2}>
+              {item.name}
+            </Text>
+            <Inline>
               <Tag tone={STANDING_TONES[item.status]} label={t(`equipment.standings.${item.status}`)} />
             </Inline>
             {!!item.notes && <Text selectable>{item.notes}</Text>}
@@ -117,7 +119,7 @@ export function ItemDetail({ item, timeZone }: { item: Stored<'equipment'>; time
           <Row
             title={describePeriod(reservation, timeZone)}
             subtitle={joinParts(nameOf(reservation.userId), reservation.purpose)}
-            trailing={<ReservationTag reservation={reservation} />}
+            tag={<ReservationTag reservation={reservation} />}
             onPress={mayChange(reservation) ? () => edit(reservation) : undefined}
           />
         )}

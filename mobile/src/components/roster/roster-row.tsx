@@ -34,7 +34,7 @@ export function RosterRow({ organization }: { organization: Organization }) {
           ? t('roster.yourDuty', { when: describePeriod(periodOfDuty(mine), timeZone) })
           : t(state ? `alerts.today.${state}` : 'roster.enterDays')
       }
-      trailing={gaps > 0 && <Tag tone="caution" label={t('roster.gaps', { count: gaps })} />}
+      tag={gaps > 0 && <Tag tone="caution" label={t('roster.gaps', { count: gaps })} />}
       onPress={() => router.push('/roster')}
     />
   );

@@ -9,7 +9,7 @@ import { useNameOf } from '../../lib/team/use-people';
 import { useFormat } from '../../lib/use-format';
 import { useNow } from '../../lib/use-now';
 import { space } from '../../theme';
-import { Button, confirm, Inline, List, Row, Screen } from '../ui';
+import { Button, confirm, Inline, List, Row, Screen, Tag } from '../ui';
 import { describeRoles } from './roles';
 import { sendInvitations } from './send-invitations';
 
@@ -39,6 +39,7 @@ function InvitationRow({ invitation, expired }: { invitation: Stored<'invitation
   const nameOf = useNameOf();
   const session = useSession();
   const { id, orgId, email, roles } = invitation;
+  const date = format.date(invitation.expiresAt);
 
   async function askAndRevoke() {
     const question = {
@@ -51,13 +52,10 @@ function InvitationRow({ invitation, expired }: { invitation: Stored<'invitation
 
   return (
     <Row
-      icon={Mail}
-      tone={expired ? 'caution' : 'accent'}
       title={email}
+      tag={expired && <Tag tone="caution" label={t('invitations.expired', { date })} />}
       subtitle={joinParts(
-        t(expired ? 'invitations.expired' : 'invitations.validUntil', {
-          date: format.date(invitation.expiresAt),
-        }),
+        !expired && t('invitations.validUntil', { date }),
         describeRoles(roles),
         t('invitations.from', { name: nameOf(invitation.invitedById) }),
       )}

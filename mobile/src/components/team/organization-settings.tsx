@@ -85,19 +85,24 @@ function DeleteSheet({ organization: { id, name }, onClose }: SheetProps) {
   }
 
   return (
-    <Sheet title={t('team.delete')} onClose={onClose}>
+    <Sheet
+      title={t('team.delete')}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="destroy"
+          label={t('team.deleteForGood')}
+          disabled={lettersOf(typed) !== lettersOf(name)}
+          onPress={deleteForGood}
+        />
+      }
+    >
       <Notice tone="danger" text={t('team.deleteText')} />
       <TextBox
         label={t('team.typeName', { name })}
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}
-      />
-      <Button
-        kind="destroy"
-        label={t('team.deleteForGood')}
-        disabled={lettersOf(typed) !== lettersOf(name)}
-        onPress={deleteForGood}
       />
     </Sheet>
   );
