@@ -45,24 +45,21 @@ export async function heldTrackPoints({ sql }: LocalStore, missionId: string) {
   return new Map(rows.map(({ id, pack }) => [id, () => decodeChunks(unpackChunks(toByteArray(pack)))]));
 }
 
-/** Fetches all tracks whose points have changed, or those wanted, and keeps them for use without reception. */
+/** Fetches those of the tracks whose points have changed, and keeps them for use without reception. */
 export async function downloadTrackPoints(
   { api, store }: Link,
   missionId: string,
-  wantedIds?: readonly string[],
+  wantedIds: readonly string[],
 ) {
-  if (wantedIds?.length === 0) return;
-  const [listed, held] = await Promise.all([
-    api.get(`/api/missions/${missionId}/tracks`),
-    store.sql.all<{ id: string; version: string }>(
-      'select id, version from mission_track_points where mission_id = ?',
-      missionId,
-    ),
-  ]);
-  const outdated = versionsSchema
-    .parse(listed.data)
-    .filter(({ id }) => !wantedIds || wantedIds.includes(id))
-    .filter(({ id, version }) => held.find((row) => row.id === id)?.version !== version);
+  if (wantedIds.length === 0) return;
+  const versions = versionsSchema.parse((await api.get(`/api/missions/${missionId}/tracks`)).data);
+  const held = await store.sql.all<(typeof versions)[number]>(
+    'select id, version from mission_track_points where mission_id = ?',
+    missionId,
+  );
+  const outdated = versions.filter(
+    ({ id, version }) => wantedIds.includes(id) && held.find((row) => row.id === id)?.version !== version,
+  );
   const fetched = await Promise.all(
     outdated.map(({ id }) => fetchChunks(api, `/api/mission-tracks/${id}/chunks`)),
   );

@@ -75,13 +75,12 @@ export function useMissionTracks(missionId: string, { attachedOnly = false } = {
   const session = useSession();
   const { store } = session;
   const choice: Choice = { missionId, origin: attachedOnly ? { in: ['recording', 'file'] } : undefined };
-  const knownIds = useRecords('missionTrack', { where: choice }).data?.map(({ id }) => id) ?? [];
-  // Asking for all needs no reading first, so the points travel while the map starts.
-  const wantedIds = attachedOnly ? knownIds : undefined;
+  const wantedIds = useRecords('missionTrack', { where: choice }).data?.map(({ id }) => id);
 
   const points = useQuery({
     queryKey: queryKeys.server('missionTrackPoints', missionId, wantedIds),
-    queryFn: () => downloadTrackPoints(session, missionId, wantedIds).then(() => true),
+    queryFn: () => downloadTrackPoints(session, missionId, wantedIds!).then(() => true),
+    enabled: !!wantedIds,
     refetchInterval: LOOK_AGAIN_MS,
   });
   useQuery({
