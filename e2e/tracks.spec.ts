@@ -1,4 +1,5 @@
-import { writeGpx } from '@bringsel/core';
+import { readFile } from 'node:fs/promises';
+import { countPoints, readGpx, writeGpx } from '@bringsel/core';
 import { lineThrough, MORNING, pointAt } from '../core/test/ground';
 import { button, expect, field, test, text } from './support/fixtures';
 import { expectDrawn } from './support/map';
@@ -134,4 +135,22 @@ test('a file that cannot be imported says why', async ({ openApp, server }) => {
   }
   await button(page, 'Back').click();
   await expect(text(page, 'No tracks yet')).toBeVisible();
+});
+
+test('a track whose phone is lost before its last points are sent still shows and exports the rest @faults', async ({
+  openApp,
+  server,
+}) => {
+  const anna = await server.addUser();
+  await grantPremium(server.context, anna.id);
+  const sent = await addTrack(server, anna, { name: 'Quarry', role: 'dog' }, walk(0, MORNING));
+  await anna.put('track', { ...sent, chunkCount: sent.chunkCount + 1, pointCount: sent.pointCount + 5 });
+  const page = await openApp(anna, `/tracks/${sent.id}`);
+
+  await expect(text(page, 'The end of the line is missing')).toBeVisible();
+  await expectDrawn(page, sent.id);
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export what has arrived').click();
+  const { tracks } = await readGpx(await readFile(await (await downloading).path()));
+  expect(countPoints(tracks[0].segments)).toBe(sent.pointCount);
 });

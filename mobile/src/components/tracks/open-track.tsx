@@ -1,10 +1,11 @@
-import { boundsOf, usableSegments } from '@bringsel/core';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { boundsOf, countPoints, usableSegments, type Segments } from '@bringsel/core';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Stored } from '../../lib/db/reader';
 import { describeError } from '../../lib/describe-error';
 import { useSession } from '../../lib/session/hooks';
 import { useTrackSegments } from '../../lib/tracks';
+import { arePointsPending } from '../../lib/tracks/points';
 import { figuresSoFar } from '../../lib/tracks/unfinished';
 import { useTheme } from '../../theme';
 import { MapLayout, MapView, TrackLegend, trackOverlay, type MapHandle } from '../map';
@@ -25,7 +26,12 @@ export function OpenTrack({ track, mine, children }: Props) {
   const { id, role, start, waypoints } = track;
   const map = useRef<MapHandle>(null);
   const { data, error, refetch } = useTrackSegments(track);
-  const segments = useMemo(() => usableSegments(data ?? []), [data]);
+  // The phone that holds the end may never return, so what it has sent must not wait for it.
+  const [arrived, setArrived] = useState<Segments>();
+  if (arePointsPending(error) && countPoints(error.arrived) > countPoints(arrived ?? []))
+    setArrived(error.arrived);
+  const part = data ? undefined : arrived;
+  const segments = useMemo(() => usableSegments(data ?? part ?? []), [data, part]);
   const bounds = useMemo(() => boundsOf(segments), [segments]);
   const marks = useMarksOnMap(waypoints);
   const isUnfinished = track.status === 'recording';
@@ -53,7 +59,8 @@ export function OpenTrack({ track, mine, children }: Props) {
         </Inline>
       }
     >
-      {!!error && !data && (
+      {part && <Notice tone="caution" title={t('tracks.endMissing')} text={t('errors.points_pending')} />}
+      {!!error && !data && !part && (
         <Notice
           tone="caution"
           title={t('tracks.pointsMissing')}
@@ -63,7 +70,7 @@ export function OpenTrack({ track, mine, children }: Props) {
       )}
       {isUnfinished && <SilenceNotice track={track} mine={mine} />}
       <TrackSummary track={{ ...track, ...soFar }} mine={mine} />
-      <TrackActions track={track} mine={mine} />
+      <TrackActions track={track} mine={mine} part={part} />
       <TrackMarks
         waypoints={waypoints}
         onShow={(at) => map.current?.flyTo(at)}

@@ -1,4 +1,4 @@
-import type { Track } from '@bringsel/core';
+import type { Segments, Track } from '@bringsel/core';
 import { router } from 'expo-router';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -12,7 +12,8 @@ import { CompareLink } from '../trails/compare-row';
 import { workTrail } from '../trails/work-trail';
 import { Row, RowGroup } from '../ui';
 
-export function TrackActions({ track, mine }: { track: Track; mine: boolean }) {
+/** `part` is what has arrived of a track whose end is missing. */
+export function TrackActions({ track, mine, part }: { track: Track; mine: boolean; part?: Segments }) {
   const { t } = useTranslation();
   const session = useSession();
   const inTeam = useOrganizations().length > 0;
@@ -32,9 +33,9 @@ export function TrackActions({ track, mine }: { track: Track; mine: boolean }) {
       )}
       <Row
         icon={Share}
-        title={t('gpx.export')}
+        title={t(part ? 'gpx.exportPart' : 'gpx.export')}
         tag={<PremiumTag />}
-        onPress={() => exportTracks(session, [track])}
+        onPress={() => exportTracks(session, [{ ...track, segments: part }])}
       />
     </RowGroup>
   );

@@ -1,4 +1,4 @@
-import { assertNotHidden, type Track } from '@bringsel/core';
+import { assertNotHidden, type Segments, type Track } from '@bringsel/core';
 import i18next from 'i18next';
 import { requirePremium } from '../billing';
 import type { AppSession } from '../session/app-session';
@@ -6,7 +6,10 @@ import { loadSegments } from '../tracks';
 import { shareGpx } from './share-gpx';
 
 /** Shares the tracks as one file, named after the first. */
-export async function exportTracks(session: AppSession, tracks: readonly Track[]) {
+export async function exportTracks(
+  session: AppSession,
+  tracks: readonly (Track & { segments?: Segments })[],
+) {
   tracks.forEach(assertNotHidden);
   if (!(await requirePremium('gpxExport'))) return;
   await shareGpx(tracks[0]!.name, {
@@ -14,7 +17,7 @@ export async function exportTracks(session: AppSession, tracks: readonly Track[]
       tracks.map(async (track) => ({
         name: track.name,
         type: track.role,
-        segments: await loadSegments(session, track),
+        segments: track.segments ?? (await loadSegments(session, track)),
       })),
     ),
     waypoints: tracks

@@ -32,8 +32,13 @@ export async function saveTrack(
   return into.save('track', { ...fields, ...figures, id, date, ownerId: into.author.userId });
 }
 
-export const arePointsPending = (error: unknown) =>
-  error instanceof Refusal && error.code === 'points_pending';
+class PointsPending extends Refusal {
+  constructor(readonly arrived: Segments) {
+    super('points_pending', 'The points are still on the device that recorded them.');
+  }
+}
+
+export const arePointsPending = (error: unknown) => error instanceof PointsPending;
 
 type Link = Pick<AppSession, 'api' | 'store'>;
 
@@ -56,8 +61,7 @@ export async function loadSegments(
 ): Promise<Segments> {
   let held = await countHeldChunks(link.store, track.id);
   if (held < track.chunkCount) held = await fetchNewChunks(link, track);
-  if (held < track.chunkCount && track.status === 'finished') {
-    throw new Refusal('points_pending', 'The points are still on the device that recorded them.');
-  }
-  return decodeChunks(await heldChunks(link.store, track.id));
+  const segments = decodeChunks(await heldChunks(link.store, track.id));
+  if (held < track.chunkCount && track.status === 'finished') throw new PointsPending(segments);
+  return segments;
 }
