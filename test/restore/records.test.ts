@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { listUnsent } from '../../mobile/src/lib/sync/unsent';
 import { grantPremium } from '../../server/src/billing/entitlements';
 import { returnedVersions } from '../../server/src/db/schema';
+import { addPager } from '../../server/test/missions';
 import { serverForTests } from '../../server/test/server-for-tests';
 import { waitingJobs } from '../../server/test/waiting-jobs';
 import { searchTogether, trainTogether } from '../support/team-day';
@@ -25,6 +26,7 @@ test.for([
 
   const [portrait, glove] = [`/media/${randomUUID()}`, `/media/${randomUUID()}`];
   await grantPremium(server.context, anna.id);
+  await addPager(server, anna, 'pager@example.org');
   await phone.store.remove('dog', mistake.id);
   const track = await trainTogether({ ...day, photoUrl: portrait });
   const shared = await searchTogether({ ...day, photoUrl: glove });
