@@ -53,7 +53,12 @@ export function GapHint({ gap, onPress }: { gap: MapGap; onPress?(): void }) {
 
 const useStyles = themedStyles((color) => ({
   hint: { flexShrink: 1, backgroundColor: color[WASH.caution] },
-  plate: { paddingHorizontal: corner.tiny, borderRadius: corner.tiny, overflow: 'hidden' },
+  plate: {
+    paddingHorizontal: corner.tiny,
+    borderRadius: corner.tiny,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -54,7 +54,7 @@ export function MapControls({ camera, room, lift, onLayers, onPosition }: Props)
           />
         </View>
       )}
-      {room > 9 * BUTTON_PITCH && (
+      {room + lift > 9 * BUTTON_PITCH && (
         <>
           <IconButton kind="floating" icon={Plus} label={t('maps.zoomIn')} onPress={() => camera.zoomBy(1)} />
           <IconButton
