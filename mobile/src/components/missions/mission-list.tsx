@@ -4,11 +4,13 @@ import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../lib/db/hooks';
 import { joinParts } from '../../lib/format';
 import { useHasRole } from '../../lib/session/hooks';
 import { useFormat } from '../../lib/use-format';
+import { warmUpMap } from '../map/warm-up';
 import { SyncTag } from '../sync/sync-tag';
 import { SEARCH_TYPE_ICONS } from '../training/search-type-icons';
 import { IconButton, Inline, List, Row, Screen } from '../ui';
@@ -24,6 +26,10 @@ export function MissionList({ organization }: { organization: Organization }) {
     descending: true,
   });
   const openFirst = data && partition(data, ({ closedAt }) => closedAt === null).flat();
+  const hasOpenOne = openFirst?.[0]?.closedAt === null;
+  useEffect(() => {
+    if (hasOpenOne) warmUpMap();
+  }, [hasOpenOne]);
   const add = { label: t('missions.add'), onPress: () => router.push('/missions/new') };
 
   return (

@@ -18,6 +18,8 @@ import { readArchiveTile } from './archive-protocol';
 import { BrowserMarker, toLatLon } from './marker';
 import { createPainter, type Painter } from './painter';
 
+export { prewarm } from 'maplibre-gl';
+
 setWorkerUrl('/map-assets/maplibre-gl-worker.mjs');
 addProtocol('archive', readArchiveTile);
 

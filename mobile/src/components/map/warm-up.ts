@@ -1,0 +1,2 @@
+/** A phone has MapLibre built in. */
+export const warmUpMap = () => {};
