@@ -1,5 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import type { CSSProperties, ReactElement } from 'react';
+import { useNavigationState, useRoute } from 'expo-router/react-navigation';
+import { useEffect, useState, type CSSProperties, type ReactElement } from 'react';
+import { LeftBehindContext } from '../../lib/left-behind';
+import { motionMs } from '../../theme';
+import { useWideScreen } from '../ui';
+import { isDestination } from './destinations';
 
 type Props = { children: ReactElement };
 
@@ -10,7 +15,30 @@ export const coveredScreenLayout = ({ children }: Props) => <Coverable>{children
 export const STACK_PRESENTATION = 'transparentModal';
 
 function Coverable({ children }: Props) {
-  return <div style={useIsFocused() ? shown : hidden}>{children}</div>;
+  return (
+    <LeftBehindContext value={useIsLeftBehind()}>
+      <div style={useIsFocused() ? shown : hidden}>{children}</div>
+    </LeftBehindContext>
+  );
+}
+
+/** It turns true a moment late, so that clearing up does not delay the next screen. */
+function useIsLeftBehind() {
+  const { key } = useRoute();
+  const wide = useWideScreen();
+  const underDestination = useNavigationState(
+    ({ type, routes }) =>
+      type === 'stack' &&
+      routes.findLastIndex(({ name }) => name === '(tabs)' || isDestination(name)) >
+        routes.findIndex((route) => route.key === key),
+  );
+  const left = wide && underDestination;
+  const [wasLeft, setWasLeft] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasLeft(left), motionMs.slow);
+    return () => clearTimeout(timer);
+  }, [left]);
+  return left && wasLeft;
 }
 
 const shown: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, contain: 'strict' };

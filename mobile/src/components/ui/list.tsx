@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLeftBehind } from '../../lib/left-behind';
 import { corner, space, themedStyles } from '../../theme';
 import { useOnceArrived } from '../sync/use-once-arrived';
 import { EmptyView, type EmptyViewProps } from './empty-view';
@@ -41,6 +42,7 @@ export function List<Item extends { id: string }>({
   const items = query.data ?? [];
   const headingAt = memoize((index: number) => items[index] && (headingOf?.(items[index]) ?? ''));
 
+  if (useLeftBehind()) return null;
   return (
     <FlashList
       data={items}

@@ -1,6 +1,7 @@
 import { definitionOf, mayWrite, type RecordOf, type RecordType, type Where } from '@bringsel/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useLeftBehind } from '../left-behind';
 import { queryKeys } from '../query-client';
 import { useActor, useSession } from '../session/hooks';
 import type { Query } from './query-sql';
@@ -49,6 +50,7 @@ export function useRecordList<Type extends RecordType>(
     topics: [type],
     key: ['list', { ...query, limit }],
     read: (store) => store.list(type, { ...query, limit }),
+    enabled: !useLeftBehind(),
     keepPrevious: true,
   });
   return { data, error, refetch, loadMore: () => data?.length === limit && setLimit(limit * 2) };
