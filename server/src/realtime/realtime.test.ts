@@ -27,6 +27,15 @@ test.each([
   await expectAnswered(calm);
 });
 
+test('a burst of changes gives one hint at once, and one after it', async () => {
+  const anna = await server.addUser();
+  const live = await anna.connect();
+  for (let change = 0; change < 50; change++) server.context.sockets.sendHere([anna.id], 'sync.changed');
+  await expectAnswered(live);
+  expect(live.received('sync.changed')).not.toHaveLength(0);
+  await vi.waitFor(() => expect(live.received('sync.changed')).toHaveLength(2), PATIENCE_MS);
+});
+
 test('a client that stops reading is dropped before its backlog grows', async () => {
   const anna = await server.addUser();
   const slow = await anna.connect();

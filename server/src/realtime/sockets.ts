@@ -1,6 +1,6 @@
 import { CLOSE_UNAUTHORIZED } from '@bringsel/core';
 import type { WebSocket } from '@fastify/websocket';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk, throttle, uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Database } from '../db/connect';
 import { BUS_RESUMED, type Bus } from './bus';
@@ -8,6 +8,10 @@ import { BUS_RESUMED, type Bus } from './bus';
 const MAX_BUFFERED_BYTES = 512 * 1024;
 const RECIPIENTS_PER_MESSAGE = 80;
 const CLOSE_RESTART = 1012;
+/** Fifty answers to an alert would otherwise make each of fifty phones sync fifty times. */
+const BETWEEN_SYNC_HINTS_MS = 1_000;
+
+export const SYNC_HINT = 'sync.changed';
 
 export type Connection = { userId: string; tokenId: string; socket: WebSocket };
 type Handler = { schema: z.ZodType; handle(data: unknown, from: Connection): unknown };
@@ -23,6 +27,7 @@ export function sendText(socket: WebSocket, text: string) {
 export class Sockets {
   readonly handlers = new Map<string, Handler>();
   private readonly byUser = new Map<string, Set<Connection>>();
+  private readonly syncHints = new WeakMap<WebSocket, () => void>();
 
   constructor(private readonly bus: Bus) {
     bus.subscribe<Delivery>('sockets.send', ({ userIds, event, data }) =>
@@ -49,7 +54,9 @@ export class Sockets {
 
   sendHere(userIds: Iterable<string>, event: string, data: unknown) {
     const text = JSON.stringify({ event, data });
-    for (const userId of userIds) this.byUser.get(userId)?.forEach(({ socket }) => sendText(socket, text));
+    const deliver = ({ socket }: Connection) =>
+      event === SYNC_HINT ? this.syncHints.get(socket)!() : sendText(socket, text);
+    for (const userId of userIds) this.byUser.get(userId)?.forEach(deliver);
   }
 
   async endForTokens(db: Database, tokenIds: string[]) {
@@ -60,7 +67,14 @@ export class Sockets {
   add(connection: Connection) {
     const connections = this.byUser.get(connection.userId) ?? new Set();
     this.byUser.set(connection.userId, connections.add(connection));
-    connection.socket.once('close', () => {
+    const { socket } = connection;
+    const hint = throttle(
+      () => sendText(socket, JSON.stringify({ event: SYNC_HINT })),
+      BETWEEN_SYNC_HINTS_MS,
+    );
+    this.syncHints.set(socket, hint);
+    socket.once('close', () => {
+      hint.cancel();
       connections.delete(connection);
       if (connections.size === 0) this.byUser.delete(connection.userId);
     });

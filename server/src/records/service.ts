@@ -2,7 +2,7 @@ import { loadActor, mayRead, notFound, type RecordOf, type RecordType } from '@b
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/connect';
 import { isDeadlock } from '../db/errors';
-import type { Sockets } from '../realtime/sockets';
+import { SYNC_HINT, type Sockets } from '../realtime/sockets';
 import { publishToFeed } from '../sync/feed';
 import { DatabaseReader } from './reader';
 import { RecordTransaction, type WriteHook } from './transaction';
@@ -75,7 +75,7 @@ export class RecordService {
     await this.sockets.send(
       records.db,
       listeners.filter((id) => typeof id === 'string'),
-      'sync.changed',
+      SYNC_HINT,
     );
   }
 }
