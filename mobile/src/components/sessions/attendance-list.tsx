@@ -1,11 +1,12 @@
 import type { Session } from '@bringsel/core';
 import Users from 'lucide-react-native/icons/users';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../lib/format';
 import { feelTap } from '../../lib/haptics';
 import { useSession } from '../../lib/session/hooks';
 import { Avatar, Button, goBack, List, Row, Screen, Text } from '../ui';
-import { useRoll } from './queries';
+import { useRoll, type Person } from './queries';
 
 export function AttendanceList({ session }: { session: Session }) {
   const { t } = useTranslation();
@@ -15,13 +16,16 @@ export function AttendanceList({ session }: { session: Session }) {
   const presentCount = roll.data?.filter(({ standing }) => standing === 'present').length ?? 0;
   const expected = roll.data?.filter(({ standing }) => standing === 'attending') ?? [];
 
-  async function record(people: { id: string }[], present: boolean) {
-    await store.transact(async (records) => {
-      for (const { id } of people)
-        await records.save('attendance', { sessionId: session.id, userId: id, present });
-    });
-    feelTap();
-  }
+  const record = useCallback(
+    async (people: { id: string }[], present: boolean) => {
+      await store.transact(async (records) => {
+        for (const { id } of people)
+          await records.save('attendance', { sessionId: session.id, userId: id, present });
+      });
+      feelTap();
+    },
+    [store, session.id],
+  );
 
   return (
     <Screen
@@ -44,21 +48,25 @@ export function AttendanceList({ session }: { session: Session }) {
     >
       <List
         query={roll}
-        renderRow={(person) => (
-          <Row
-            role="checkbox"
-            checked={person.standing === 'present'}
-            title={person.name}
-            subtitle={joinParts(
-              person.involved && t(`sessions.standings.${person.answered}`),
-              person.dogNames,
-            )}
-            leading={<Avatar name={person.name} />}
-            onPress={() => record([person], person.standing !== 'present')}
-          />
-        )}
+        renderRow={(person) => <AttendanceRow {...person} record={record} />}
         empty={{ icon: Users, title: t('members.count', { count: 0 }) }}
       />
     </Screen>
   );
 }
+
+type RowProps = Person & { record(people: { id: string }[], present: boolean): unknown };
+
+const AttendanceRow = memo(function AttendanceRow({ record, ...person }: RowProps) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      role="checkbox"
+      checked={person.standing === 'present'}
+      title={person.name}
+      subtitle={joinParts(person.involved && t(`sessions.standings.${person.answered}`), person.dogNames)}
+      leading={<Avatar name={person.name} />}
+      onPress={() => record([person], person.standing !== 'present')}
+    />
+  );
+});

@@ -2,14 +2,13 @@ import type { Session } from '@bringsel/core';
 import { countBy, sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Card, Figures, Fold, Loaded, Row, RowGroup, Section } from '../ui';
-import { STANDINGS, useRoll, type Standing } from './queries';
+import { STANDINGS, useRoll, type Person } from './queries';
 import { StandingTag } from './standing-tag';
 
 const MAX_UNFOLDED = 15;
-
-type Person = { id: string; name: string; dogNames: string; standing: Standing };
 
 export function Participants({ session, takesAttendance }: { session: Session; takesAttendance: boolean }) {
   const { t } = useTranslation();
@@ -60,15 +59,20 @@ function Turnout({ people }: { people: Person[] }) {
 function People({ people }: { people: Person[] }) {
   return (
     <RowGroup>
-      {people.map(({ id, name, dogNames, standing }) => (
-        <Row
-          key={id}
-          title={name}
-          subtitle={dogNames}
-          leading={<Avatar name={name} />}
-          trailing={<StandingTag standing={standing} />}
-        />
+      {people.map((person) => (
+        <PersonRow key={person.id} {...person} />
       ))}
     </RowGroup>
   );
 }
+
+const PersonRow = memo(function PersonRow({ name, dogNames, standing }: Person) {
+  return (
+    <Row
+      title={name}
+      subtitle={dogNames}
+      leading={<Avatar name={name} />}
+      trailing={<StandingTag standing={standing} />}
+    />
+  );
+});

@@ -69,6 +69,8 @@ export function useRoll(session: Session) {
   };
 }
 
+export type Person = NonNullable<ReturnType<typeof useRoll>['data']>[number];
+
 export const useSessionWork = (sessionId: string) =>
   useLocalQuery({
     topics: ['trainingRecord', 'track'],
