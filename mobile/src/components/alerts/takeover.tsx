@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { size, space, themedStyles, useTheme, WASH, type Tone } from '../../theme';
-import { Column, ToastHost } from '../ui';
+import { Column, Layer, ToastHost } from '../ui';
 
 type Props = { label: string; tone: Tone; onClose(): void; children: ReactNode };
 
@@ -23,22 +23,20 @@ export function Takeover({ label, tone, onClose, children }: Props) {
           {children}
         </Column>
       </ScrollView>
-      <ToastHost />
     </KeyboardAvoidingView>
   );
-  // iOS presents no second modal while one is open.
+  // On iOS, a layer would lie under the system's own pickers and sheets.
   if (Platform.OS === 'ios')
-    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{cover}</FullWindowOverlay>;
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+        {cover}
+        <ToastHost />
+      </FullWindowOverlay>
+    );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       {cover}
-    </Modal>
+    </Layer>
   );
 }
 
