@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { definitionOf, dependantsOf, linksOf, type RecordKey } from '@bringsel/core';
-import { sql } from 'drizzle-orm';
-import { chunk, groupBy, union, uniq, xor } from 'es-toolkit';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { groupBy, union, uniq, xor } from 'es-toolkit';
 import type { Database } from '../db/connect';
 import { epochs, feed, scopes } from '../db/schema';
 import { askingTogether } from '../records/ask-together';
@@ -9,8 +9,14 @@ import type { RecordTransaction } from '../records/transaction';
 
 type Entry = Omit<typeof feed.$inferInsert, 'version'>;
 
-const ROWS_PER_INSERT = 2_000;
 const RECORDS_PER_ROUND = 200;
+
+/** A mission's records have a key for each participant, and JSON is parsed much faster than PostgreSQL's arrays. */
+const LISTING = {
+  ...getTableColumns(feed),
+  keys: sql<string[]>`to_json(${feed.keys})`,
+  pastKeys: sql<string[]>`to_json(${feed.pastKeys})`,
+};
 
 /** Lists the transaction's writes in the feed of every scope that reads them. Returns those scopes. */
 export async function publishToFeed(records: RecordTransaction): Promise<string[]> {
@@ -62,7 +68,7 @@ async function entriesFor(transaction: RecordTransaction): Promise<Entry[]> {
   while (queue.length > 0) {
     const round = queue.splice(0, RECORDS_PER_ROUND);
     const rows = await transaction.db
-      .select()
+      .select(LISTING)
       .from(feed)
       .where(sql`${feed.id} = any(${sql.param(round.map(({ id }) => id))})`);
     const listings = groupBy(rows, ({ type, id }) => type + id);
@@ -95,14 +101,13 @@ export const noteUpload = (db: Database, userId: string) =>
 
 async function append(db: Database, scope: string, entries: Entry[]) {
   const firstVersion = (await advance(db, scope, entries.length)) - entries.length + 1;
-  const rows = entries.map((entry, index) => ({ ...entry, version: firstVersion + index }));
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    await db
-      .insert(feed)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: [feed.id, feed.type, feed.scope],
-        set: { version: sql`excluded.version`, keys: sql`excluded.keys`, pastKeys: sql`excluded.past_keys` },
-      });
-  }
+  const rows = entries.map(({ pastKeys, ...entry }, index) => ({
+    ...entry,
+    past_keys: pastKeys,
+    version: firstVersion + index,
+  }));
+  await db.execute(sql`
+    insert into ${feed} select * from json_populate_recordset(null::${feed}, ${JSON.stringify(rows)})
+    on conflict (id, type, scope) do update
+    set version = excluded.version, keys = excluded.keys, past_keys = excluded.past_keys`);
 }
