@@ -8,7 +8,6 @@ import { digest } from '../secrets';
 import type { Seal } from './seals';
 
 const ENTRIES_PER_PULL = 2_000;
-const TEAM_ENTRIES_AT_FIRST = 200;
 
 type Scope = typeof scopes.$inferSelect;
 type Pulled = Pick<SyncReply, 'pages' | 'endedScopes' | 'remaining'>;
@@ -47,7 +46,6 @@ export function pullChanges(
       for (const scope of partition(held, ({ id }) => id === userId).flat()) {
         const keys = [...actor.keys.get(scope.id)!].sort();
         if (cursors[scope.id] === cursorAt(scope.version, scope, keys)) continue;
-        if (scope.id !== userId && !cursors[userId]) budget = Math.min(budget, TEAM_ENTRIES_AT_FIRST);
         const { page, remaining } = await readPage(reader, seal, scope, keys, cursors[scope.id], budget);
         budget -= page.records.length + page.removed.length;
         pulled.pages.push(page);
