@@ -1,12 +1,12 @@
 import { visibleBounds, type MapInsets } from '@bringsel/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { gapIn, type MapGap } from '../../lib/maps/coverage';
 import type { MapSheet } from '../../lib/maps/style';
 import { useIsLive } from '../../lib/session/hooks';
+import { useOnceLasting } from '../../lib/use-once-lasting';
 import { corner, size, space, themedStyles, useTheme, WASH } from '../../theme';
 import { Text, Touchable } from '../ui';
 import type { CameraStore } from './use-camera';
@@ -19,12 +19,7 @@ export function useGap(sheets: MapSheet[], camera: CameraStore, insets: MapInset
   const gap = useStore(camera, ({ settled }) =>
     gapIn(sheets, visibleBounds(settled, insets), settled.zoom, connected),
   );
-  const [lasting, setLasting] = useState<MapGap | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setLasting(gap), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, [gap]);
-  return lasting && gap;
+  return useOnceLasting(gap, PATIENCE_MS);
 }
 
 /** Says why the ground is bare. Without `onPress`, it is as small as the credit whose place it takes. */

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useNavigationState, useRoute } from 'expo-router/react-navigation';
-import { useEffect, useState, type CSSProperties, type ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import { LeftBehindContext } from '../../lib/left-behind';
+import { useOnceLasting } from '../../lib/use-once-lasting';
 import { motionMs } from '../../theme';
 import { useWideScreen } from '../ui';
 import { isDestination } from './destinations';
@@ -32,13 +33,7 @@ function useIsLeftBehind() {
       routes.findLastIndex(({ name }) => name === '(tabs)' || isDestination(name)) >
         routes.findIndex((route) => route.key === key),
   );
-  const left = wide && underDestination;
-  const [wasLeft, setWasLeft] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setWasLeft(left), motionMs.slow);
-    return () => clearTimeout(timer);
-  }, [left]);
-  return left && wasLeft;
+  return !!useOnceLasting(wide && underDestination, motionMs.slow);
 }
 
 const shown: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, contain: 'strict' };
