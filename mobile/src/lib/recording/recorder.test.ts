@@ -1,43 +1,20 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { countPoints, trackDistanceM } from '@bringsel/core';
 import { eq } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { receiverFixes, standing, zigzag } from '../../../../core/test/receiver';
 import { trackChunks } from '../../../../server/src/db/schema';
 import { readTrackSegments } from '../../../../server/src/tracks/chunks';
 import { pairTracker } from '../../../../server/test/network-tracker';
 import { serverForTests } from '../../../../server/test/server-for-tests';
-import { openRecordingDevice } from '../../../../test/support/recording-device';
 import { isStorageFull } from '../describe-error';
 import { SHARING } from '../missions/sharing';
 import { saveTrack } from '../tracks/points';
-import { finishFromAfar, hasFallenSilent } from '../tracks/unfinished';
+import { PLAN, setUpPhone, shownTimes, START, timesOf, WALK } from '../../../../test/support/recording-phone';
 
 const server = await serverForTests();
-const PLAN = { role: 'dog', dogId: null, name: 'North' };
+const setUp = (parts = {}) => setUpPhone(server, parts);
 const COLLAR = { id: 'collar', kind: 'bluetooth' };
-const START = Date.now() - 3_600_000;
-const WALK = receiverFixes(zigzag(1_000), { from: START, driftM: 0 });
-
-async function setUp(parts = {}) {
-  const user = await server.addUser();
-  const folder = await mkdtemp(join(tmpdir(), 'bringsel-'));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  const clock = { now: START };
-  async function launch() {
-    const device = await openRecordingDevice(server, user, { folder, clock, ...parts });
-    await device.store.sql.run('pragma synchronous = off');
-    onTestFinished(() => device.kill());
-    return device;
-  }
-  return { user, launch, phone: await launch() };
-}
-
-const timesOf = (segments) => segments.map((segment) => segment.map(({ t }) => t));
-const shownTimes = ({ recorder }) => timesOf(recorder.state.getState().phone.segments);
 
 test.for([
   { sharing: null, everyS: 120 },
@@ -57,65 +34,6 @@ test.for([
     await expect.poll(arrivedM, { timeout: 20_000 }).toBeGreaterThan((index + 1) * everyS * 1.25 - 30);
   }
   expect(post.mock.calls.map(([path]) => path)).toEqual(Array(3).fill(`/api/tracks/${id}/chunks`));
-});
-
-describe('a track whose phone has fallen silent', () => {
-  /** The phone loses reception after 300 m and walks on to a find at 500 m. */
-  async function finishOnLaptop(meanwhile = async () => {}) {
-    const { phone, user } = await setUp();
-    const laptop = await openRecordingDevice(server, user);
-    onTestFinished(() => laptop.kill());
-    const [{ id }] = (await phone.recorder.start(PLAN)).tracks;
-    await phone.walk(WALK.slice(0, 250));
-    await phone.sync.syncNow();
-    await phone.walk(WALK.slice(250, 401));
-    await phone.recorder.mark('find');
-    await meanwhile(phone);
-
-    const seen = () => laptop.sync.syncNow().then(() => laptop.store.get('track', id));
-    expect(hasFallenSilent(await seen(), phone.clock.now)).toBe(false);
-    expect(hasFallenSilent(await seen(), laptop.clock.now)).toBe(true);
-    await finishFromAfar(laptop, await seen());
-    await laptop.store.update('track', id, { name: 'Renamed' });
-    const finished = await seen();
-    expect(finished).toMatchObject({
-      status: 'finished',
-      syncState: 'synced',
-      distanceM: expect.closeTo(290, -2),
-    });
-    expect(finished.durationS).toBeGreaterThan(200);
-    expect(countPoints(await laptop.pointsOf(finished))).toBe(finished.pointCount);
-    return { phone, laptop, seen };
-  }
-  const WHOLE = { name: 'Renamed', status: 'finished', waypoints: [{ mark: 'find' }] };
-
-  test('is finished elsewhere, and made whole by a phone that had stopped it earlier', async () => {
-    const { phone, laptop, seen } = await finishOnLaptop(({ recorder }) => recorder.stop());
-    await phone.sync.syncNow();
-    expect(await seen()).toMatchObject({ ...WHOLE, durationS: 400, distanceM: expect.closeTo(500, -1) });
-    expect(trackDistanceM(await laptop.pointsOf(await seen()))).toBeCloseTo(500, -1);
-  });
-
-  test('is finished elsewhere although its last record announced points that never came', async () => {
-    const { seen } = await finishOnLaptop(async ({ api, sync }) => {
-      api.interceptors.request.use((request) =>
-        request.url.endsWith('/chunks') ? Promise.reject(new Error('Lost')) : request,
-      );
-      await sync.syncNow();
-    });
-    expect(await seen()).toMatchObject(WHOLE);
-  });
-
-  test('is finished elsewhere, and goes on when the phone turns out to be still recording', async () => {
-    const { phone, laptop, seen } = await finishOnLaptop();
-    await phone.sync.syncNow();
-    expect((await seen()).status).toBe('recording');
-    await phone.walk(WALK.slice(401));
-    await phone.recorder.stop();
-    await phone.sync.syncNow();
-    expect(await seen()).toMatchObject({ ...WHOLE, durationS: 800 });
-    expect(trackDistanceM(await laptop.pointsOf(await seen()))).toBeCloseTo(1_000, -1);
-  });
 });
 
 test('a pause adds neither time nor distance', async () => {

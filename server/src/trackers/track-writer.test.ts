@@ -1,146 +1,29 @@
-import {
-  encodeChunks,
-  PACK_CONTENT_TYPE,
-  packChunks,
-  TRACKER_INTAKE_PATH,
-  TRACKER_POSITION,
-  trackDistanceM,
-} from '@bringsel/core';
-import { eq, sql } from 'drizzle-orm';
+import { encodeChunks, PACK_CONTENT_TYPE, packChunks, trackDistanceM } from '@bringsel/core';
+import { eq } from 'drizzle-orm';
 import { chunk, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterEach, expect, test } from 'vitest';
 import { PLANE } from '../../../core/test/receiver';
-import { apiClient } from '../../test/api-client';
-import { pairTracker, reportFix } from '../../test/network-tracker';
 import { serverForTests } from '../../test/server-for-tests';
-import { grantPremium } from '../billing/entitlements';
 import { trackerPositions } from '../db/schema';
 import { readChunks, readTrackSegments } from '../tracks/chunks';
 import { forgetOldPositions } from '.';
-import { writeTracksOf } from './track-writer';
+import { RUN, setUpTracker, START } from '../../test/tracked-dog';
 
-let log = '';
-const server = await serverForTests({
-  services: { log: { level: 'info', stream: { write: (line) => (log += line) } } },
-});
+const server = await serverForTests();
+const setUp = () => setUpTracker(server);
 afterEach(() => void (server.clock.aheadMs = 0));
 
-const START = Date.now() - 3_600_000;
-/** A dog that runs 40 m between two reports. */
-const RUN = range(12).map((step) => ({ ...PLANE.toLatLon(step * 40, 0), t: START + step * 10_000 }));
 /** One that quarters the ground, and whose collar reports once a minute. */
 const QUARTERING = range(16).map((minute) => ({
   ...PLANE.toLatLon(minute * 60, (minute % 2) * 80),
   t: START + minute * 60_000,
 }));
 
-async function setUp() {
-  const user = await server.addUser();
-  const paired = await pairTracker(server, user);
-  const fields = {
-    ownerId: user.id,
-    name: 'Kira',
-    role: 'dog',
-    source: 'tracker',
-    date: START,
-    trackerId: paired.tracker.id,
-  };
-  return {
-    ...paired,
-    user,
-    record: (more = {}, by = user) =>
-      by.put('track', {
-        ...fields,
-        ownerId: by.id,
-        status: 'recording',
-        trackerWindows: [{ from: START }],
-        ...more,
-      }),
-    /** Runs the tracker's waiting jobs now. */
-    async settle() {
-      server.clock.aheadMs += 66_000;
-      const { rows } = await server.context.db.execute(sql`
-        select (graphile_worker.remove_job(key)).payload from graphile_worker.jobs
-        where key like ${`%${paired.tracker.id}%`} order by run_at`);
-      for (const round of [paired.tracker, ...rows.map(({ payload }) => payload).filter(Boolean)])
-        await writeTracksOf(server.context, round);
-    },
-  };
-}
-
 const stepsOf = async ({ id }) =>
   (await readTrackSegments(server.context.db, id)).map((segment) =>
     segment.map(({ t }) => (t - START) / 10_000),
   );
-
-test('all four ways of sending arrive, and reach the owner live', async () => {
-  const { user, secret, latest } = await setUp();
-  const { received, socket } = await user.connect();
-  const { anonymous } = server;
-  const iso = (step) => new Date(RUN[step].t).toISOString();
-  await anonymous.get(`${TRACKER_INTAKE_PATH}?id=${secret}&lat=1&lon=8&timestamp=${iso(1)}`);
-  await anonymous.post(
-    TRACKER_INTAKE_PATH,
-    new URLSearchParams({ id: secret, lat: '2', lon: '8', timestamp: iso(2) }),
-  );
-  await anonymous.post(TRACKER_INTAKE_PATH, {
-    device_id: secret,
-    location: { timestamp: iso(3), coords: { latitude: 3, longitude: 8 } },
-  });
-  const forward = (uniqueId, step) =>
-    apiClient(server.url, secret).post(TRACKER_INTAKE_PATH, {
-      device: { uniqueId },
-      position: {
-        fixTime: iso(step),
-        valid: true,
-        latitude: step,
-        longitude: 8,
-        attributes: { batteryLevel: 64 },
-      },
-    });
-  await forward('collar', 4);
-  expect((await forward('the van on the same Traccar server', 5)).status).toBe(200);
-
-  expect(await latest()).toMatchObject({ lat: 4, battery: 64 });
-  await expect
-    .poll(() => received(TRACKER_POSITION).map(({ lat }) => lat), { timeout: 20_000 })
-    .toEqual([1, 2, 3, 4]);
-  socket.close();
-});
-
-test('a secret only sends positions, can be revoked, and stays out of the log', async () => {
-  const { user, tracker, secret, report } = await setUp();
-  const other = await server.addUser();
-  await grantPremium(server.context, other.id);
-  const path = `/api/trackers/${tracker.id}`;
-  expect((await reportFix(server, 'unknown', RUN[0])).body.code).toBe('unknown_tracker');
-  expect((await server.anonymous.post(TRACKER_INTAKE_PATH)).status).toBe(401);
-  expect((await apiClient(server.url, secret).get(path)).status).toBe(401);
-  const tries = [other.get(path), other.post(`${path}/secret`), other.request('DELETE', `${path}/secret`)];
-  for (const { status } of await Promise.all(tries)) expect(status).toBe(404);
-
-  expect(await report(RUN[0])).toEqual([200]);
-  await user.request('DELETE', `${path}/secret`);
-  expect(await report(RUN[1])).toEqual([401]);
-  expect(log).toContain(TRACKER_INTAKE_PATH);
-  for (const hidden of [secret, 'lat=']) expect(log).not.toContain(hidden);
-});
-
-test('pairing needs Premium, and its end stops no running recording', async () => {
-  const free = await server.addUser();
-  expect(
-    (await free.tryPut('tracker', { ownerId: free.id, name: 'Collar', kind: 'network' })).refusal.code,
-  ).toBe('premium_required');
-
-  const { user, tracker, record, report } = await setUp();
-  const track = await record();
-  await grantPremium(server.context, user.id, START + 1);
-  expect(await report(RUN[0])).toEqual([200]);
-  expect((await user.post(`/api/trackers/${tracker.id}/secret`)).status).toBe(402);
-  await user.put('track', { ...track, status: 'finished' });
-  expect(await report(RUN[1])).toEqual([402]);
-});
 
 test('repeats, fixes out of order, 0,0 and a jump put no false point on the track', async () => {
   const { user, record, report, settle } = await setUp();
